@@ -1,0 +1,4 @@
+module.exports = {
+  printWidth: 90,
+  singleQuote: true,
+};
