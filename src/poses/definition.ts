@@ -5,16 +5,27 @@ export type Side = 'left' | 'right';
 /** How to stand to the phone: facing it, or side-on. */
 export type PoseView = 'front' | 'side';
 
+/**
+ * How the rules' left and right apply to the body in view.
+ * - named: to the person's own left and right.
+ * - nearer: the halves are alike, so the rules name the left and the better-seen is judged.
+ * - either: side-on the model confuses left and right, so any limb may play either part.
+ */
+export type Halves = 'named' | 'nearer' | 'either';
+
 export interface Cue {
   id: string;
   text: string;
 }
 
-export interface AngleRule {
+export interface Angle {
   joint: KeypointName;
   /** 'plumb' is a virtual point straight above the joint. */
   from: KeypointName | 'plumb';
   to: KeypointName;
+}
+
+export interface AngleRule extends Angle {
   targetDeg: number;
   toleranceDeg: number;
   cueId: string;
@@ -27,9 +38,12 @@ export interface PoseDefinition {
   id: string;
   /** Without the side: 'Tree'. */
   name: string;
+  /** For a speech engine, which may spell out a numeral: 'Warrior Two'. */
+  spokenName: string;
   sanskritName: string;
   side: Side | null;
   view: PoseView;
+  halves: Halves;
   /** Longer than it is tall, so best seen with the phone in landscape. */
   onFloor: boolean;
   /** One or two short spoken sentences on how to get into the pose. */

@@ -6,6 +6,9 @@ export interface Correction {
   joint: KeypointName | null;
 }
 
+/** Which limbs were judged with left and right exchanged. */
+export type Reading = 'asWritten' | 'mirrored' | 'armsMirrored' | 'legsMirrored';
+
 /** What one frame shows of one pose. */
 export interface Judgement {
   /** Every rule passes. */
@@ -18,4 +21,6 @@ export interface Judgement {
   correction: Correction | null;
   /** Joints that no rule judged in this frame are left out. */
   joints: Partial<Record<KeypointName, 'good' | 'off'>>;
+  /** The next frame keeps to this unless another reading is clearly better. */
+  reading: Reading;
 }

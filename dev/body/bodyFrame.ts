@@ -1,0 +1,20 @@
+import { pointOf } from '../../src/poses/geometry';
+import { KEYPOINT_NAMES, type PoseFrame } from '../../src/vision/poseFrame';
+import type { Body, FrameSize } from './body';
+
+/** What the detector would report of a body: no confidence in points beyond the frame. */
+export function bodyFrame(
+  body: Body,
+  { width, height }: FrameSize,
+  timestampMs: number,
+  confidence = 0.95,
+): PoseFrame {
+  const keypoints = KEYPOINT_NAMES.map((name) => {
+    const point = pointOf(body, name);
+    const x = point.x / width;
+    const y = point.y / height;
+    const inside = x >= 0 && x <= 1 && y >= 0 && y <= 1;
+    return { name, x, y, confidence: inside ? confidence : 0 };
+  });
+  return { timestampMs, width, height, keypoints };
+}

@@ -1,0 +1,6 @@
+export { bendRule } from './bendRule';
+export type { Body, FrameSize } from './body';
+export { bodyFrame } from './bodyFrame';
+export { faultyBody } from './faultyBody';
+export { poseBody } from './poseBody';
+export { standingBody } from './standingBody';

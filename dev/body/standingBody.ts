@@ -1,0 +1,19 @@
+import { buildOutline } from '../../src/poses/buildOutline';
+import type { Body, FrameSize } from './body';
+import { poseBody } from './poseBody';
+
+const outline = buildOutline(
+  {
+    trunk: 0,
+    head: 0,
+    leftArm: [-172, -177],
+    rightArm: [172, 177],
+    leftLeg: [-179, 180],
+    rightLeg: [179, 180],
+  },
+  'front',
+);
+
+/** Someone standing at ease, facing the phone. */
+export const standingBody = (frameSize: FrameSize): Body =>
+  poseBody({ outline }, frameSize);

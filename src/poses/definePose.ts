@@ -1,0 +1,86 @@
+import { KEYPOINT_NAMES } from '../vision/poseFrame';
+import { buildOutline, type Figure } from './buildOutline';
+import type { Angle, AngleRule, LibraryEntry, PoseDefinition, Side } from './definition';
+import { pointOf } from './geometry';
+import { mirrorWords, TWIN } from './mirror';
+
+/** What to say when the angle is under the target, or over it. */
+type Advice = { under: string; over?: string } | { under?: undefined; over: string };
+
+interface WrittenRule {
+  angle: Angle;
+  targetDeg: number;
+  toleranceDeg: number;
+  advice: Advice;
+}
+
+type Derived = 'spokenName' | 'side' | 'requiredKeypoints' | 'rules' | 'cues' | 'outline';
+
+interface WrittenPose extends Omit<PoseDefinition, Derived> {
+  spokenName?: string;
+  rules: WrittenRule[];
+  figure: Figure;
+}
+
+export const rule = (
+  angle: Angle,
+  targetDeg: number,
+  toleranceDeg: number,
+  advice: Advice,
+): WrittenRule => ({ angle, targetDeg, toleranceDeg, advice });
+
+export const definePose = (pose: WrittenPose): LibraryEntry => ({
+  id: pose.id,
+  variants: [variantOf(pose, null)],
+});
+
+/** Takes the pose as done on the left side, and mirrors it for the right. */
+export const defineOneSidedPose = (pose: WrittenPose): LibraryEntry => ({
+  id: pose.id,
+  variants: [variantOf(pose, 'left'), variantOf(pose, 'right')],
+});
+
+function variantOf({ figure, ...pose }: WrittenPose, side: Side | null): PoseDefinition {
+  const mirrored = side === 'right';
+  const worded = (text: string) => (mirrored ? mirrorWords(text) : text);
+  const cues = new Map<string, string>();
+  const addCue = (written: string) => {
+    const text = worded(written);
+    const id = text.toLowerCase().replace(/\W+/g, '-');
+    cues.set(id, text);
+    return id;
+  };
+
+  const rules = pose.rules.map(({ angle, advice, ...range }): AngleRule => ({
+    ...(mirrored ? mirrorAngle(angle) : angle),
+    ...range,
+    cueId: addCue(advice.under ?? advice.over),
+    ...(advice.under && advice.over && { overCueId: addCue(advice.over) }),
+  }));
+  const outline = buildOutline(figure, pose.view);
+
+  return {
+    ...pose,
+    id: side ? `${pose.id}-${side}` : pose.id,
+    spokenName: pose.spokenName ?? pose.name,
+    side,
+    wayIn: worded(pose.wayIn),
+    requiredKeypoints: KEYPOINT_NAMES.filter((name) =>
+      rules.some(({ from, joint, to }) => [from, joint, to].includes(name)),
+    ),
+    rules,
+    cues: Array.from(cues, ([id, text]) => ({ id, text })),
+    outline: mirrored
+      ? KEYPOINT_NAMES.map((name) => pointOf(outline, TWIN[name])).map(({ x, y }) => ({
+          x: 1 - x,
+          y,
+        }))
+      : outline,
+  };
+}
+
+const mirrorAngle = ({ from, joint, to }: Angle): Angle => ({
+  from: from === 'plumb' ? from : TWIN[from],
+  joint: TWIN[joint],
+  to: TWIN[to],
+});

@@ -1,0 +1,54 @@
+import { SEEN_CONFIDENCE, type KeypointName, type PoseFrame } from '../vision/poseFrame';
+import type { PoseDefinition } from './definition';
+import { measureAngle, pointOf } from './geometry';
+import type { Reading } from './judgement';
+import { readBody } from './readBody';
+
+export interface RuleCheck {
+  /** The person's own joint, whichever part it played. */
+  joint: KeypointName;
+  /** The error divided by the tolerance: over 1, the rule fails. */
+  strain: number;
+  cueId: string;
+}
+
+export interface Fit {
+  reading: Reading;
+  matched: boolean;
+  /** One for each rule whose keypoints are seen. */
+  checks: RuleCheck[];
+  unseen: KeypointName[];
+  /** The mean over the required keypoints. */
+  confidence: number;
+}
+
+/** Holds one reading of the body against a pose's rules. */
+export function fitRules(pose: PoseDefinition, frame: PoseFrame, reading: Reading): Fit {
+  const body = readBody(frame, reading);
+  const isSeen = (name: KeypointName | 'plumb') =>
+    name === 'plumb' || pointOf(body, name).confidence >= SEEN_CONFIDENCE;
+
+  const checks = pose.rules
+    .filter(({ from, joint, to }) => isSeen(from) && isSeen(joint) && isSeen(to))
+    .map((rule) => {
+      const errorDeg = measureAngle(body, rule) - rule.targetDeg;
+      return {
+        joint: pointOf(body, rule.joint).name,
+        strain: Math.abs(errorDeg) / rule.toleranceDeg,
+        cueId: (errorDeg > 0 && rule.overCueId) || rule.cueId,
+      };
+    });
+  const required = pose.requiredKeypoints.map((name) => pointOf(body, name));
+  const unseen = required
+    .filter(({ confidence }) => confidence < SEEN_CONFIDENCE)
+    .map(({ name }) => name);
+
+  return {
+    reading,
+    matched: unseen.length === 0 && checks.every(({ strain }) => strain <= 1),
+    checks,
+    unseen,
+    confidence:
+      required.reduce((sum, point) => sum + point.confidence, 0) / required.length,
+  };
+}

@@ -1,0 +1,12 @@
+import { KEYPOINT_NAMES, type KeypointName } from '../vision/poseFrame';
+
+/** Exchanges the words left and right, in a sentence or a keypoint's name. */
+export const mirrorWords = (text: string): string =>
+  text.replace(/\b(left|right)(?![a-z])/g, (side) =>
+    side === 'left' ? 'right' : 'left',
+  );
+
+/** The same keypoint on the other half of the body. */
+export const TWIN = Object.fromEntries(
+  KEYPOINT_NAMES.map((name) => [name, mirrorWords(name)]),
+) as Record<KeypointName, KeypointName>;

@@ -1,0 +1,26 @@
+import {
+  KEYPOINT_NAMES,
+  type Keypoint,
+  type KeypointName,
+  type PoseFrame,
+} from '../vision/poseFrame';
+import { pointOf } from './geometry';
+import type { Reading } from './judgement';
+import { TWIN } from './mirror';
+
+const exchanging = (parts: RegExp): KeypointName[] =>
+  KEYPOINT_NAMES.map((name) => (parts.test(name) ? TWIN[name] : name));
+
+const ORDER: Record<Reading, readonly KeypointName[]> = {
+  asWritten: KEYPOINT_NAMES,
+  mirrored: exchanging(/left|right/),
+  armsMirrored: exchanging(/shoulder|elbow|wrist/),
+  legsMirrored: exchanging(/hip|knee|ankle/),
+};
+
+/** The keypoints in pixels, each in the place of the part that it plays in the rules. */
+export const readBody = (frame: PoseFrame, reading: Reading): Keypoint[] =>
+  ORDER[reading].map((name) => {
+    const { x, y, confidence } = pointOf(frame.keypoints, name);
+    return { name, x: x * frame.width, y: y * frame.height, confidence };
+  });
