@@ -1,0 +1,60 @@
+import { cropAroundBody, pointInPicture, type Crop } from './crop';
+import type { Point } from './poseFrame';
+import { pickOutput, sigmoid } from './poseModels';
+
+export const FINDER_SIDE = 224;
+
+const ANCHOR_GRIDS = [
+  { cells: 28, anchorsPerCell: 2 },
+  { cells: 14, anchorsPerCell: 2 },
+  { cells: 7, anchorsPerCell: 6 },
+];
+const ANCHOR_COUNT = 2254;
+const VALUES_PER_ANCHOR = 12;
+const HIPS_AT = 4;
+const CROWN_AT = 6;
+
+export interface Sighting {
+  score: number;
+  crop: Crop;
+}
+
+function anchorCentre(anchor: number): Point {
+  'worklet';
+  let rest = anchor;
+  for (const { cells, anchorsPerCell } of ANCHOR_GRIDS) {
+    const cell = Math.floor(rest / anchorsPerCell);
+    if (cell < cells * cells) {
+      return {
+        x: ((cell % cells) + 0.5) / cells,
+        y: (Math.floor(cell / cells) + 0.5) / cells,
+      };
+    }
+    rest -= cells * cells * anchorsPerCell;
+  }
+  throw new RangeError(`The finder has no anchor ${anchor}`);
+}
+
+/** The likeliest person in `view`, the part of the picture that the finder was shown. */
+export function readFinder(outputs: Float32Array[], view: Crop): Sighting {
+  'worklet';
+  const logits = pickOutput(outputs, ANCHOR_COUNT);
+  const offsets = pickOutput(outputs, ANCHOR_COUNT * VALUES_PER_ANCHOR);
+  let best = 0;
+  for (let anchor = 1; anchor < ANCHOR_COUNT; anchor++) {
+    if (logits[anchor]! > logits[best]!) {
+      best = anchor;
+    }
+  }
+  const centre = anchorCentre(best);
+  const pointAt = (at: number) =>
+    pointInPicture(
+      view,
+      centre.x + offsets[best * VALUES_PER_ANCHOR + at]! / FINDER_SIDE,
+      centre.y + offsets[best * VALUES_PER_ANCHOR + at + 1]! / FINDER_SIDE,
+    );
+  return {
+    score: sigmoid(logits[best]!),
+    crop: cropAroundBody(pointAt(HIPS_AT), pointAt(CROWN_AT)),
+  };
+}
