@@ -14,6 +14,12 @@ const VALUES_PER_ANCHOR = 12;
 const HIPS_AT = 4;
 const CROWN_AT = 6;
 
+/** The outputs that we read, by their lengths. */
+export const FINDER_OUTPUTS = {
+  offsets: ANCHOR_COUNT * VALUES_PER_ANCHOR,
+  logits: ANCHOR_COUNT,
+};
+
 export interface Sighting {
   score: number;
   crop: Crop;
@@ -38,8 +44,8 @@ function anchorCentre(anchor: number): Point {
 /** The likeliest person in `view`, the part of the picture that the finder was shown. */
 export function readFinder(outputs: Float32Array[], view: Crop): Sighting {
   'worklet';
-  const logits = pickOutput(outputs, ANCHOR_COUNT);
-  const offsets = pickOutput(outputs, ANCHOR_COUNT * VALUES_PER_ANCHOR);
+  const logits = pickOutput(outputs, FINDER_OUTPUTS.logits);
+  const offsets = pickOutput(outputs, FINDER_OUTPUTS.offsets);
   let best = 0;
   for (let anchor = 1; anchor < ANCHOR_COUNT; anchor++) {
     if (logits[anchor]! > logits[best]!) {

@@ -18,6 +18,13 @@ const HEATMAP_SIDE = 64;
 const HEAT_REACH_CELLS = 3;
 const MIN_PEAK_HEAT = 0.5;
 
+/** The outputs that we read, by their lengths. */
+export const LANDMARKS_OUTPUTS = {
+  values: LANDMARK_COUNT * VALUES_PER_LANDMARK,
+  presence: 1,
+  heatmap: HEATMAP_SIDE * HEATMAP_SIDE * LANDMARK_COUNT,
+};
+
 /** A keypoint in pixels of the unmirrored picture. */
 export interface Joint extends Point {
   confidence: number;
@@ -59,8 +66,8 @@ function refine(heatmap: Float32Array, landmark: number, point: Point): Point {
 /** The body that the landmark model saw in `crop`. It keeps nothing of `outputs`. */
 export function readLandmarks(outputs: Float32Array[], crop: Crop): Body {
   'worklet';
-  const values = pickOutput(outputs, LANDMARK_COUNT * VALUES_PER_LANDMARK);
-  const heatmap = pickOutput(outputs, HEATMAP_SIDE * HEATMAP_SIDE * LANDMARK_COUNT);
+  const values = pickOutput(outputs, LANDMARKS_OUTPUTS.values);
+  const heatmap = pickOutput(outputs, LANDMARKS_OUTPUTS.heatmap);
   const value = (landmark: number, at: number) =>
     values[landmark * VALUES_PER_LANDMARK + at]!;
   const inCrop = (landmark: number) => ({
@@ -70,7 +77,7 @@ export function readLandmarks(outputs: Float32Array[], crop: Crop): Body {
   const inPicture = ({ x, y }: Point) => pointInPicture(crop, x, y);
 
   return {
-    presence: pickOutput(outputs, 1)[0]!,
+    presence: pickOutput(outputs, LANDMARKS_OUTPUTS.presence)[0]!,
     joints: KEYPOINT_LANDMARKS.map((landmark) => {
       const { x, y } = inPicture(refine(heatmap, landmark, inCrop(landmark)));
       const confidence = sigmoid(Math.min(value(landmark, 3), value(landmark, 4)));
