@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { name } from './app.json';
+import { App } from './src/App';
+import { createPhoneServices } from './src/services/phone/createPhoneServices';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createPhoneServices();
+
+const PhoneApp = () => <App services={services} />;
+
+AppRegistry.registerComponent(name, () => PhoneApp);

@@ -1,0 +1,73 @@
+import { loadTensorflowModel } from 'react-native-fast-tflite';
+import {
+  CommonResolutions,
+  VisionCamera,
+  type CameraFrameOutput,
+} from 'react-native-vision-camera';
+import { createWorkletRuntimeForThread } from 'react-native-vision-camera-worklets';
+import { createSynchronizable, scheduleOnRuntime } from 'react-native-worklets';
+import type { PoseFrame } from '../../vision/poseFrame';
+import type { PoseDetector } from '../camera';
+import { createSignal, type Unsubscribe } from '../createSignal';
+import { createFrameCallback, type FrameSettings } from './createFrameCallback';
+
+export interface Detector extends PoseDetector {
+  /** Where the camera sends its pictures. */
+  output: CameraFrameOutput;
+  configure(settings: FrameSettings): void;
+  onFault(listener: () => void): Unsubscribe;
+}
+
+async function loadModels() {
+  // No delegates: none of them falls back to the CPU when it fails.
+  const [finder, landmarks] = await Promise.all([
+    loadTensorflowModel(require('../../../assets/models/finder.tflite'), []),
+    loadTensorflowModel(require('../../../assets/models/landmarks.tflite'), []),
+  ]);
+  return { finder, landmarks };
+}
+
+/**
+ * One output, thread and runtime serve the app's whole life. useFrameOutput would make
+ * new ones for every practice, and VisionCamera never ends the threads.
+ */
+export function createDetector(): Detector {
+  const output = VisionCamera.createFrameOutput({
+    targetResolution: CommonResolutions.VGA_4_3,
+    pixelFormat: 'rgb',
+    enablePhysicalBufferRotation: true,
+    dropFramesWhileBusy: true,
+    allowDeferredStart: false,
+    enableCameraMatrixDelivery: false,
+    enablePreviewSizedOutputBuffers: false,
+  });
+  const runtime = createWorkletRuntimeForThread(output.thread);
+  const settings = createSynchronizable<FrameSettings>({
+    maxInferencesPerSec: 0,
+    mirrorMode: 'auto',
+  });
+  const poses = createSignal<PoseFrame>();
+  const faults = createSignal();
+  let loading: Promise<void> | undefined;
+
+  async function start() {
+    const models = await loadModels();
+    const options = { models, settings, onPose: poses.emit, onFault: faults.emit };
+    scheduleOnRuntime(runtime, () => {
+      'worklet';
+      output.setOnFrameCallback(createFrameCallback(options));
+    });
+  }
+
+  return {
+    output,
+    load: () =>
+      (loading ??= start().catch((error: unknown) => {
+        loading = undefined;
+        throw error;
+      })),
+    configure: (next) => settings.setBlocking(next),
+    onFrame: poses.subscribe,
+    onFault: faults.subscribe,
+  };
+}

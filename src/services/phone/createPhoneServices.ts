@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import { trigger } from 'react-native-haptic-feedback';
+import type { Services } from '../services';
+import { createCamera } from './createCamera';
+import { createSpeech } from './createSpeech';
+import { now } from './now';
+import { onForegroundChange } from './onForegroundChange';
+import { playChime } from './playChime';
+
+export function createPhoneServices(): Services {
+  return {
+    voice: { ...createSpeech(), chime: playChime },
+    camera: createCamera(),
+    storage: AsyncStorage,
+    now,
+    lightTap: () => trigger('impactLight'),
+    keepAwake: () => {
+      activateKeepAwake();
+      return deactivateKeepAwake;
+    },
+    onForegroundChange,
+  };
+}
