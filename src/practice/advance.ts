@@ -1,0 +1,128 @@
+import type { PoseFrame } from '../vision/poseFrame';
+import * as moves from './moves';
+import { expire, hasBeen, observe } from './sight';
+import { speakNext } from './speakNext';
+import { endLine } from './speech';
+import {
+  currentStep,
+  isLive,
+  isWatching,
+  msInState,
+  msLeftToHold,
+  type Control,
+  type Practice,
+  type PracticeEvent,
+  type PracticeState,
+} from './state';
+import {
+  CAMERA_STALL_MS,
+  CAMERA_START_MS,
+  COUNT_IN_MS,
+  FRAMED_MS,
+  MAX_FRAME_GAP_MS,
+  STEADY_MS,
+} from './timing';
+
+type Move = (practice: Practice) => void;
+
+const CONTROLS: Record<Control, { when: (state: PracticeState) => boolean; move: Move }> =
+  {
+    start: { when: (state) => state === 'idle', move: moves.startCamera },
+    resume: { when: (state) => state === 'paused', move: moves.startCamera },
+    pause: { when: isWatching, move: moves.pause },
+    skip: { when: isLive, move: moves.skipPose },
+    previous: { when: isLive, move: moves.repeatPreviousPose },
+    stop: { when: (state) => state !== 'finished', move: moves.stop },
+  };
+
+function checkCamera(practice: Practice): void {
+  const { lastFrame, now } = practice;
+  const stalled = lastFrame
+    ? now - lastFrame.timestampMs >= CAMERA_STALL_MS
+    : msInState(practice) >= CAMERA_START_MS;
+  if (stalled) {
+    moves.pauseForCamera(practice);
+  } else if (lastFrame) {
+    practice.sight = expire(practice.sight, lastFrame.timestampMs, now);
+  }
+}
+
+function takeFrame(practice: Practice, frame: PoseFrame): void {
+  const { attempt, lastFrame, now } = practice;
+  const gapMs = now - (lastFrame?.timestampMs ?? now);
+  const keypoints = practice.sideways
+    ? frame.keypoints.map((point) => ({ ...point, confidence: 0 }))
+    : frame.keypoints;
+  practice.lastFrame = { ...frame, keypoints, timestampMs: now };
+  practice.sight = observe(
+    practice.sight,
+    currentStep(practice).pose,
+    practice.lastFrame,
+  );
+
+  const { judgement } = practice.sight;
+  if (
+    practice.state === 'holding' &&
+    attempt &&
+    judgement?.matched &&
+    gapMs <= MAX_FRAME_GAP_MS
+  ) {
+    practice.attempt = {
+      ...attempt,
+      heldMs: attempt.heldMs + gapMs,
+      heldFrames: attempt.heldFrames + 1,
+      precisionSum: attempt.precisionSum + judgement.precision,
+    };
+  }
+}
+
+/** The move that time and the body call for, as against one that a button asks for. */
+function dueMove(practice: Practice): Move | null {
+  const { sight, now } = practice;
+  switch (practice.state) {
+    case 'framing':
+      return hasBeen(sight.seen, true, FRAMED_MS, now) ? moves.beginCountIn : null;
+    case 'countIn':
+      if (hasBeen(sight.seen, false, STEADY_MS, now)) {
+        return moves.beginFraming;
+      }
+      return msInState(practice) >= COUNT_IN_MS ? moves.beginPose : null;
+    case 'transition':
+      return msInState(practice) >= practice.plan.transitionSec * 1000
+        ? moves.beginPose
+        : null;
+    case 'seeking':
+      return hasBeen(sight.matched, true, STEADY_MS, now) ? moves.beginHold : null;
+    case 'holding':
+      if (msLeftToHold(practice) <= 0) {
+        return moves.completePose;
+      }
+      return hasBeen(sight.matched, false, STEADY_MS, now) ? moves.loseHold : null;
+    default:
+      return null;
+  }
+}
+
+/** The practice after one event at time `now`. `before` is left as it was. */
+export function advance(before: Practice, event: PracticeEvent, now: number): Practice {
+  const practice: Practice = { ...before, now, effects: [] };
+  if (isWatching(practice.state)) {
+    checkCamera(practice);
+  }
+
+  if (event.type === 'frame') {
+    if (isWatching(practice.state)) {
+      takeFrame(practice, event.frame);
+    }
+  } else if (event.type === 'turned') {
+    practice.sideways = event.sideways;
+  } else if (event.type === 'lineEnded') {
+    endLine(practice, event.lineId, event.aloud);
+  } else if (event.type !== 'tick' && CONTROLS[event.type].when(practice.state)) {
+    CONTROLS[event.type].move(practice);
+  }
+
+  dueMove(practice)?.(practice);
+  speakNext(practice);
+  return practice;
+}
