@@ -50,7 +50,8 @@ module.exports = {
   ignorePatterns: ['out/', 'android/', 'ios/', '!.*.js'],
   env: { es2022: true },
   rules: {
-    'no-void': ['error', { allowAsStatement: true }],
+    // `void` marks a promise that is deliberately not awaited.
+    'no-void': 'off',
     // Metro finds assets by require().
     '@typescript-eslint/no-require-imports': 'off',
   },

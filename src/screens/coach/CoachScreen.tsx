@@ -1,0 +1,100 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import type { StackProps } from '../../navigation/routes';
+import { isLive, type Control } from '../../practice/state';
+import type { CameraFault } from '../../services/camera';
+import { useServices } from '../../services/services';
+import { PaletteContext, palettes, space } from '../../theme';
+import { Interlude } from './Interlude';
+import { LivePanel } from './LivePanel';
+import { Picture } from './Picture';
+import { SetupPanel } from './SetupPanel';
+import { useCameraAccess } from './useCameraAccess';
+import { useCoach } from './useCoach';
+import { useFinish } from './useFinish';
+import { usePanelLayout } from './usePanelLayout';
+
+/** Camera setup and Live practice: two panels that take turns beside one picture. */
+export function CoachScreen(props: StackProps<'Coach'>) {
+  const { camera } = useServices();
+  const { problem, isReady, retry, reportFault } = useCameraAccess();
+  const { coach, display } = useCoach(props.route.params.items, isReady);
+  const { flexDirection, panel, contentWidth } = usePanelLayout();
+  const [askingToStop, setAskingToStop] = useState(false);
+  const { state, hasBegun } = display;
+
+  const press = (control: Control) => coach.send({ type: control });
+  const stopping = {
+    stopLabel: hasBegun ? 'Stop' : 'Cancel',
+    onStop: () => press('stop'),
+  };
+  const onFault = useCallback(
+    (fault: CameraFault) => {
+      coach.send({ type: 'pause' });
+      void reportFault(fault);
+    },
+    [coach, reportFault],
+  );
+
+  usePreventRemove(hasBegun && state !== 'finished', () => {
+    press('pause');
+    setAskingToStop(true);
+  });
+  useFinish(coach, display, props);
+
+  function besidePicture() {
+    if (state === 'finished') {
+      return null;
+    }
+    if (problem) {
+      const mend = problem === 'permission' ? camera.permission.openSettings : retry;
+      return <Interlude reason={problem} onAction={mend} {...stopping} />;
+    }
+    if (state === 'paused') {
+      const reason = display.cameraStalled ? 'stalled' : 'paused';
+      return <Interlude reason={reason} onAction={() => press('resume')} {...stopping} />;
+    }
+    return (
+      <View style={[styles.panel, panel]} testID="panel">
+        {isLive(state) ? (
+          <LivePanel display={display} width={contentWidth} onControl={press} />
+        ) : (
+          <SetupPanel display={display} {...stopping} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <PaletteContext value={palettes.dark}>
+        <StatusBar barStyle="light-content" />
+        <SafeAreaView style={[styles.screen, { flexDirection }]}>
+          <View style={styles.picture}>
+            {isReady && state !== 'finished' && (
+              <Picture coach={coach} display={display} onFault={onFault} />
+            )}
+          </View>
+          {besidePicture()}
+        </SafeAreaView>
+      </PaletteContext>
+      <ConfirmDialog
+        visible={askingToStop}
+        title="Stop this practice?"
+        body="What you have done so far goes into your history."
+        confirmLabel="Stop practice"
+        onConfirm={stopping.onStop}
+        onCancel={() => setAskingToStop(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palettes.dark.page },
+  picture: { flex: 1 },
+  panel: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+});

@@ -1,0 +1,61 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Coach } from '../../practice/createCoach';
+import type { Display } from '../../practice/display';
+import { isLive, isWatching } from '../../practice/state';
+import type { CameraFault } from '../../services/camera';
+import { useServices } from '../../services/services';
+import { useAppSelector } from '../../store/hooks';
+import { fitPicture } from './fitPicture';
+import { FramingGuide } from './FramingGuide';
+import { OutOfViewBanner } from './OutOfViewBanner';
+import { Skeleton } from './Skeleton';
+
+interface Props {
+  coach: Coach;
+  display: Display;
+  onFault: (fault: CameraFault) => void;
+}
+
+/** The whole camera frame, and what is drawn over it. */
+export function Picture({ coach, display, onFault }: Props) {
+  const { camera } = useServices();
+  const { cameraFacing, overlayOn } = useAppSelector((state) => state.settings);
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const onSidewaysChange = useCallback(
+    (sideways: boolean) => coach.send({ type: 'turned', sideways }),
+    [coach],
+  );
+  const picture =
+    display.frameAspect === null ? null : fitPicture(room, display.frameAspect);
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.room]}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <camera.View
+          active={isWatching(display.state)}
+          facing={cameraFacing}
+          maxInferencesPerSec={display.inferencesPerSec}
+          onFault={onFault}
+          onSidewaysChange={onSidewaysChange}
+        />
+      </View>
+      {picture && (
+        <View style={picture} testID="picture">
+          {overlayOn && (
+            <Skeleton coach={coach} {...picture} mirrored={cameraFacing === 'front'} />
+          )}
+          {!isLive(display.state) && <FramingGuide count={display.startsInSec} />}
+        </View>
+      )}
+      {display.outOfView && <OutOfViewBanner />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { alignItems: 'center', justifyContent: 'center' },
+});
