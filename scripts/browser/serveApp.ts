@@ -1,0 +1,30 @@
+import type { AddressInfo } from 'node:net';
+import webpack, { type Configuration } from 'webpack';
+import WebpackDevServer from 'webpack-dev-server';
+import configure from '../../dev/webpack.config';
+
+/** Serves what `npm run dev` serves, on a free loopback port and with no live reload. */
+export async function serveApp(mode: 'development' | 'production' = 'development') {
+  const config = configure({}, { mode }) as Configuration;
+  const compiler = webpack({ ...config, infrastructureLogging: { level: 'error' } });
+  const compiled = new Promise<webpack.Stats>((resolve) =>
+    compiler.hooks.done.tap('serveApp', resolve),
+  );
+  const server = new WebpackDevServer(
+    { ...config.devServer, port: 0, client: false, webSocketServer: false },
+    compiler,
+  );
+  await server.start();
+
+  async function stop() {
+    await server.stop();
+    await new Promise((resolve) => compiler.close(resolve));
+  }
+
+  if ((await compiled).hasErrors()) {
+    await stop();
+    throw new Error('The browser build failed: see the errors above');
+  }
+  const { port } = server.server?.address() as AddressInfo;
+  return { url: `http://127.0.0.1:${port}/`, stop };
+}
