@@ -12,7 +12,7 @@ export function createCamera(): Camera {
     permission: {
       isGranted: async () => VisionCamera.cameraPermissionStatus === 'authorized',
       // The status can't stand in for this answer: it misses a first refusal on Android.
-      request: () => VisionCamera.requestCameraPermission(),
+      request: () => VisionCamera.requestCameraPermission().catch(() => false),
       openSettings: () => Linking.openSettings(),
     },
   };
