@@ -1,5 +1,5 @@
 import type { Browser, BrowserContextOptions } from 'playwright-core';
-import { speakingMs } from '../transcript/speakingMs';
+import { speakingMs } from '../../dev/speakingMs';
 
 /** As text, so that no compiler's helpers end up in what the page has to run. */
 const HAND_IN_RECORDING_VOICE = `window.standIns = {

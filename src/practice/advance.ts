@@ -78,12 +78,12 @@ function takeFrame(practice: Practice, frame: PoseFrame): void {
 
 /** The move that time and the body call for, as against one that a button asks for. */
 function dueMove(practice: Practice): Move | null {
-  const { sight, now } = practice;
+  const { sight } = practice;
   switch (practice.state) {
     case 'framing':
-      return hasBeen(sight.seen, true, FRAMED_MS, now) ? moves.beginCountIn : null;
+      return hasBeen(sight.seen, true, FRAMED_MS) ? moves.beginCountIn : null;
     case 'countIn':
-      if (hasBeen(sight.seen, false, STEADY_MS, now)) {
+      if (hasBeen(sight.seen, false, STEADY_MS)) {
         return moves.beginFraming;
       }
       return msInState(practice) >= COUNT_IN_MS ? moves.beginPose : null;
@@ -92,12 +92,12 @@ function dueMove(practice: Practice): Move | null {
         ? moves.beginPose
         : null;
     case 'seeking':
-      return hasBeen(sight.matched, true, STEADY_MS, now) ? moves.beginHold : null;
+      return hasBeen(sight.matched, true, STEADY_MS) ? moves.beginHold : null;
     case 'holding':
       if (msLeftToHold(practice) <= 0) {
         return moves.completePose;
       }
-      return hasBeen(sight.matched, false, STEADY_MS, now) ? moves.loseHold : null;
+      return hasBeen(sight.matched, false, STEADY_MS) ? moves.loseHold : null;
     default:
       return null;
   }

@@ -8,9 +8,11 @@ const DIM_CONFIDENCE = 0.3;
 /** Long enough to outvote a 300 ms jump to a passer-by. */
 const VOTE_MS = 800;
 
+/** It lasts as long as frames bear it out, however much time has passed since. */
 interface Streak {
   value: boolean;
   since: number;
+  until: number;
 }
 
 /** What the camera has shown of the current pose, and for how long. */
@@ -25,14 +27,17 @@ export interface Sight {
   recentCorrections: { text: string; at: number }[];
 }
 
-const extend = (streak: Streak, value: boolean, now: number): Streak =>
-  streak.value === value ? streak : { value, since: now };
+const extend = (streak: Streak, value: boolean, now: number): Streak => ({
+  value,
+  since: streak.value === value ? streak.since : now,
+  until: now,
+});
 
-export const hasBeen = (streak: Streak, value: boolean, forMs: number, now: number) =>
-  streak.value === value && now - streak.since >= forMs;
+export const hasBeen = (streak: Streak, value: boolean, forMs: number) =>
+  streak.value === value && streak.until - streak.since >= forMs;
 
 export function freshSight(now: number): Sight {
-  const notYet = { value: false, since: now };
+  const notYet = { value: false, since: now, until: now };
   return {
     judgement: null,
     matched: notYet,
@@ -52,7 +57,7 @@ export function observe(sight: Sight, pose: PoseDefinition, frame: PoseFrame): S
   const seen = extend(sight.seen, judgement.unseen.length === 0, now);
 
   let { lostAt } = sight;
-  if (hasBeen(seen, true, STEADY_MS, now)) {
+  if (hasBeen(seen, true, STEADY_MS)) {
     lostAt = null;
   } else if (!seen.value && now - seen.since > OUT_OF_VIEW_MS) {
     lostAt ??= now;
@@ -77,14 +82,16 @@ export function observe(sight: Sight, pose: PoseDefinition, frame: PoseFrame): S
 
 /** Once frames stop, nothing that the last one showed is taken to be still true. */
 export function expire(sight: Sight, frameAt: number, now: number): Sight {
-  return sight.judgement && now - frameAt > MAX_FRAME_GAP_MS
-    ? {
-        ...sight,
-        judgement: null,
-        matched: extend(sight.matched, false, frameAt),
-        seen: extend(sight.seen, false, frameAt),
-      }
-    : sight;
+  if (now - frameAt <= MAX_FRAME_GAP_MS) {
+    return sight;
+  }
+  const broken = (streak: Streak) => ({ ...extend(streak, false, frameAt), until: now });
+  return {
+    ...sight,
+    judgement: null,
+    matched: broken(sight.matched),
+    seen: broken(sight.seen),
+  };
 }
 
 /** The latest frame's correction, unless recent frames outvote it or limbs are hidden. */

@@ -30,12 +30,14 @@ function interruption(practice: Practice): string | null {
   }
   const line = lostLine(practice);
   const newlyLost = sight.lostAt !== null && !wasSaid(practice, line, sight.lostAt);
-  return isLooking(practice) && newlyLost ? line : null;
+  // They should hear about turning the phone before they walk away from it.
+  const hearingOut = isSpeaking(practice) && practice.line.text === LINES.landscape;
+  return isLooking(practice) && newlyLost && !hearingOut ? line : null;
 }
 
 /** Each is said once, and only while it is still true. */
 function remark(practice: Practice): string | null {
-  const { state, stateSince, sight, attempt, now } = practice;
+  const { state, stateSince, sight, attempt } = practice;
   if (state === 'holding') {
     const due =
       currentStep(practice).targetSec >= LONG_HOLD_SEC &&
@@ -49,7 +51,7 @@ function remark(practice: Practice): string | null {
   if (byThePhone && wantsLandscape(practice) && !wasSaid(practice, LINES.landscape)) {
     return LINES.landscape;
   }
-  const dim = isLooking(practice) && hasBeen(sight.dim, true, LOW_LIGHT_MS, now);
+  const dim = isLooking(practice) && hasBeen(sight.dim, true, LOW_LIGHT_MS);
   if (dim && !practice.sideways && !wasSaid(practice, LINES.moreLight)) {
     return LINES.moreLight;
   }
@@ -60,8 +62,8 @@ function remark(practice: Practice): string | null {
 }
 
 function advice(practice: Practice): Correction | null {
-  const { state, sight, now } = practice;
-  const outOfPose = state === 'seeking' && hasBeen(sight.matched, false, STEADY_MS, now);
+  const { state, sight } = practice;
+  const outOfPose = state === 'seeking' && hasBeen(sight.matched, false, STEADY_MS);
   const correction = outOfPose ? trustedCorrection(sight) : null;
   if (correction) {
     return correction;

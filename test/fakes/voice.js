@@ -1,4 +1,4 @@
-import { speakingMs } from '../../scripts/transcript/speakingMs';
+import { speakingMs } from '../../dev/speakingMs';
 
 /** Records its lines in `heard`, and takes as long over each as a real voice would. */
 export function createFakeVoice() {
