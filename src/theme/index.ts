@@ -4,7 +4,15 @@ import { palettes, type Palette } from './palettes';
 
 export { palettes, stage, type Palette } from './palettes';
 
-export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const space = {
+  xs: 4,
+  sm: 8,
+  inset: 12,
+  md: 16,
+  lg: 24,
+  xl: 32,
+  xxl: 48,
+} as const;
 
 export const radius = { small: 10, control: 16, card: 24 } as const;
 
@@ -12,6 +20,7 @@ export const size = {
   target: 48,
   button: 56,
   primary: 64,
+  tile: 56,
   row: 72,
   column: 680,
 } as const;

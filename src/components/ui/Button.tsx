@@ -6,10 +6,11 @@ import { Icon, type IconName } from './Icon';
 const KINDS = {
   primary: { fill: 'primary', ink: 'onPrimary', minHeight: size.primary },
   secondary: { fill: 'tint', ink: 'primary', minHeight: size.button },
+  quiet: { fill: null, ink: 'primary', minHeight: size.target },
   danger: { fill: 'dangerTint', ink: 'danger', minHeight: size.button },
 } satisfies Record<
   string,
-  { fill: keyof Palette; ink: keyof Palette; minHeight: number }
+  { fill: keyof Palette | null; ink: keyof Palette; minHeight: number }
 >;
 
 interface Props {
@@ -32,12 +33,17 @@ export function Button({ label, onPress, kind = 'primary', icon, disabled }: Pro
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
-        { minHeight, backgroundColor: palette[fill] },
+        { minHeight },
+        fill && { backgroundColor: palette[fill] },
         pressed && styles.pressed,
       ]}
     >
       {icon && <Icon name={icon} color={palette[ink]} />}
-      <AppText variant="button" tone={ink} style={styles.label}>
+      <AppText
+        variant={kind === 'primary' ? 'button' : 'strong'}
+        tone={ink}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Pressable>
@@ -55,5 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   label: { flexShrink: 1, textAlign: 'center' },
-  pressed: { opacity: 0.75 },
+  pressed: { opacity: 0.65 },
 });

@@ -1,41 +1,32 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { size, space, usePalette } from '../../theme';
-import { AppText } from './AppText';
+import { StyleSheet } from 'react-native';
+import Animated, { type AnimatedRef } from 'react-native-reanimated';
+import { space } from '../../theme';
+import { Page, scrollerProps, type PageProps } from './Page';
+import { Title } from './Title';
 
-interface Props {
+interface Props extends PageProps {
   title?: string;
-  /** Pinned below the scrolling content. */
-  footer?: ReactNode;
+  subtitle?: string;
+  scrollRef?: AnimatedRef<Animated.ScrollView>;
   children: ReactNode;
 }
 
-export function Screen({ title, footer, children }: Props) {
-  const palette = usePalette();
+export function Screen({ title, subtitle, scrollRef, children, ...page }: Props) {
   return (
-    <SafeAreaView style={[styles.page, { backgroundColor: palette.page }]}>
-      <ScrollView contentContainerStyle={[styles.column, styles.content]}>
-        {title !== undefined && (
-          <AppText variant="title" role="heading">
-            {title}
-          </AppText>
-        )}
+    <Page {...page}>
+      <Animated.ScrollView
+        {...scrollerProps}
+        ref={scrollRef}
+        contentContainerStyle={[scrollerProps.contentContainerStyle, styles.content]}
+      >
+        {title !== undefined && <Title title={title} subtitle={subtitle} />}
         {children}
-      </ScrollView>
-      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-    </SafeAreaView>
+      </Animated.ScrollView>
+    </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1 },
-  column: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    padding: space.md,
-  },
-  content: { flexGrow: 1, gap: space.md },
-  footer: { gap: space.sm },
+  content: { gap: space.md },
 });

@@ -13,6 +13,15 @@ export interface Session {
   updatedAt: string;
 }
 
+export const newItem = (poseId: string): SessionItem => ({
+  poseId,
+  durationOverrideSec: null,
+  enabled: true,
+});
+
+export const enabledItems = (session: Session): SessionItem[] =>
+  session.items.filter((item) => item.enabled);
+
 const initialState: Session[] = [];
 
 export const sessionsSlice = createSlice({

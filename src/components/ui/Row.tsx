@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type AccessibilityProps } from 'react-native';
+import { List } from 'react-native-paper';
+import { radius, size, space, usePalette } from '../../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface Props extends AccessibilityProps {
+  title: string;
+  onPress: () => void;
+  disabled?: boolean;
+  leading?: ReactNode;
+  /** A chevron unless given. */
+  trailing?: ReactNode;
+  /** Goes under the title. */
+  children?: ReactNode;
+}
+
+export function Row({ title, leading, trailing, children, ...pressable }: Props) {
+  const palette = usePalette();
+  const renderWords = () => (
+    <>
+      <AppText variant="strong" tone={pressable.disabled ? 'softInk' : 'ink'}>
+        {title}
+      </AppText>
+      {children}
+    </>
+  );
+  const renderTrailing = () =>
+    trailing === undefined ? (
+      <Icon name="forward" color={palette.outline} size={20} />
+    ) : (
+      trailing
+    );
+  return (
+    <List.Item
+      {...pressable}
+      role="button"
+      borderless
+      title={renderWords}
+      left={() => leading}
+      right={renderTrailing}
+      style={[styles.row, { backgroundColor: palette.card }]}
+      containerStyle={styles.parts}
+      contentStyle={styles.words}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.row,
+    justifyContent: 'center',
+    borderRadius: radius.card,
+    paddingVertical: space.inset,
+    paddingLeft: space.inset,
+    paddingRight: space.inset,
+  },
+  parts: { alignItems: 'center', gap: space.inset, marginVertical: 0 },
+  words: { flex: 1, paddingLeft: 0 },
+});

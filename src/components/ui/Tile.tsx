@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PoseDefinition } from '../../poses/definition';
+import { radius, size, space, usePalette } from '../../theme';
+import { PoseFigure } from '../figure/PoseFigure';
+import { Icon, type IconName } from './Icon';
+
+export function Tile({
+  side = size.tile,
+  children,
+}: {
+  side?: number;
+  children: ReactNode;
+}) {
+  const palette = usePalette();
+  return (
+    <View
+      style={[
+        styles.tile,
+        { minWidth: side, minHeight: side, backgroundColor: palette.tint },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function PoseTile({
+  pose,
+  side = size.tile,
+}: {
+  pose: PoseDefinition;
+  side?: number;
+}) {
+  const palette = usePalette();
+  return (
+    <Tile side={side}>
+      <PoseFigure pose={pose} size={side - space.sm} color={palette.primary} />
+    </Tile>
+  );
+}
+
+export function IconTile({ icon }: { icon: IconName }) {
+  const palette = usePalette();
+  return (
+    <Tile side={size.target}>
+      <Icon name={icon} color={palette.primary} />
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+});

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../theme';
+import { AppText } from './AppText';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+}
+
+export function Title({ title, subtitle, action }: Props) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.words}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        {subtitle !== undefined && <AppText tone="softInk">{subtitle}</AppText>}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+  },
+  words: { flex: 1, gap: space.xs, paddingLeft: space.xs },
+});

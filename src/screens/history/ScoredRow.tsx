@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { CircularProgress } from 'react-native-circular-progress';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { size, space, usePalette } from '../../theme';
+
+interface Props extends AccessibilityProps {
+  leading: ReactNode;
+  title: string;
+  caption: string;
+  score: number | null;
+  /** Read by screen readers in place of the title. */
+  spokenTitle?: string;
+}
+
+/** A practice in History, or a pose in Summary. */
+export function ScoredRow({
+  leading,
+  title,
+  spokenTitle = title,
+  caption,
+  score,
+  ...accessibility
+}: Props) {
+  const palette = usePalette();
+  const spokenScore = score === null ? 'no score' : `score ${score}`;
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={`${spokenTitle}, ${caption}, ${spokenScore}`}
+      style={styles.row}
+      {...accessibility}
+    >
+      {leading}
+      <View style={styles.words}>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="caption" tone="softInk">
+          {caption}
+        </AppText>
+      </View>
+      <View style={styles.score}>
+        <CircularProgress
+          size={size.tile}
+          width={4}
+          rotation={0}
+          lineCap="round"
+          fill={score ?? 0}
+          tintColor={palette.primary}
+          backgroundColor={palette.tint}
+          style={StyleSheet.absoluteFill}
+        />
+        <AppText variant="label">{score ?? '–'}</AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.inset,
+    padding: space.inset,
+  },
+  words: { flex: 1 },
+  score: {
+    width: size.tile,
+    height: size.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { Button } from '../../components/ui/Button';
+import { Frieze } from '../../components/ui/Frieze';
+import { Points } from '../../components/ui/Points';
+import { Screen } from '../../components/ui/Screen';
+import { Title } from '../../components/ui/Title';
+import { SAFETY_NOTICE } from '../../legal/safety';
+import type { StackProps } from '../../navigation/routes';
+import { useAppDispatch } from '../../store/hooks';
+import { settingsChanged } from '../../store/slices/settings';
+import { TickBox } from './TickBox';
+
+export function SafetyScreen({
+  navigation,
+  route,
+}: StackProps<'FirstLaunch' | 'Safety'>) {
+  const dispatch = useAppDispatch();
+  const rereading = route.name === 'Safety';
+  const [ticked, setTicked] = useState(rereading);
+
+  const accept = () => {
+    // On first launch this alone replaces the notice with the tabs.
+    dispatch(settingsChanged({ safetyAcceptedAt: new Date().toISOString() }));
+    if (rereading) {
+      navigation.popTo('Tabs', { screen: 'Practice' });
+    }
+  };
+
+  return (
+    <Screen
+      onBack={rereading ? navigation.goBack : undefined}
+      footer={<Button label="Continue" disabled={!ticked} onPress={accept} />}
+    >
+      {!rereading && (
+        <Frieze poseIds={['warrior-2-left', 'tree-left', 'triangle-right']} />
+      )}
+      <Title title="Safety notice" subtitle="Before you practise with Plumbline" />
+      <Points points={SAFETY_NOTICE} />
+      <TickBox
+        label="I understand and accept responsibility."
+        ticked={ticked}
+        onChange={setTicked}
+      />
+    </Screen>
+  );
+}
