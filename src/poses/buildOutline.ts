@@ -19,13 +19,13 @@ export interface Figure {
 
 /** As shares of the outline's square, which a body at full stretch just fits. */
 const BONE = {
-  trunk: 0.27,
+  trunk: 0.26,
   neck: 0.11,
   face: 0.04,
-  upperArm: 0.155,
-  forearm: 0.145,
-  thigh: 0.215,
-  shin: 0.215,
+  upperArm: 0.145,
+  forearm: 0.135,
+  thigh: 0.225,
+  shin: 0.225,
 };
 
 /** From the midline to each of a pair. Side-on, the far half only just shows. */

@@ -14,11 +14,19 @@ interface WrittenRule {
   advice: Advice;
 }
 
-type Derived = 'spokenName' | 'side' | 'requiredKeypoints' | 'rules' | 'cues' | 'outline';
+type Derived =
+  | 'spokenName'
+  | 'side'
+  | 'requiredKeypoints'
+  | 'rules'
+  | 'rulesIfSeen'
+  | 'cues'
+  | 'outline';
 
 interface WrittenPose extends Omit<PoseDefinition, Derived> {
   spokenName?: string;
   rules: WrittenRule[];
+  rulesIfSeen?: WrittenRule[];
   figure: Figure;
 }
 
@@ -51,12 +59,14 @@ function variantOf({ figure, ...pose }: WrittenPose, side: Side | null): PoseDef
     return id;
   };
 
-  const rules = pose.rules.map(({ angle, advice, ...range }): AngleRule => ({
+  const toRule = ({ angle, advice, ...range }: WrittenRule): AngleRule => ({
     ...(mirrored ? mirrorAngle(angle) : angle),
     ...range,
     cueId: addCue(advice.under ?? advice.over),
     ...(advice.under && advice.over && { overCueId: addCue(advice.over) }),
-  }));
+  });
+  const rules = pose.rules.map(toRule);
+  const rulesIfSeen = pose.rulesIfSeen?.map(toRule) ?? [];
   const outline = buildOutline(figure, pose.view);
 
   return {
@@ -69,6 +79,7 @@ function variantOf({ figure, ...pose }: WrittenPose, side: Side | null): PoseDef
       rules.some(({ from, joint, to }) => [from, joint, to].includes(name)),
     ),
     rules,
+    rulesIfSeen,
     cues: Array.from(cues, ([id, text]) => ({ id, text })),
     outline: mirrored
       ? KEYPOINT_NAMES.map((name) => pointOf(outline, TWIN[name])).map(({ x, y }) => ({

@@ -52,6 +52,8 @@ export interface PoseDefinition {
   idealDurationSec: number;
   requiredKeypoints: KeypointName[];
   rules: AngleRule[];
+  /** For a limb that good form can hide. Each joins `rules` while its keypoints are seen. */
+  rulesIfSeen: AngleRule[];
   cues: Cue[];
   /** The 17 keypoints as a camera sees them, unmirrored, within a unit square. */
   outline: Point[];

@@ -28,7 +28,7 @@ export function fitRules(pose: PoseDefinition, frame: PoseFrame, reading: Readin
   const isSeen = (name: KeypointName | 'plumb') =>
     name === 'plumb' || pointOf(body, name).confidence >= SEEN_CONFIDENCE;
 
-  const checks = pose.rules
+  const checks = [...pose.rules, ...pose.rulesIfSeen]
     .filter(({ from, joint, to }) => isSeen(from) && isSeen(joint) && isSeen(to))
     .map((rule) => {
       const errorDeg = measureAngle(body, rule) - rule.targetDeg;

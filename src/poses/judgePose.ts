@@ -33,7 +33,9 @@ export function judgePose(
     matched,
     // On the way into a pose, a limb behind its twin is no reason to move the phone.
     unseen: worst ? unseen.filter((name) => !isBehindTwin(frame, name)) : unseen,
-    precision: checks.filter(({ strain }) => strain <= 0.5).length / pose.rules.length,
+    precision:
+      checks.filter(({ strain }) => strain <= 0.5).length /
+      Math.max(checks.length, pose.rules.length),
     correction: worst ? correctionFor(pose, frame, worst) : null,
     joints,
     reading,

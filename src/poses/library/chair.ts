@@ -1,4 +1,4 @@
-import { arm, knee, trunk } from '../angles';
+import { kneeToAnkle, kneeToHip, reach, stance, trunk } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const chair = definePose({
@@ -12,25 +12,25 @@ export const chair = definePose({
   idealDurationSec: 30,
   wayIn: 'Bend your knees, sit your hips back and reach your arms up.',
   rules: [
-    rule(knee('left'), 115, 30, {
-      under: 'Lift your hips a little',
-      over: 'Bend your knees more',
+    rule(kneeToHip('left'), 56, 30, {
+      under: 'Bend your knees and sit back',
+      over: 'Lift your hips a little',
     }),
-    rule(trunk('left'), 32, 22, {
+    rule(kneeToAnkle('left'), 159, 23, { under: 'Shift weight to your heels' }),
+    rule(trunk('left'), 30, 26, {
       under: 'Lean forward a little',
       over: 'Lift your chest',
     }),
-    rule(arm('left'), 35, 30, {
-      under: 'Reach forward a little',
-      over: 'Reach your arms higher',
-    }),
+    // Arms straight ahead count too.
+    rule(reach('left'), 20, 30, { over: 'Reach your arms higher' }),
   ],
+  rulesIfSeen: [rule(stance('left'), 5, 30, { over: 'Bring your feet side by side' })],
   figure: {
     trunk: 32,
-    head: 25,
-    leftArm: [30, 28],
-    rightArm: [38, 36],
+    head: 24,
+    leftArm: [44, 40],
+    rightArm: [54, 50],
     leftLeg: [118, -152],
-    rightLeg: [116, -154],
+    rightLeg: [112, -158],
   },
 });

@@ -1,4 +1,4 @@
-import { elbow, hip, knee, trunk } from '../angles';
+import { ankleToHip, elbow, knee, shoulder, trunk } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const downwardDog = definePose({
@@ -12,23 +12,25 @@ export const downwardDog = definePose({
   idealDurationSec: 30,
   wayIn: 'From hands and knees, tuck your toes and lift your hips up and back.',
   rules: [
-    rule(hip('left'), 80, 28, {
+    rule(trunk('left'), 138, 22, {
+      under: 'Hands down, hips up high',
+      over: 'Walk your hands forward',
+    }),
+    rule(ankleToHip('left'), 34, 21, {
       under: 'Walk your feet back',
       over: 'Lift your hips up and back',
     }),
-    rule(trunk('left'), 135, 22, {
-      under: 'Press your chest back',
-      over: 'Walk your hands forward',
-    }),
-    rule(knee('left'), 172, 30, { under: 'Lengthen your legs' }),
+    rule(shoulder('left'), 171, 30, { under: 'Press your chest back' }),
     rule(elbow('left'), 170, 28, { under: 'Straighten your arms' }),
+    // Soft knees are good form.
+    rule(knee('left'), 167, 30, { under: 'Lengthen your legs' }),
   ],
   figure: {
-    trunk: 130,
-    head: 150,
-    leftArm: [128, 128],
-    rightArm: [128, 128],
-    leftLeg: [-146, -146],
-    rightLeg: [-146, -146],
+    trunk: 132,
+    head: 160,
+    leftArm: [126, 126],
+    rightArm: [122, 122],
+    leftLeg: [-139, -139],
+    rightLeg: [-143, -143],
   },
 });

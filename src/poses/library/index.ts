@@ -1,19 +1,55 @@
 import type { LibraryEntry, PoseDefinition } from '../definition';
+import { boat } from './boat';
+import { bridge } from './bridge';
 import { chair } from './chair';
+import { child } from './child';
+import { cobra } from './cobra';
+import { dancer } from './dancer';
 import { downwardDog } from './downwardDog';
+import { extendedSideAngle } from './extendedSideAngle';
 import { forearmPlank } from './forearmPlank';
+import { goddess } from './goddess';
+import { halfMoon } from './halfMoon';
+import { lowLunge } from './lowLunge';
 import { mountain } from './mountain';
+import { plank } from './plank';
+import { reverseWarrior } from './reverseWarrior';
+import { sidePlank } from './sidePlank';
+import { staff } from './staff';
+import { standingForwardFold } from './standingForwardFold';
 import { tree } from './tree';
+import { triangle } from './triangle';
+import { upwardSalute } from './upwardSalute';
+import { warrior1 } from './warrior1';
 import { warrior2 } from './warrior2';
+import { warrior3 } from './warrior3';
 
 /** In the order of a class: standing poses, balances, then down to the floor. */
 export const LIBRARY: LibraryEntry[] = [
   mountain,
+  upwardSalute,
+  standingForwardFold,
   chair,
-  tree,
+  goddess,
+  warrior1,
   warrior2,
+  reverseWarrior,
+  extendedSideAngle,
+  triangle,
+  tree,
+  warrior3,
+  halfMoon,
+  dancer,
+  lowLunge,
   downwardDog,
+  plank,
   forearmPlank,
+  sidePlank,
+  cobra,
+  bridge,
+  boat,
+  staff,
+  child,
 ];
 
 export const POSES: PoseDefinition[] = LIBRARY.flatMap((entry) => entry.variants);

@@ -1,4 +1,4 @@
-import { arm, knee, leg, trunk } from '../angles';
+import { ankleToHip, arm, knee, trunk } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const mountain = definePose({
@@ -6,25 +6,29 @@ export const mountain = definePose({
   name: 'Mountain',
   sanskritName: 'Tadasana',
   view: 'front',
-  halves: 'named',
+  halves: 'nearer',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Stand tall with your feet under your hips and your arms by your sides.',
+  wayIn: 'Stand tall, feet under your hips, arms by your sides.',
   rules: [
-    rule(trunk('left'), 5, 12, { over: 'Stand tall' }),
-    rule(knee('left'), 175, 15, { under: 'Straighten your left leg' }),
-    rule(knee('right'), 175, 15, { under: 'Straighten your right leg' }),
-    rule(leg('left'), 178, 10, { under: 'Bring your feet closer' }),
-    rule(arm('left'), 170, 25, { under: 'Lower your left arm' }),
-    rule(arm('right'), 170, 25, { under: 'Lower your right arm' }),
+    rule(trunk('left'), 6, 14, { over: 'Stand tall' }),
+    rule(knee('left'), 176, 18, { under: 'Straighten your legs' }),
+    rule(ankleToHip('left'), 2, 12, { over: 'Bring your feet under you' }),
+    rule(arm('left'), 168, 22, { under: 'Rest your arms by your sides' }),
+  ],
+  rulesIfSeen: [
+    rule(trunk('right'), 6, 14, { over: 'Stand tall' }),
+    rule(knee('right'), 176, 18, { under: 'Straighten your legs' }),
+    rule(ankleToHip('right'), 2, 12, { over: 'Bring your feet under you' }),
+    rule(arm('right'), 168, 22, { under: 'Rest your arms by your sides' }),
   ],
   figure: {
     trunk: 0,
     head: 0,
-    leftArm: [-168, -170],
-    rightArm: [168, 170],
-    leftLeg: [180, 180],
-    rightLeg: [180, 180],
+    leftArm: [-166, -163],
+    rightArm: [166, 163],
+    leftLeg: [178, 179],
+    rightLeg: [-178, -179],
   },
 });

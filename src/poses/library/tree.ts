@@ -1,4 +1,4 @@
-import { knee, thigh, trunk } from '../angles';
+import { ankleToHip, knee, kneeToHip, trunk } from '../angles';
 import { defineOneSidedPose, rule } from '../definePose';
 
 export const tree = defineOneSidedPose({
@@ -12,20 +12,26 @@ export const tree = defineOneSidedPose({
   idealDurationSec: 30,
   wayIn: 'Stand on your left leg. Rest your right foot on your calf or thigh.',
   rules: [
-    rule(trunk('left'), 5, 15, { over: 'Stand tall' }),
-    rule(knee('left'), 175, 20, { under: 'Straighten your left leg' }),
-    rule(thigh('right'), 128, 28, {
-      under: 'Lower your right knee',
-      over: 'Open your right knee out',
+    rule(knee('left'), 176, 20, { under: 'Straighten your left leg' }),
+    rule(ankleToHip('left'), 6, 14, { over: 'Balance over your left foot' }),
+    // Wide enough for a foot at the ankle, on the calf or on the thigh.
+    rule(kneeToHip('right'), 54, 30, {
+      under: 'Right foot up, knee out wide',
+      over: 'Let your right knee drop',
     }),
-    rule(knee('right'), 50, 30, { over: 'Bend your right knee more' }),
+    rule(trunk('left'), 8, 14, { over: 'Stand tall' }),
+    rule(trunk('right'), 4, 14, { over: 'Stand tall' }),
+  ],
+  rulesIfSeen: [
+    // The lifted foot is often lost against the standing leg.
+    rule(ankleToHip('right'), 6, 20, { over: 'Right foot to calf or thigh' }),
   ],
   figure: {
     trunk: 0,
     head: 0,
-    leftArm: [-25, 38],
-    rightArm: [25, -38],
-    leftLeg: [174, 176],
-    rightLeg: [125, -82],
+    leftArm: [-18, 52],
+    rightArm: [18, -52],
+    leftLeg: [175, 176],
+    rightLeg: [122, -84],
   },
 });

@@ -1,4 +1,4 @@
-import { arm, knee, trunk } from '../angles';
+import { arm, elbow, knee, shinToFloor, trunk } from '../angles';
 import { defineOneSidedPose, rule } from '../definePose';
 
 export const warrior2 = defineOneSidedPose({
@@ -11,22 +11,29 @@ export const warrior2 = defineOneSidedPose({
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Step your feet wide. Bend your left knee and reach your arms out level.',
+  wayIn: 'Step wide, left toes out. Bend your left knee and reach your arms out level.',
   rules: [
-    rule(arm('left'), 90, 18, {
-      under: 'Lower your left arm',
-      over: 'Lift your left arm',
-    }),
-    rule(arm('right'), 90, 18, {
-      under: 'Lower your right arm',
-      over: 'Lift your right arm',
-    }),
-    rule(trunk('left'), 5, 15, { over: 'Bring your chest upright' }),
-    rule(knee('left'), 115, 30, {
+    rule(knee('left'), 114, 30, {
       under: 'Bend your left knee less',
       over: 'Bend your left knee more',
     }),
+    rule(shinToFloor('left'), 84, 23, {
+      under: 'Bend your left knee more',
+      over: 'Left knee over your ankle',
+    }),
     rule(knee('right'), 175, 18, { under: 'Straighten your right leg' }),
+    rule(trunk('left'), 7, 14, { over: 'Bring your chest upright' }),
+    rule(trunk('right'), 7, 14, { over: 'Bring your chest upright' }),
+    rule(arm('left'), 88, 19, {
+      under: 'Lower your left arm a bit',
+      over: 'Lift your left arm higher',
+    }),
+    rule(arm('right'), 89, 20, {
+      under: 'Lower your right arm a bit',
+      over: 'Lift your right arm higher',
+    }),
+    rule(elbow('left'), 174, 30, { under: 'Reach your left arm out' }),
+    rule(elbow('right'), 174, 30, { under: 'Reach your right arm out' }),
   ],
   figure: {
     trunk: 0,

@@ -1,0 +1,41 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import sharp from 'sharp';
+import { CANVAS, poseStrokes } from '../../src/components/figure/poseStrokes';
+import type { PoseDefinition } from '../../src/poses/definition';
+import { LIBRARY } from '../../src/poses/library';
+import { palettes } from '../../src/theme/palettes';
+
+const SHEET = path.join(__dirname, '../../out/figures.png');
+const COLUMNS = 6;
+const CELL = { width: 280, height: 240 };
+const LARGE_SIZE = 180;
+const LIST_SIZE = 56;
+const { page, tint, ink, primary } = palettes.light;
+
+function figure(pose: PoseDefinition, x: number, y: number, size: number): string {
+  const paths = poseStrokes(pose).map(
+    ({ d, width, opacity, filled }) =>
+      `<path d="${d}" stroke-width="${width}" opacity="${opacity}" fill="${filled ? primary : 'none'}"/>`,
+  );
+  return `<g transform="translate(${x} ${y}) scale(${size / CANVAS})">
+    <rect x="-4" y="-4" width="${CANVAS + 8}" height="${CANVAS + 8}" rx="16" fill="${tint}"/>
+    <g stroke="${primary}" stroke-linecap="round" stroke-linejoin="round">${paths.join('')}</g>
+  </g>`;
+}
+
+const cells = LIBRARY.map(({ variants: [pose] }, index) => {
+  const x = (index % COLUMNS) * CELL.width + 16;
+  const y = Math.floor(index / COLUMNS) * CELL.height + 16;
+  return `${figure(pose, x, y, LARGE_SIZE)}
+    ${figure(pose, x + LARGE_SIZE + 16, y + LARGE_SIZE - LIST_SIZE, LIST_SIZE)}
+    <text x="${x}" y="${y + LARGE_SIZE + 28}" font-family="sans-serif" font-size="15" fill="${ink}">${pose.name}</text>`;
+});
+const height = Math.ceil(LIBRARY.length / COLUMNS) * CELL.height;
+const sheet = `<svg xmlns="http://www.w3.org/2000/svg" width="${COLUMNS * CELL.width}" height="${height}">${cells.join('')}</svg>`;
+
+mkdirSync(path.dirname(SHEET), { recursive: true });
+void sharp(Buffer.from(sheet))
+  .flatten({ background: page })
+  .toFile(SHEET)
+  .then(() => console.log(`Wrote ${path.relative('.', SHEET)}`));

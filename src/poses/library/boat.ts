@@ -1,0 +1,34 @@
+import { ankleToHip, kneeToHip, trunk } from '../angles';
+import { definePose, rule } from '../definePose';
+
+export const boat = definePose({
+  id: 'boat',
+  name: 'Boat',
+  sanskritName: 'Navasana',
+  view: 'side',
+  halves: 'nearer',
+  onFloor: true,
+  difficulty: 2,
+  idealDurationSec: 20,
+  wayIn:
+    'Sit, lean back and lift your feet. Reach your arms forward. Bent knees are fine.',
+  rules: [
+    rule(trunk('left'), 39, 24, { under: 'Lean back a little', over: 'Lift your chest' }),
+    rule(kneeToHip('left'), 141, 28, {
+      under: 'Lift your knees higher',
+      over: 'Ease your knees away',
+    }),
+    rule(ankleToHip('left'), 126, 28, {
+      under: 'Lift your feet higher',
+      over: 'Lower your feet a little',
+    }),
+  ],
+  figure: {
+    trunk: -38,
+    head: -20,
+    leftArm: [94, 92],
+    rightArm: [86, 84],
+    leftLeg: [48, 48],
+    rightLeg: [42, 42],
+  },
+});
