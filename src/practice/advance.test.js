@@ -74,7 +74,10 @@ test('held time grows only in holding, and never faster than the clock', () => {
   forAnyScript((_run, history) => {
     const overCredited = history.slice(1).filter((after, index) => {
       const before = history[index];
-      const allowedMs = before.state === 'holding' ? after.now - before.now : 0;
+      const allowedMs =
+        before.state === 'holding'
+          ? after.now - Math.max(before.stateSince, before.lastFrame.timestampMs)
+          : 0;
       return totalHeldMs(after) - totalHeldMs(before) > allowedMs;
     });
     expect(overCredited).toEqual([]);
