@@ -5,22 +5,53 @@ export interface Crop extends Point {
   side: number;
   /** Radians clockwise from upright. */
   turn: number;
+  /** True when the model is shown this square's mirror image. */
+  flipped: boolean;
 }
 
-/** The margin that the landmark model was trained with. */
-const SIDE_PER_BODY_RADIUS = 2.5;
+/** Where both models say a body is: inside a circle round the hips, head to `crown`. */
+export interface Placement {
+  hips: Point;
+  crown: Point;
+}
 
-/** The crop that centres the hips and puts `crown`, on the circle round the body, on top. */
-export function cropAroundBody(hips: Point, crown: Point): Crop {
+/** A way to show a body to the landmark model. */
+export interface Framing {
+  /** The crop's side over the diameter of the body's circle. */
+  margin: number;
+  flipped: boolean;
+}
+
+const SLACK = { shiftPerSide: 0.03, growth: 0.08, turnRadians: 0.12 };
+
+/** The crop in which the body stands upright, with its hips in the middle. */
+export function cropAround({ hips, crown }: Placement, framing: Framing): Crop {
   'worklet';
   const dx = crown.x - hips.x;
   const dy = crown.y - hips.y;
   return {
     x: hips.x,
     y: hips.y,
-    side: SIDE_PER_BODY_RADIUS * Math.hypot(dx, dy),
+    side: 2 * Math.hypot(dx, dy) * framing.margin,
     turn: Math.atan2(dx, -dy),
+    flipped: framing.flipped,
   };
+}
+
+/** How far `point` is from the middle of the crop, as a share of its side. */
+export function offCentre(crop: Crop, point: Point): number {
+  'worklet';
+  return Math.hypot(point.x - crop.x, point.y - crop.y) / crop.side;
+}
+
+/** Stays on `current` until the body really moves: a crop that wobbles shakes the joints. */
+export function steadyCrop(current: Crop, wanted: Crop): Crop {
+  'worklet';
+  const isClose =
+    offCentre(current, wanted) < SLACK.shiftPerSide &&
+    Math.abs(wanted.side / current.side - 1) < SLACK.growth &&
+    Math.cos(wanted.turn - current.turn) > Math.cos(SLACK.turnRadians);
+  return isClose ? current : wanted;
 }
 
 /** Where a point of the crop, from 0 to 1 across and down, lies in the picture. */
@@ -28,8 +59,7 @@ export function pointInPicture(crop: Crop, across: number, down: number): Point 
   'worklet';
   const cos = Math.cos(crop.turn) * crop.side;
   const sin = Math.sin(crop.turn) * crop.side;
-  return {
-    x: crop.x + (across - 0.5) * cos - (down - 0.5) * sin,
-    y: crop.y + (across - 0.5) * sin + (down - 0.5) * cos,
-  };
+  const right = crop.flipped ? 0.5 - across : across - 0.5;
+  const below = down - 0.5;
+  return { x: crop.x + right * cos - below * sin, y: crop.y + right * sin + below * cos };
 }

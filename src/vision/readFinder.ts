@@ -1,8 +1,9 @@
-import { cropAroundBody, pointInPicture, type Crop } from './crop';
+import { pointInPicture, type Crop, type Placement } from './crop';
 import type { Point } from './poseFrame';
 import { pickOutput, sigmoid } from './poseModels';
 
-export const FINDER_SIDE = 224;
+/** It reads colours from -1 to 1. */
+export const FINDER_INPUT = { side: 224, zeroLevel: 128 };
 
 const ANCHOR_GRIDS = [
   { cells: 28, anchorsPerCell: 2 },
@@ -20,9 +21,9 @@ export const FINDER_OUTPUTS = {
   logits: ANCHOR_COUNT,
 };
 
-export interface Sighting {
+export interface Sighting extends Placement {
+  /** The chance that this is a person. */
   score: number;
-  crop: Crop;
 }
 
 function anchorCentre(anchor: number): Point {
@@ -56,11 +57,12 @@ export function readFinder(outputs: Float32Array[], view: Crop): Sighting {
   const pointAt = (at: number) =>
     pointInPicture(
       view,
-      centre.x + offsets[best * VALUES_PER_ANCHOR + at]! / FINDER_SIDE,
-      centre.y + offsets[best * VALUES_PER_ANCHOR + at + 1]! / FINDER_SIDE,
+      centre.x + offsets[best * VALUES_PER_ANCHOR + at]! / FINDER_INPUT.side,
+      centre.y + offsets[best * VALUES_PER_ANCHOR + at + 1]! / FINDER_INPUT.side,
     );
   return {
     score: sigmoid(logits[best]!),
-    crop: cropAroundBody(pointAt(HIPS_AT), pointAt(CROWN_AT)),
+    hips: pointAt(HIPS_AT),
+    crown: pointAt(CROWN_AT),
   };
 }

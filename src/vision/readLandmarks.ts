@@ -1,22 +1,26 @@
-import { cropAroundBody, pointInPicture, type Crop } from './crop';
-import type { Point } from './poseFrame';
+import { pointInPicture, type Crop, type Placement } from './crop';
+import { isInside, type Size } from './pixels';
+import { KEYPOINT_INDEX, type Point } from './poseFrame';
 import { pickOutput, sigmoid } from './poseModels';
-
-export const LANDMARKS_SIDE = 256;
 
 const LANDMARK_COUNT = 39;
 /** x, y, z, visibility, presence. */
 const VALUES_PER_LANDMARK = 5;
 /** BlazePose's numbers for the 17 keypoints, in their order. */
-const KEYPOINT_LANDMARKS = [
-  0, 2, 5, 7, 8, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28,
-];
+const LANDMARKS = [0, 2, 5, 7, 8, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
+/** In a flipped crop, the model takes left for right. */
+const FLIPPED_LANDMARKS = [0, 5, 2, 8, 7, 12, 11, 14, 13, 16, 15, 24, 23, 26, 25, 28, 27];
 const HIPS_LANDMARK = 33;
 const CROWN_LANDMARK = 34;
 
 const HEATMAP_SIDE = 64;
-const HEAT_REACH_CELLS = 3;
-const MIN_PEAK_HEAT = 0.5;
+const HEAT_REACH_CELLS = 5;
+const MIN_PEAK_HEAT = 0.2;
+/** A joint beyond the picture speaks neither for a body nor against one. */
+const NEUTRAL_HEAT = 0.45;
+
+/** It reads colours from 0 to 1. */
+export const LANDMARKS_INPUT = { side: 256, zeroLevel: 0 };
 
 /** The outputs that we read, by their lengths. */
 export const LANDMARKS_OUTPUTS = {
@@ -30,62 +34,77 @@ export interface Joint extends Point {
   confidence: number;
 }
 
-export interface Body {
-  /** The chance that the crop holds a person at all. */
-  presence: number;
+export interface Body extends Placement {
   joints: Joint[];
-  /** Where to look for this body in the next picture. */
-  crop: Crop;
+  /** The model's own chance that the crop holds a person. Furniture can score 1. */
+  presence: number;
+  /**
+   * The mean heat at the twelve limb joints: how well the model's two ways of placing
+   * them agree. A body read well gives about 0.75, a misread one 0.45, furniture 0.3.
+   */
+  clarity: number;
 }
 
-/** Moves a point of the crop to the centre of the heat round it, if there is a clear peak. */
-function refine(heatmap: Float32Array, landmark: number, point: Point): Point {
+/** Moves a point, in heatmap cells, to the centre of the heat round it. */
+function refine(heatmap: Float32Array, landmark: number, point: Point) {
   'worklet';
-  const column = Math.floor(point.x * HEATMAP_SIDE);
-  const row = Math.floor(point.y * HEATMAP_SIDE);
-  const right = Math.min(column + HEAT_REACH_CELLS, HEATMAP_SIDE - 1);
-  const bottom = Math.min(row + HEAT_REACH_CELLS, HEATMAP_SIDE - 1);
+  const left = Math.max(Math.round(point.x) - HEAT_REACH_CELLS, 0);
+  const top = Math.max(Math.round(point.y) - HEAT_REACH_CELLS, 0);
+  const right = Math.min(Math.round(point.x) + HEAT_REACH_CELLS, HEATMAP_SIDE - 1);
+  const bottom = Math.min(Math.round(point.y) + HEAT_REACH_CELLS, HEATMAP_SIDE - 1);
   let peak = 0;
   let total = 0;
   let sumX = 0;
   let sumY = 0;
-  for (let y = Math.max(row - HEAT_REACH_CELLS, 0); y <= bottom; y++) {
-    for (let x = Math.max(column - HEAT_REACH_CELLS, 0); x <= right; x++) {
+  for (let y = top; y <= bottom; y++) {
+    for (let x = left; x <= right; x++) {
       const heat = sigmoid(heatmap[(y * HEATMAP_SIDE + x) * LANDMARK_COUNT + landmark]!);
-      peak = Math.max(peak, heat);
-      total += heat;
-      sumX += heat * x;
-      sumY += heat * y;
+      // Squared, so that the peak outweighs the faint glow along a limb.
+      const weight = heat * heat;
+      peak = heat > peak ? heat : peak;
+      total += weight;
+      sumX += weight * x;
+      sumY += weight * y;
     }
   }
-  return peak < MIN_PEAK_HEAT
-    ? point
-    : { x: sumX / total / HEATMAP_SIDE, y: sumY / total / HEATMAP_SIDE };
+  return {
+    peak,
+    cell: peak < MIN_PEAK_HEAT ? point : { x: sumX / total, y: sumY / total },
+  };
 }
 
 /** The body that the landmark model saw in `crop`. It keeps nothing of `outputs`. */
-export function readLandmarks(outputs: Float32Array[], crop: Crop): Body {
+export function readLandmarks(outputs: Float32Array[], crop: Crop, picture: Size): Body {
   'worklet';
   const values = pickOutput(outputs, LANDMARKS_OUTPUTS.values);
   const heatmap = pickOutput(outputs, LANDMARKS_OUTPUTS.heatmap);
   const value = (landmark: number, at: number) =>
     values[landmark * VALUES_PER_LANDMARK + at]!;
-  const inCrop = (landmark: number) => ({
-    x: value(landmark, 0) / LANDMARKS_SIDE,
-    y: value(landmark, 1) / LANDMARKS_SIDE,
+  const cellOf = (landmark: number) => ({
+    x: (value(landmark, 0) * HEATMAP_SIDE) / LANDMARKS_INPUT.side,
+    y: (value(landmark, 1) * HEATMAP_SIDE) / LANDMARKS_INPUT.side,
   });
-  const inPicture = ({ x, y }: Point) => pointInPicture(crop, x, y);
+  const inPicture = (cell: Point) =>
+    pointInPicture(crop, cell.x / HEATMAP_SIDE, cell.y / HEATMAP_SIDE);
+
+  const limbHeats: number[] = [];
+  const joints = (crop.flipped ? FLIPPED_LANDMARKS : LANDMARKS).map((landmark, index) => {
+    const { peak, cell } = refine(heatmap, landmark, cellOf(landmark));
+    const point = inPicture(cell);
+    // The model confidently invents limbs beyond the edge of the picture.
+    const inView = isInside(picture, point);
+    if (index >= KEYPOINT_INDEX.left_shoulder) {
+      limbHeats.push(inView ? peak : NEUTRAL_HEAT);
+    }
+    const confidence = sigmoid(Math.min(value(landmark, 3), value(landmark, 4)));
+    return { x: point.x, y: point.y, confidence: inView ? confidence : 0 };
+  });
 
   return {
+    joints,
+    hips: inPicture(cellOf(HIPS_LANDMARK)),
+    crown: inPicture(cellOf(CROWN_LANDMARK)),
     presence: pickOutput(outputs, LANDMARKS_OUTPUTS.presence)[0]!,
-    joints: KEYPOINT_LANDMARKS.map((landmark) => {
-      const { x, y } = inPicture(refine(heatmap, landmark, inCrop(landmark)));
-      const confidence = sigmoid(Math.min(value(landmark, 3), value(landmark, 4)));
-      return { x, y, confidence };
-    }),
-    crop: cropAroundBody(
-      inPicture(inCrop(HIPS_LANDMARK)),
-      inPicture(inCrop(CROWN_LANDMARK)),
-    ),
+    clarity: limbHeats.reduce((sum, heat) => sum + heat) / limbHeats.length,
   };
 }

@@ -1,0 +1,44 @@
+import type { Crop, Framing } from './crop';
+import type { Size } from './pixels';
+
+/** The margin that the landmark model was trained with. */
+const USUAL_MARGIN = 1.25;
+/** A little less exact, but it takes in legs that the model had folded up. */
+const WIDE_MARGIN = 1.55;
+const CLOSE_UP = 0.6;
+/** People stand on the floor, so a close-up looks a little below the middle. */
+const CLOSE_UP_HEIGHT = 0.56;
+const QUARTER_TURN = Math.PI / 2;
+
+/**
+ * The finder goes by faces, so it misses people who are small or whose head is down,
+ * and the landmark model can misread a body whose mirror image it reads well.
+ * Each search that fails gives way to the next of these.
+ */
+const SEARCHES = [
+  { scale: 1, across: 0.5, turn: 0, flipped: false, margin: USUAL_MARGIN },
+  { scale: CLOSE_UP, across: 0.5, turn: 0, flipped: true, margin: USUAL_MARGIN },
+  { scale: 1, across: 0.5, turn: -QUARTER_TURN, flipped: false, margin: WIDE_MARGIN },
+  { scale: 1, across: 0.5, turn: QUARTER_TURN, flipped: true, margin: USUAL_MARGIN },
+  { scale: 1, across: 0.5, turn: 0, flipped: true, margin: WIDE_MARGIN },
+  { scale: CLOSE_UP, across: 0.3, turn: 0, flipped: false, margin: WIDE_MARGIN },
+  { scale: CLOSE_UP, across: 0.7, turn: 0, flipped: false, margin: USUAL_MARGIN },
+];
+
+interface SearchPlan {
+  /** The part of the picture to show to the finder. */
+  view: Crop;
+  /** How to show whoever it finds to the landmark model. */
+  framing: Framing;
+}
+
+export function searchPlan(failedSearches: number, { width, height }: Size): SearchPlan {
+  'worklet';
+  const { scale, across, turn, flipped, margin } =
+    SEARCHES[failedSearches % SEARCHES.length]!;
+  const y = height * (scale === CLOSE_UP ? CLOSE_UP_HEIGHT : 0.5);
+  return {
+    view: { x: width * across, y, side: scale * Math.max(width, height), turn, flipped },
+    framing: { margin, flipped },
+  };
+}
