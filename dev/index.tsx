@@ -16,6 +16,8 @@ const demoBox = document.querySelector<HTMLInputElement>('#demo')!;
 
 function render() {
   const camera = demoBox.checked ? demoCamera : browserServices.camera;
+  // A phone has its models from the start. Camera setup reports a failure, and retries.
+  camera.detector.load().catch(() => {});
   root.render(<App services={{ ...browserServices, camera, ...window.standIns }} />);
 }
 

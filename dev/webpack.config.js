@@ -48,7 +48,8 @@ module.exports = (_env, { mode = 'development' }) => ({
         },
       },
       { test: /\.js$/, type: 'javascript/auto', resolve: { fullySpecified: false } },
-      { test: /\.(png|tflite|wav)$/, type: 'asset/resource' },
+      { test: /\.(png|wav)$/, type: 'asset/inline' },
+      { test: /\.tflite$/, type: 'asset/resource' },
     ],
   },
   plugins: [

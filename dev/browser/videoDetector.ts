@@ -8,7 +8,7 @@ import { startTracking, type TrackPose } from '../litert/startTracking';
 
 const frames = createSignal<PoseFrame>();
 const context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true })!;
-let track: TrackPose | undefined;
+let loading: Promise<TrackPose> | undefined;
 let lastVideoTime = -1;
 
 async function loadTracker(): Promise<TrackPose> {
@@ -22,13 +22,18 @@ async function loadTracker(): Promise<TrackPose> {
 
 export const videoDetector: PoseDetector = {
   load: async () => {
-    track ??= await loadTracker();
+    loading ??= loadTracker().catch((error) => {
+      loading = undefined;
+      throw error;
+    });
+    await loading;
   },
   onFrame: frames.subscribe,
 };
 
 /** Runs the model on the video's picture, unless it is frozen on the one before. */
 export async function detectIn(video: HTMLVideoElement): Promise<void> {
+  const track = await loading;
   const { videoWidth: width, videoHeight: height, currentTime } = video;
   if (
     !track ||

@@ -17,9 +17,9 @@ const frames = createSignal<PoseFrame>();
 
 /** The practitioner reads the page as a person would, so the app needn't know of it. */
 function readScreen(): PhoneScreen {
-  const read = (id: string) =>
-    document.querySelector(`[data-testid=${id}]`)?.textContent ?? '';
-  const title = read('pose-title');
+  const find = (id: string) => document.querySelector(`[data-testid=${id}]`);
+  const read = (id: string) => find(id)?.textContent ?? '';
+  const title = find('pose-title')?.ariaLabel;
   const pose = POSES.find((candidate) => poseTitle(candidate) === title);
   const live = document.querySelector('[role=timer]') !== null;
   return {

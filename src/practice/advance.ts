@@ -5,6 +5,7 @@ import { speakNext } from './speakNext';
 import { endLine } from './speech';
 import {
   currentStep,
+  hasBegun,
   isLive,
   isWatching,
   msInState,
@@ -12,7 +13,6 @@ import {
   type Control,
   type Practice,
   type PracticeEvent,
-  type PracticeState,
 } from './state';
 import {
   CAMERA_STALL_MS,
@@ -25,15 +25,26 @@ import {
 
 type Move = (practice: Practice) => void;
 
-const CONTROLS: Record<Control, { when: (state: PracticeState) => boolean; move: Move }> =
-  {
-    start: { when: (state) => state === 'idle', move: moves.startCamera },
-    resume: { when: (state) => state === 'paused', move: moves.startCamera },
-    pause: { when: isWatching, move: moves.pause },
-    skip: { when: isLive, move: moves.skipPose },
-    previous: { when: isLive, move: moves.repeatPreviousPose },
-    stop: { when: (state) => state !== 'finished', move: moves.stop },
-  };
+function pressedMove(practice: Practice, control: Control): Move | null {
+  const { state } = practice;
+  switch (control) {
+    case 'start':
+      // Until the first pose there is nothing to resume, so setup starts over unasked.
+      return state === 'idle' || (state === 'paused' && !hasBegun(practice))
+        ? moves.startCamera
+        : null;
+    case 'resume':
+      return state === 'paused' ? moves.startCamera : null;
+    case 'pause':
+      return isWatching(state) ? moves.pause : null;
+    case 'skip':
+      return isLive(state) ? moves.skipPose : null;
+    case 'previous':
+      return isLive(state) ? moves.repeatPreviousPose : null;
+    case 'stop':
+      return state === 'finished' ? null : moves.stop;
+  }
+}
 
 function checkCamera(practice: Practice): void {
   const { lastFrame, now } = practice;
@@ -118,8 +129,8 @@ export function advance(before: Practice, event: PracticeEvent, now: number): Pr
     practice.sideways = event.sideways;
   } else if (event.type === 'lineEnded') {
     endLine(practice, event.lineId, event.aloud);
-  } else if (event.type !== 'tick' && CONTROLS[event.type].when(practice.state)) {
-    CONTROLS[event.type].move(practice);
+  } else if (event.type !== 'tick') {
+    pressedMove(practice, event.type)?.(practice);
   }
 
   dueMove(practice)?.(practice);

@@ -5,6 +5,7 @@ import { isSpeaking } from './speech';
 import {
   currentPosition,
   currentStep,
+  hasBegun,
   msInState,
   msLeftToHold,
   type Practice,
@@ -70,7 +71,7 @@ export function displayOf(practice: Practice): Display {
   const { state, plan, lastFrame, sight } = practice;
   return {
     state,
-    hasBegun: practice.attempt !== null || practice.results.length > 0,
+    hasBegun: hasBegun(practice),
     step: currentStep(practice),
     position: currentPosition(practice),
     poseCount: plan.steps.length,

@@ -99,6 +99,9 @@ export function currentStep(practice: Practice): PlanStep {
   return step;
 }
 
+export const hasBegun = ({ attempt, results }: Practice): boolean =>
+  attempt !== null || results.length > 0;
+
 export const msInState = ({ now, stateSince }: Practice): number => now - stateSince;
 
 export const msLeftToHold = (practice: Practice): number =>

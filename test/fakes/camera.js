@@ -10,7 +10,7 @@ export function createFakeCamera() {
     isOn: () => camera.view?.active === true,
     show: (frame) => camera.isOn() && frames.emit(frame),
 
-    View: function FakeCameraView(props) {
+    View: jest.fn(function FakeCameraView(props) {
       useEffect(() => {
         camera.view = props;
         return () => {
@@ -18,7 +18,7 @@ export function createFakeCamera() {
         };
       });
       return null;
-    },
+    }),
     detector: { load: jest.fn(async () => {}), onFrame: frames.subscribe },
     permission: {
       isGranted: async () => camera.granted,

@@ -22,7 +22,7 @@ export function CoachScreen(props: StackProps<'Coach'>) {
   const { camera } = useServices();
   const { problem, isReady, retry, reportFault } = useCameraAccess();
   const { coach, display } = useCoach(props.route.params.items, isReady);
-  const { flexDirection, panel, contentWidth } = usePanelLayout();
+  const { landscape, panel } = usePanelLayout();
   const [askingToStop, setAskingToStop] = useState(false);
   const { state, hasBegun } = display;
 
@@ -60,7 +60,7 @@ export function CoachScreen(props: StackProps<'Coach'>) {
     return (
       <View style={[styles.panel, panel]} testID="panel">
         {isLive(state) ? (
-          <LivePanel display={display} width={contentWidth} onControl={press} />
+          <LivePanel display={display} onControl={press} />
         ) : (
           <SetupPanel display={display} {...stopping} />
         )}
@@ -72,7 +72,7 @@ export function CoachScreen(props: StackProps<'Coach'>) {
     <>
       <PaletteContext value={palettes.dark}>
         <StatusBar barStyle="light-content" />
-        <SafeAreaView style={[styles.screen, { flexDirection }]}>
+        <SafeAreaView style={[styles.screen, landscape && styles.sideBySide]}>
           <View style={styles.picture}>
             {isReady && state !== 'finished' && (
               <Picture coach={coach} display={display} onFault={onFault} />
@@ -95,6 +95,7 @@ export function CoachScreen(props: StackProps<'Coach'>) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palettes.dark.page },
+  sideBySide: { flexDirection: 'row' },
   picture: { flex: 1 },
   panel: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
 });

@@ -7,36 +7,36 @@ import { size, space } from '../../theme';
 import { Countdown } from './Countdown';
 import { CueText } from './CueText';
 import { PoseHeading } from './PoseHeading';
+import { usePanelLayout } from './usePanelLayout';
 
 const BUTTONS = [
   ['previous', 'Previous'],
-  ['pause', 'Pause'],
   ['skip', 'Skip'],
+  ['pause', 'Pause'],
   ['stop', 'Stop'],
 ] as const;
 
-const MAX_COUNTDOWN_SIZE = 140;
-
 interface Props {
   display: Display;
-  width: number;
   onControl: (control: Control) => void;
 }
 
-export function LivePanel({ display, width, onControl }: Props) {
-  const besideButtons = width - BUTTONS.length * size.target - space.sm;
+export function LivePanel({ display, onControl }: Props) {
+  const { landscape, countdownSize } = usePanelLayout();
+  const heading = display.skipOffered ? (
+    <Button label="Skip this pose" onPress={() => onControl('skip')} />
+  ) : (
+    <PoseHeading display={display} />
+  );
   return (
     <>
+      {landscape && heading}
       <CueText cue={display.cue} />
       <View style={styles.row}>
-        <Countdown display={display} size={Math.min(MAX_COUNTDOWN_SIZE, besideButtons)} />
+        <Countdown display={display} size={countdownSize} />
         <View style={styles.beside}>
-          {display.skipOffered ? (
-            <Button label="Skip this pose" onPress={() => onControl('skip')} />
-          ) : (
-            <PoseHeading display={display} />
-          )}
-          <View style={styles.buttons}>
+          {!landscape && heading}
+          <View style={landscape ? styles.buttonSquare : styles.buttonRow}>
             {BUTTONS.map(([control, label]) => (
               <IconButton
                 key={control}
@@ -53,12 +53,15 @@ export function LivePanel({ display, width, onControl }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
-  beside: {
-    flex: 1,
-    alignSelf: 'stretch',
-    justifyContent: 'space-between',
-    gap: space.sm,
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  beside: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-around' },
+  buttonRow: { flexDirection: 'row', justifyContent: 'space-around' },
+  buttonSquare: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'flex-end',
+    width: 2 * size.target + space.md,
+    justifyContent: 'space-around',
+    rowGap: space.sm,
   },
-  buttons: { flexDirection: 'row', justifyContent: 'space-around' },
 });

@@ -5,32 +5,28 @@ import { poseTitle } from '../../poses/poseTitle';
 import type { Display } from '../../practice/display';
 import { space, usePalette } from '../../theme';
 
-const FIGURE_SIZE = 64;
-/** The panel keeps its height so that the picture never shifts, which limits growth. */
-const MAX_SCALE = 1.15;
+/** As tall as a name on two lines with its caption, so that every pose takes equal room. */
+const FIGURE_SIZE = 68;
+const SIDES = { left: 'Left', right: 'Right' };
 
 export function PoseHeading({ display }: { display: Display }) {
   const palette = usePalette();
-  const { step, position, poseCount } = display;
+  const { pose } = display.step;
   return (
     <View style={styles.row}>
-      <PoseFigure pose={step.pose} size={FIGURE_SIZE} color={palette.primary} />
+      <PoseFigure pose={pose} size={FIGURE_SIZE} color={palette.primary} />
       <View style={styles.words}>
         <AppText
           variant="strong"
           role="heading"
-          maxFontSizeMultiplier={MAX_SCALE}
+          aria-label={poseTitle(pose)}
           testID="pose-title"
         >
-          {poseTitle(step.pose)}
+          {pose.name}
         </AppText>
-        <AppText
-          variant="caption"
-          tone="softInk"
-          maxFontSizeMultiplier={MAX_SCALE}
-          testID="progress"
-        >
-          {position + 1}/{poseCount} · {step.targetSec} s
+        <AppText variant="caption" tone="softInk" testID="progress">
+          {display.position + 1}/{display.poseCount}
+          {pose.side && ` · ${SIDES[pose.side]}`}
         </AppText>
       </View>
     </View>

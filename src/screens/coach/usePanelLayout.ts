@@ -1,25 +1,30 @@
 import { useWindowDimensions } from 'react-native';
-import { space, type } from '../../theme';
+import { space } from '../../theme';
 
 const NARROW_WIDTH = 360;
-const SIDE_PANEL_WIDTH = 340;
-/** Three lines of cue above the countdown. */
-const PANEL_HEIGHT = 280;
+const COUNTDOWN = { min: 104, max: 140 };
+/** What the cue, the pose and the buttons leave to the countdown, across and down. */
+const BESIDE_COUNTDOWN = 250;
+const ABOVE_COUNTDOWN = 266;
+
+/** The heights allow for three lines of cue, and for four on a narrow phone. */
+const PANELS = {
+  beside: { width: 324, paddingHorizontal: space.md },
+  below: { minHeight: 280, paddingHorizontal: space.md },
+  narrow: { minHeight: 292, paddingHorizontal: space.sm },
+};
 
 /**
  * The panel sits below the picture in portrait and beside it in landscape. Its size
  * depends on the window alone, so the picture doesn't move when the words change.
  */
 export function usePanelLayout() {
-  const window = useWindowDimensions();
-  const landscape = window.width > window.height;
-  const width = landscape ? SIDE_PANEL_WIDTH : window.width;
-  const narrow = width <= NARROW_WIDTH;
-  const paddingHorizontal = narrow ? space.sm : space.md;
-  const minHeight = PANEL_HEIGHT + (narrow && !landscape ? type.cue.lineHeight / 2 : 0);
+  const { width, height } = useWindowDimensions();
+  const landscape = width > height;
+  const room = landscape ? height - ABOVE_COUNTDOWN : width - BESIDE_COUNTDOWN;
   return {
-    flexDirection: landscape ? 'row' : 'column',
-    panel: { width, minHeight, paddingHorizontal },
-    contentWidth: width - 2 * paddingHorizontal,
-  } as const;
+    landscape,
+    countdownSize: Math.min(COUNTDOWN.max, Math.max(COUNTDOWN.min, room)),
+    panel: landscape ? PANELS.beside : PANELS[width < NARROW_WIDTH ? 'narrow' : 'below'],
+  };
 }

@@ -1,0 +1,53 @@
+import {
+  beginPractice,
+  inPose,
+  nobody,
+  setUpPractice,
+  withFault,
+} from '../../../test/practise';
+import { KEYPOINT_INDEX } from '../../vision/poseFrame';
+import { markKeypoints, skeletonPaths } from './skeletonPaths';
+
+const POSE = 'warrior-2-left';
+const NOTHING = { body: '', good: '', off: '', ring: '' };
+
+function draw(run) {
+  const positions = run
+    .current()
+    .lastFrame.keypoints.flatMap(({ x, y }) => [640 * x, 480 * y]);
+  return skeletonPaths(positions, markKeypoints(run.current()));
+}
+
+test('no joint is judged before the pose begins', () => {
+  const run = setUpPractice([POSE]);
+  run.show(withFault(POSE), 2000);
+
+  expect(draw(run)).toEqual({ ...NOTHING, body: expect.stringMatching(/^M/) });
+});
+
+test('good form has green joints alone, and a fault rings the joint that the cue is about', () => {
+  const run = beginPractice([POSE]);
+  run.show(inPose(POSE), 2000);
+  expect(draw(run)).toMatchObject({
+    good: expect.stringMatching(/^M/),
+    off: '',
+    ring: '',
+  });
+
+  run.show(withFault(POSE), 1000);
+  expect(markKeypoints(run.current()).indexOf('fix')).toBe(
+    KEYPOINT_INDEX[run.current().caption.joint],
+  );
+  expect(draw(run).ring.match(/M/g)).toHaveLength(1);
+});
+
+test.each([
+  ['the person leaves', (run) => run.show(nobody, 100)],
+  ['frames stop', (run) => run.after(600, { type: 'tick' })],
+])('the skeleton clears when %s', (_name, happen) => {
+  const run = beginPractice([POSE]);
+  run.show(inPose(POSE), 2000);
+  happen(run);
+
+  expect(draw(run)).toEqual(NOTHING);
+});
