@@ -53,7 +53,7 @@ export function buildBundle(platform: Platform): Bundle {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
-    '--minify=false',
+    '--minify=true',
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
     `--assets-dest=${assetsFolder}`,
