@@ -122,6 +122,19 @@ describe.each(SYSTEMS)('on %s', (os) => {
   });
 });
 
+test("after a chime iOS lets the user's music back up, but cuts no line short", async () => {
+  switchOnPhone('ios');
+  const { voice, say } = await startVoice();
+  voice.chime();
+  await say('Next is Tree');
+  await pass(2000);
+  expect(device.holdsAudio).toBe(true);
+  endLine();
+  voice.chime();
+  await pass(2000);
+  expect(device.holdsAudio).toBe(false);
+});
+
 describe('the choice of voice', () => {
   const network = { identifier: 'a-network', language: 'en-GB', offline: false };
   const nigerian = { identifier: 'b-local', language: 'en-NG', offline: true };

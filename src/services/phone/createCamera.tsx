@@ -4,15 +4,18 @@ import type { Camera } from '../camera';
 import { CameraView } from './CameraView';
 import { createDetector } from './createDetector';
 
+const isGranted = () => VisionCamera.cameraPermissionStatus === 'authorized';
+
 export function createCamera(): Camera {
   const detector = createDetector();
   return {
     View: (props) => <CameraView {...props} detector={detector} />,
     detector,
     permission: {
-      isGranted: async () => VisionCamera.cameraPermissionStatus === 'authorized',
-      // The status can't stand in for this answer: it misses a first refusal on Android.
-      request: () => VisionCamera.requestCameraPermission().catch(() => false),
+      isGranted: async () => isGranted(),
+      // Asking can take the foreground on Android even when there is nothing to ask.
+      request: async () =>
+        isGranted() || VisionCamera.requestCameraPermission().catch(() => false),
       openSettings: () => Linking.openSettings(),
     },
   };

@@ -6,14 +6,13 @@ import {
 import { trigger } from 'react-native-haptic-feedback';
 import type { Services } from '../services';
 import { createCamera } from './createCamera';
-import { createSpeech } from './createSpeech';
+import { createVoice } from './createVoice';
 import { now } from './now';
 import { onForegroundChange } from './onForegroundChange';
-import { playChime } from './playChime';
 
 export function createPhoneServices(): Services {
   return {
-    voice: { ...createSpeech(), chime: playChime },
+    voice: createVoice(),
     camera: createCamera(),
     storage: AsyncStorage,
     now,

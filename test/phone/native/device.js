@@ -8,6 +8,7 @@ export function resetDevice() {
     canLoadSound: true,
     players: new Map(),
     played: [],
+    holdsAudio: false,
     stored: {},
   });
 }
@@ -26,7 +27,7 @@ export const deviceModules = {
     deactivate: () => (device.awake = false),
   },
   RNHapticFeedback: { trigger: (type) => device.taps.push(type) },
-  // It lacks setCategory, enable and setActive on purpose: they stop the user's music.
+  // It lacks setCategory and enable on purpose: they stop the user's music.
   RNSound: {
     ...eventSource,
     getDirectories: () => ({}),
@@ -39,7 +40,11 @@ export const deviceModules = {
       }
     },
     // Like a sound that a call interrupts, it never reports its end.
-    play: (key) => device.played.push(device.players.get(key)),
+    play(key) {
+      device.holdsAudio = true;
+      device.played.push(device.players.get(key));
+    },
+    setActive: (active) => (device.holdsAudio = active),
     release: (key) => device.players.delete(key),
   },
   RNCAsyncStorage: {

@@ -10,12 +10,18 @@ export function startRealModels() {
     workerData: { port, answered },
     transferList: [port],
   });
+  let last;
   return {
     run(name, input) {
-      Atomics.store(answered, 0, 0);
-      port1.postMessage({ name, input });
-      Atomics.wait(answered, 0, 0, GIVE_UP_MS);
-      return receiveMessageOnPort(port1).message;
+      // A still mannequin gives the same input hundreds of times.
+      if (!last?.input.equals(Buffer.from(input))) {
+        Atomics.store(answered, 0, 0);
+        port1.postMessage({ name, input });
+        Atomics.wait(answered, 0, 0, GIVE_UP_MS);
+        const outputs = receiveMessageOnPort(port1).message;
+        last = { input: Buffer.from(input.slice(0)), outputs };
+      }
+      return last.outputs;
     },
     stop: () => worker.terminate(),
   };

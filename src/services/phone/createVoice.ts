@@ -1,6 +1,7 @@
 import Speech from '@mhpdev/react-native-speech';
 import { Platform } from 'react-native';
 import type { Voice } from '../services';
+import { playChime } from './playChime';
 import { prepareSpeech } from './prepareSpeech';
 
 // Android drops a line without a word when its engine dies, so each line has deadlines.
@@ -19,7 +20,7 @@ const toEngineRate = (rate: number) =>
   Platform.OS === 'ios' ? 0.5 + (rate - 1) * 0.16 : rate;
 
 /** The library queues what it is given, so we give it one line, and one call, at a time. */
-export function createSpeech(): Pick<Voice, 'speak' | 'stop'> {
+export function createVoice(): Voice {
   let engine: 'starting' | 'ready' | 'missing';
   let current: Line | undefined;
   let lastStep: Promise<unknown> = Promise.resolve();
@@ -81,5 +82,6 @@ export function createSpeech(): Pick<Voice, 'speak' | 'stop'> {
       return engine === 'ready' && new Promise((resolve) => say(text, rate, resolve));
     },
     stop: () => cutOff(true),
+    chime: () => playChime(() => current !== undefined),
   };
 }

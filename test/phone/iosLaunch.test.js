@@ -1,0 +1,3 @@
+import { practiseFromLaunch } from './practiseFromLaunch';
+
+test('index.js coaches a whole pose on iOS', () => practiseFromLaunch('ios'));
