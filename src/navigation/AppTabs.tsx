@@ -11,29 +11,16 @@ import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { PosesScreen } from '../screens/poses/PosesScreen';
 import { PracticeScreen } from '../screens/sessions/PracticeScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { radius, size, space, usePalette, type Palette } from '../theme';
+import { radius, size, space, type, usePalette, type Palette } from '../theme';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-/** Any larger, and four labels don't fit across the narrowest phone. */
-const MAX_LABEL_SCALE = 1.1;
-
 const tab = (icon: IconName, palette: Palette): BottomTabNavigationOptions => ({
-  tabBarIcon: ({ focused }) => (
+  tabBarIcon: ({ focused, color }) => (
     <View style={[styles.pill, focused && { backgroundColor: palette.tint }]}>
-      <Icon name={icon} color={focused ? palette.primary : palette.softInk} />
+      <Icon name={icon} color={color} />
     </View>
-  ),
-  tabBarLabel: ({ focused, position, children }) => (
-    <AppText
-      variant="label"
-      tone={focused ? 'primary' : 'softInk'}
-      maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      style={styles[position]}
-    >
-      {children}
-    </AppText>
   ),
 });
 
@@ -47,6 +34,11 @@ export function AppTabs() {
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: short ? 'beside-icon' : 'below-icon',
+        tabBarActiveTintColor: palette.primary,
+        tabBarInactiveTintColor: palette.softInk,
+        // Any larger, and four labels don't fit across the narrowest phone.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: type.tab,
         tabBarIconStyle: styles.pill,
         tabBarStyle: { height: (short ? size.button : size.row) + insets.bottom },
       }}
@@ -83,6 +75,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
-  'below-icon': { marginTop: 2 },
-  'beside-icon': { marginLeft: space.sm },
 });

@@ -40,8 +40,8 @@ function SaveFailure() {
       title="Couldn't save"
       text={
         failedAgain
-          ? 'Still no luck. Free some space on this phone.'
-          : 'Your changes are held until the app closes.'
+          ? 'It failed again. Free some space, then retry.'
+          : 'Retry before you close the app.'
       }
       action="Retry"
       onPress={async () => setFailedAgain(!(await dispatch(ensureSaved)))}

@@ -35,6 +35,8 @@ export const type = {
   strong: { fontSize: 18, lineHeight: 24, fontWeight: '600' },
   caption: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
   label: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  // The navigator would choose a font of its own.
+  tab: { fontSize: 14, lineHeight: 22, fontWeight: '600', fontFamily: 'System' },
   cue: { fontSize: 32, lineHeight: 36, fontWeight: '700', letterSpacing: -0.4 },
   number: {
     fontSize: 56,

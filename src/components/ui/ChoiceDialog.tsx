@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { radius, space, usePalette } from '../../theme';
 import { AppText } from './AppText';
@@ -21,6 +21,12 @@ export function ChoiceDialog({
   children,
 }: DialogProps & { children: ReactNode }) {
   const palette = usePalette();
+  useEffect(() => {
+    if (visible) {
+      Keyboard.dismiss();
+    }
+  }, [visible]);
+
   return (
     <Portal>
       <Dialog

@@ -1,30 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { findPose } from '../../poses/library';
-import { usePalette } from '../../theme';
-import { PoseFigure } from '../figure/PoseFigure';
+import { space } from '../../theme';
+import { PoseTile } from './Tile';
 
 /** Three of these fit across the narrowest phone. */
-const FIGURE_SIZE = 92;
+const TILE_SIDE = 90;
 
 /** A few figures in a row: the app's only decoration. */
 export function Frieze({ poseIds }: { poseIds: string[] }) {
-  const palette = usePalette();
+  const poses = poseIds.flatMap((id) => findPose(id) ?? []);
   return (
     <View style={styles.row}>
-      {poseIds
-        .flatMap((id) => findPose(id) ?? [])
-        .map((pose) => (
-          <PoseFigure
-            key={pose.id}
-            pose={pose}
-            size={FIGURE_SIZE}
-            color={palette.primary}
-          />
-        ))}
+      {poses.map((pose) => (
+        <PoseTile key={pose.id} pose={pose} side={TILE_SIDE} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center' },
+  row: { flexDirection: 'row', gap: space.sm },
 });

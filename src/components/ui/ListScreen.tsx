@@ -4,7 +4,7 @@ import { space } from '../../theme';
 import { Page, scrollerProps, type PageProps } from './Page';
 
 /** How many screenfuls of rows stay mounted. React Native's default is 21. */
-const MOUNTED_SCREENS = 7;
+const MOUNTED_SCREENS = 11;
 
 interface Props<T> extends PageProps {
   header: ReactNode;

@@ -9,6 +9,8 @@ interface Props extends AccessibilityProps {
   title: string;
   onPress: () => void;
   disabled?: boolean;
+  /** A roomier row with a larger title. */
+  large?: boolean;
   leading?: ReactNode;
   /** A chevron unless given. */
   trailing?: ReactNode;
@@ -16,11 +18,14 @@ interface Props extends AccessibilityProps {
   children?: ReactNode;
 }
 
-export function Row({ title, leading, trailing, children, ...pressable }: Props) {
+export function Row({ title, large, leading, trailing, children, ...pressable }: Props) {
   const palette = usePalette();
   const renderWords = () => (
     <>
-      <AppText variant="strong" tone={pressable.disabled ? 'softInk' : 'ink'}>
+      <AppText
+        variant={large ? 'heading' : 'strong'}
+        tone={pressable.disabled ? 'softInk' : 'ink'}
+      >
         {title}
       </AppText>
       {children}
@@ -42,7 +47,7 @@ export function Row({ title, leading, trailing, children, ...pressable }: Props)
       right={renderTrailing}
       style={[styles.row, { backgroundColor: palette.card }]}
       containerStyle={styles.parts}
-      contentStyle={styles.words}
+      contentStyle={[styles.words, large && styles.roomy]}
     />
   );
 }
@@ -58,4 +63,5 @@ const styles = StyleSheet.create({
   },
   parts: { alignItems: 'center', gap: space.inset, marginVertical: 0 },
   words: { flex: 1, paddingLeft: 0 },
+  roomy: { paddingLeft: space.xs, paddingVertical: space.xs },
 });

@@ -10,15 +10,18 @@ interface Props {
   /** What is removed, for screen readers. */
   name: string;
   onRemove: () => void;
+  onSwipedChange?: (swiped: boolean) => void;
   children: ReactNode;
 }
 
 /** A swipe only uncovers the button, so a slip of the thumb removes nothing. */
-export function SwipeToRemove({ verb, name, onRemove, children }: Props) {
+export function SwipeToRemove({ verb, name, onRemove, onSwipedChange, children }: Props) {
   const palette = usePalette();
   return (
     <Swipeable
       overshootFriction={8}
+      onSwipeableOpenStartDrag={() => onSwipedChange?.(true)}
+      onSwipeableClose={() => onSwipedChange?.(false)}
       containerStyle={styles.row}
       renderRightActions={(_progress, _offset, row) => (
         <Pressable

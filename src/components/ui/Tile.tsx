@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PoseDefinition } from '../../poses/definition';
-import { radius, size, space, usePalette } from '../../theme';
+import { radius, size, usePalette } from '../../theme';
 import { PoseFigure } from '../figure/PoseFigure';
 import { Icon, type IconName } from './Icon';
+
+/** Keeps the floor line clear of the tile's round corners. */
+const FIGURE_SHARE = 0.8;
 
 export function Tile({
   side = size.tile,
@@ -35,7 +38,7 @@ export function PoseTile({
   const palette = usePalette();
   return (
     <Tile side={side}>
-      <PoseFigure pose={pose} size={side - space.sm} color={palette.primary} />
+      <PoseFigure pose={pose} size={side * FIGURE_SHARE} color={palette.primary} />
     </Tile>
   );
 }

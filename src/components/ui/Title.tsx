@@ -26,9 +26,10 @@ export function Title({ title, subtitle, action }: Props) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.sm,
     minHeight: size.target,
   },
-  words: { flex: 1, gap: space.xs, paddingLeft: space.xs },
+  words: { flexGrow: 1, maxWidth: '100%', gap: space.xs, paddingLeft: space.xs },
 });

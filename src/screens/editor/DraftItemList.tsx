@@ -88,7 +88,7 @@ export function DraftItemList({ items, setItems, scrollRef }: Props) {
           />
           <Button
             kind="danger"
-            label="Remove"
+            label="Remove pose"
             onPress={() => choose(without(tapped.key))}
           />
         </ChoiceDialog>

@@ -4,7 +4,6 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 interface Options {
   changed: boolean;
@@ -18,7 +17,6 @@ export function useLeaveGuard({ changed, closeInstead }: Options) {
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(changed || closeInstead !== null, ({ data: { action } }) => {
-    Keyboard.dismiss();
     if (action.type === 'POP_TO') {
       // Only Save and Delete leave this way.
       navigation.dispatch(action);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { CircularProgress } from 'react-native-circular-progress';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
-import { size, space, usePalette } from '../../theme';
+import { space } from '../../theme';
+import { ScoreRing } from './ScoreRing';
 
 interface Props extends AccessibilityProps {
   leading: ReactNode;
@@ -23,7 +23,6 @@ export function ScoredRow({
   score,
   ...accessibility
 }: Props) {
-  const palette = usePalette();
   const spokenScore = score === null ? 'no score' : `score ${score}`;
   return (
     <Card
@@ -40,19 +39,7 @@ export function ScoredRow({
           {caption}
         </AppText>
       </View>
-      <View style={styles.score}>
-        <CircularProgress
-          size={size.tile}
-          width={4}
-          rotation={0}
-          lineCap="round"
-          fill={score ?? 0}
-          tintColor={palette.primary}
-          backgroundColor={palette.tint}
-          style={StyleSheet.absoluteFill}
-        />
-        <AppText variant="label">{score ?? '–'}</AppText>
-      </View>
+      <ScoreRing score={score} scale="small" />
     </Card>
   );
 }
@@ -65,10 +52,4 @@ const styles = StyleSheet.create({
     padding: space.inset,
   },
   words: { flex: 1 },
-  score: {
-    width: size.tile,
-    height: size.tile,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

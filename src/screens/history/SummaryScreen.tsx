@@ -12,14 +12,14 @@ import { poseTitle } from '../../poses/poseTitle';
 import { averageScore, wasHeld, type PoseResult } from '../../practice/practiceLog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { ensureSaved } from '../../store/thunks';
-import { space, usePalette } from '../../theme';
+import { space } from '../../theme';
 import { practiceDuration } from '../wording';
 import { ScoredRow } from './ScoredRow';
+import { ScoreRing } from './ScoreRing';
 
 const STATUS_NOTES = { completed: '', skipped: ' · Skipped', stopped: ' · Stopped' };
 
 export function SummaryScreen({ navigation, route }: StackProps<'Summary'>) {
-  const palette = usePalette();
   const dispatch = useAppDispatch();
   const log = useAppSelector((state) =>
     state.logs.find(({ id }) => id === route.params.logId),
@@ -30,6 +30,7 @@ export function SummaryScreen({ navigation, route }: StackProps<'Summary'>) {
     return null;
   }
 
+  const completed = log.results.filter((result) => result.status === 'completed');
   const leave = () => navigation.popTo('Tabs', { screen: 'Practice' });
   const saveAndLeave = async () => {
     if (!(await dispatch(ensureSaved))) {
@@ -52,9 +53,20 @@ export function SummaryScreen({ navigation, route }: StackProps<'Summary'>) {
         </>
       }
     >
-      <Card style={[styles.totals, { backgroundColor: palette.tint }]}>
-        <Total label="Total time" value={practiceDuration(log)} />
-        <Total label="Average score" value={String(averageScore(log.results) ?? '–')} />
+      <Card style={styles.totals}>
+        <View style={styles.figures}>
+          <Total label="Total time" value={practiceDuration(log)} />
+          <Total
+            label="Poses completed"
+            value={`${completed.length} of ${log.results.length}`}
+          />
+        </View>
+        <View accessible style={styles.average}>
+          <ScoreRing score={averageScore(log.results)} scale="large" />
+          <AppText variant="caption" tone="softInk">
+            Average score
+          </AppText>
+        </View>
       </Card>
       <Section title="Time held and alignment score">
         {log.results.map((result, index) => (
@@ -68,12 +80,10 @@ export function SummaryScreen({ navigation, route }: StackProps<'Summary'>) {
 function Total({ label, value }: { label: string; value: string }) {
   return (
     <View accessible>
-      <AppText variant="label" tone="softInk">
+      <AppText variant="caption" tone="softInk">
         {label}
       </AppText>
-      <AppText variant="cue" tone="primary">
-        {value}
-      </AppText>
+      <AppText variant="heading">{value}</AppText>
     </View>
   );
 }
@@ -97,6 +107,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: space.md,
+    alignItems: 'center',
     padding: space.lg,
   },
+  figures: { gap: space.md },
+  average: { alignItems: 'center', gap: space.sm },
 });

@@ -20,27 +20,27 @@ export function StoreGate({ children }: { children: ReactNode }) {
   const { storage } = useServices();
   const [attempt, setAttempt] = useState(0);
   const [faulty, setFaulty] = useState<SavedData | null>(null);
-  const [accepted, setAccepted] = useState<SavedData | null>(null);
   const [store, setStore] = useState<AppStore | null>(null);
 
   useEffect(() => {
-    if (accepted) {
-      void openStore(storage, accepted).then(setStore);
+    if (store) {
       return;
     }
     let current = true;
     const timer = setTimeout(() => setFaulty(NOTHING_READ), SLOW_READ_MS);
-    void readSavedData(storage).then((saved) => {
+    void readSavedData(storage).then(async (saved) => {
       clearTimeout(timer);
-      if (current) {
-        (saved.faults.length > 0 ? setFaulty : setAccepted)(saved);
+      if (current && saved.faults.length > 0) {
+        setFaulty(saved);
+      } else if (current) {
+        setStore(await openStore(storage, saved));
       }
     });
     return () => {
       current = false;
       clearTimeout(timer);
     };
-  }, [storage, attempt, accepted]);
+  }, [storage, attempt, store]);
 
   if (store) {
     return <Provider store={store}>{children}</Provider>;
@@ -54,7 +54,7 @@ export function StoreGate({ children }: { children: ReactNode }) {
       <RecoveryScreen
         faults={faulty.faults}
         onRetry={retry}
-        onContinue={() => setAccepted(faulty)}
+        onContinue={async () => setStore(await openStore(storage, faulty))}
       />
     );
   }

@@ -52,7 +52,7 @@ export function AddToSessionScreen({ navigation, route }: StackProps<'AddToSessi
         <Button
           label="New session"
           icon="plus"
-          onPress={() => navigation.popTo('SessionEditor', { poseIds })}
+          onPress={() => navigation.replace('SessionEditor', { poseIds })}
         />
       }
     />

@@ -40,7 +40,7 @@ export function SearchField({ query, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  text: { paddingLeft: size.target, paddingRight: size.target },
+  text: { paddingHorizontal: size.target },
   end: {
     position: 'absolute',
     width: size.button,

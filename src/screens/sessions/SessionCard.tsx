@@ -8,7 +8,7 @@ import { size, space } from '../../theme';
 
 const TILE_SIDE = 52;
 /** The page's margins, the card's padding and its chevron. */
-const WIDTH_AROUND_TILES = 92;
+const WIDTH_AROUND_TILES = 96;
 
 interface Props {
   session: Session;
@@ -24,7 +24,12 @@ export function SessionCard({ session, caption, ...pressable }: Props) {
   const poses = enabledItems(session).flatMap((item) => findPose(item.poseId) ?? []);
   const shown = poses.length > places ? poses.slice(0, places - 1) : poses;
   return (
-    <Row title={session.name} aria-label={`${session.name}, ${caption}`} {...pressable}>
+    <Row
+      large
+      title={session.name}
+      aria-label={`${session.name}, ${caption}`}
+      {...pressable}
+    >
       <AppText variant="caption" tone="softInk">
         {caption}
       </AppText>

@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+import { findPose } from '../../src/poses/library';
+import { openPose, openTab, tap, type } from '../drive';
+import { aSession, readSaved, storageWith } from '../fakes/savedData';
+import { stepIntoView } from '../perform';
+import { renderApp } from '../renderApp';
+
+const poseIdsOf = (session) => session.items.map((item) => item.poseId);
+
+it.each(['Mountain', 'Warrior I'])(
+  'reaches the camera for %s in five taps from first launch',
+  async (name) => {
+    const { camera } = await renderApp();
+    await tap('I understand and accept responsibility.', 'checkbox');
+    await tap('Continue');
+    await openTab('Poses');
+    await tap(name);
+    await tap('Practise this pose');
+    expect(camera.isOn()).toBe(true);
+  },
+);
+
+it('searches as you type, and says when nothing matches', async () => {
+  await renderApp({ storage: storageWith() });
+  await openTab('Poses');
+  type('Search poses', '  WARRIOR 2 ');
+  expect(screen.getByText('Warrior II')).toBeOnTheScreen();
+  expect(screen.queryByText('Mountain')).toBeNull();
+
+  type('Search poses', 'handstand');
+  expect(screen.getByText('No poses found')).toBeOnTheScreen();
+  await tap('Clear search');
+  expect(screen.getByText('Mountain')).toBeOnTheScreen();
+});
+
+it('practises both sides unless one is chosen', async () => {
+  const services = await renderApp({ storage: storageWith() });
+  await openPose('Tree');
+  await tap('Practise this pose');
+  await stepIntoView(services);
+  expect(screen.getByTestId('progress')).toHaveTextContent(/^1\/2/);
+});
+
+it('shows the way in and the cues of the chosen side', async () => {
+  await renderApp({ storage: storageWith() });
+  await openPose('Tree');
+  await tap('Side: Right', 'radio');
+  const { wayIn, cues } = findPose('tree-right');
+  for (const text of [wayIn, 'Face the phone', ...cues.map((cue) => cue.text)]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('adds to a session only what fits in it', async () => {
+  const storage = storageWith({ sessions: [aSession('Long', Array(29).fill('chair'))] });
+  await renderApp({ storage });
+  await openPose('Tree');
+  await tap('Add to session…');
+  expect(screen.getByRole('button', { name: /No room/ })).toBeDisabled();
+
+  await tap('Back');
+  await tap('Side: Right', 'radio');
+  await tap('Add to session…');
+  await tap('Long');
+  expect(screen.getByRole('alert')).toHaveTextContent('Added to Long');
+  const [session] = (await readSaved(storage)).sessions;
+  expect(poseIdsOf(session).slice(28)).toEqual(['chair', 'tree-right']);
+});
+
+it('starts a new session from a pose', async () => {
+  const { storage } = await renderApp({ storage: storageWith() });
+  await openPose('Tree');
+  await tap('Add to session…');
+  await tap('New session');
+  type('Session name', 'Balance');
+  await tap('Save');
+  expect(screen.getByRole('button', { name: 'Start' })).toBeEnabled();
+  expect((await readSaved(storage)).sessions.map(poseIdsOf)).toEqual([
+    ['tree-left', 'tree-right'],
+  ]);
+});
