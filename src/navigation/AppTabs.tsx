@@ -4,7 +4,6 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../components/ui/AppText';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { useIsShortWindow } from '../components/ui/useIsShortWindow';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
