@@ -1,9 +1,9 @@
 import { KEYPOINT_INDEX, type KeypointName, type Point } from '../src/vision/poseFrame';
 
-const ROOM = { wall: '#b3a292', skirting: '#c4b6a7', floor: '#86705d' };
-const NEAR = { skin: '#d39f7d', top: '#7c4a48', trousers: '#3b3a45' };
-const FAR = { skin: '#c69170', top: '#6f413f', trousers: '#32313b' };
-const FACE = { hair: '#35261f', eye: '#2b201b', white: '#f1e8df', lips: '#a2574c' };
+const ROOM = { wall: '#bcae9f', skirting: '#cbbfb2', floor: '#9c8b79', mat: '#b3a48f' };
+const NEAR = { skin: '#a86f50', top: '#6b4046', trousers: '#3b3a45' };
+const FAR = { skin: '#9e6749', top: '#61393f', trousers: '#34333d' };
+const FACE = { hair: '#35261f', eye: '#2b201b', white: '#f1e8df', lips: '#743a32' };
 /** Where the wall meets the floor, as a share of the height. */
 const HORIZON = 0.74;
 
@@ -41,18 +41,47 @@ function taper(from: Point, fromRadius: number, to: Point, toRadius: number) {
   return disc(from, fromRadius) + outline + disc(to, toRadius);
 }
 
+function headPose(at: Joints, trunk: number) {
+  const [centre, chest] = [centreOf(at, 'ear'), centreOf(at, 'shoulder')];
+  const nose = at('nose');
+  const size = 0.23 * trunk;
+  const tilt = Math.atan2(centre.x - chest.x, chest.y - centre.y);
+  const across =
+    (nose.x - centre.x) * Math.cos(tilt) + (nose.y - centre.y) * Math.sin(tilt);
+  return { centre, size, tilt, gaze: Math.max(-0.72, Math.min(0.72, across / size)) };
+}
+
+/** Feet point the way that a side-on figure looks, and otherwise a little outwards. */
+function toesOf(at: Joints, side: Side, trunk: number): Point {
+  const [knee, ankle] = [at(`${side}_knee`), at(`${side}_ankle`)];
+  const outwards = side === 'left' ? 1 : -1;
+  const { gaze } = headPose(at, trunk);
+  const isSideOn = distance(at('left_hip'), at('right_hip')) < 0.15 * trunk;
+  const across = isSideOn ? 0.24 * Math.sign(gaze) : 0.13 * outwards;
+  const shin = Math.atan2(ankle.y - knee.y, ankle.x - knee.x);
+  return {
+    x: ankle.x + (0.11 * Math.cos(shin) + across * Math.sin(shin)) * trunk,
+    y: ankle.y + (0.11 * Math.sin(shin) - across * Math.cos(shin)) * trunk,
+  };
+}
+
 function leg(at: Joints, side: Side, trunk: number, colours: typeof NEAR) {
   const [hip, knee, ankle] = [at(`${side}_hip`), at(`${side}_knee`), at(`${side}_ankle`)];
   return (
     paint(
       colours.skin,
       taper(knee, 0.09 * trunk, ankle, 0.055 * trunk),
-      taper(ankle, 0.055 * trunk, between(knee, ankle, 1.1), 0.075 * trunk),
+      taper(
+        between(knee, ankle, 1.08),
+        0.07 * trunk,
+        toesOf(at, side, trunk),
+        0.04 * trunk,
+      ),
     ) +
     paint(
       colours.trousers,
       taper(hip, 0.17 * trunk, knee, 0.11 * trunk),
-      taper(knee, 0.11 * trunk, between(knee, ankle, 0.78), 0.072 * trunk),
+      taper(knee, 0.11 * trunk, between(knee, ankle, 0.84), 0.07 * trunk),
     )
   );
 }
@@ -60,18 +89,18 @@ function leg(at: Joints, side: Side, trunk: number, colours: typeof NEAR) {
 function arm(at: Joints, side: Side, trunk: number, colours: typeof NEAR) {
   const shoulder = at(`${side}_shoulder`);
   const [elbow, wrist] = [at(`${side}_elbow`), at(`${side}_wrist`)];
-  const [palm, fingers] = [between(elbow, wrist, 1.2), between(elbow, wrist, 1.48)];
+  const [palm, fingers] = [between(elbow, wrist, 1.16), between(elbow, wrist, 1.4)];
   return (
     paint(
       colours.skin,
-      taper(shoulder, 0.095 * trunk, elbow, 0.072 * trunk),
-      taper(elbow, 0.072 * trunk, wrist, 0.046 * trunk),
+      taper(elbow, 0.06 * trunk, wrist, 0.046 * trunk),
       taper(wrist, 0.046 * trunk, palm, 0.06 * trunk),
       taper(palm, 0.06 * trunk, fingers, 0.03 * trunk),
     ) +
     paint(
       colours.top,
-      taper(shoulder, 0.11 * trunk, between(shoulder, elbow, 0.32), 0.1 * trunk),
+      taper(shoulder, 0.11 * trunk, elbow, 0.08 * trunk),
+      taper(elbow, 0.08 * trunk, between(elbow, wrist, 0.8), 0.06 * trunk),
     )
   );
 }
@@ -119,16 +148,7 @@ function torso(at: Joints, trunk: number) {
 
 /** Drawn upright in units of its own half height, with the face slid towards the nose. */
 function head(at: Joints, trunk: number) {
-  const [centre, chest, nose] = [
-    centreOf(at, 'ear'),
-    centreOf(at, 'shoulder'),
-    at('nose'),
-  ];
-  const size = 0.23 * trunk;
-  const tilt = Math.atan2(centre.x - chest.x, chest.y - centre.y);
-  const noseAcross =
-    (nose.x - centre.x) * Math.cos(tilt) + (nose.y - centre.y) * Math.sin(tilt);
-  const gaze = Math.max(-0.72, Math.min(0.72, noseAcross / size));
+  const { centre, size, tilt, gaze } = headPose(at, trunk);
   const eye = (x: number) =>
     `<ellipse cx="${x}" cy="-.06" rx=".16" ry=".085" fill="${FACE.white}"/>
     <circle cx="${x}" cy="-.06" r=".085" fill="${FACE.eye}"/>
@@ -170,8 +190,14 @@ function person(points: Point[]) {
 export function mannequinSvg(points: Point[], width: number, height: number): string {
   const band = (top: number, colour: string) =>
     `<rect y="${top * height}" width="${width}" height="${height}" fill="${colour}"/>`;
+  const mat = polygon([
+    { x: 0.14 * width, y: 0.86 * height },
+    { x: 0.86 * width, y: 0.86 * height },
+    { x: 0.92 * width, y: 0.96 * height },
+    { x: 0.08 * width, y: 0.96 * height },
+  ]);
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
     ${band(0, ROOM.wall)}${band(HORIZON - 0.025, ROOM.skirting)}${band(HORIZON, ROOM.floor)}
-    ${points.length > 0 ? person(points) : ''}
+    ${paint(ROOM.mat, mat)}${points.length > 0 ? person(points) : ''}
   </svg>`;
 }

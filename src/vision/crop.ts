@@ -22,10 +22,19 @@ export interface Framing {
   flipped: boolean;
 }
 
-const SLACK = { shiftPerSide: 0.03, growth: 0.08, turnRadians: 0.12 };
+export type BodyCrop = Crop & Framing;
+
+export const MARGIN = {
+  /** What the landmark model was trained with. */
+  usual: 1.25,
+  /** A little less exact, but it takes in legs that the model had folded up. */
+  wide: 1.55,
+};
+
+const SLACK = { shiftPerSide: 0.04, growth: 0.12, turnRadians: 0.2 };
 
 /** The crop in which the body stands upright, with its hips in the middle. */
-export function cropAround({ hips, crown }: Placement, framing: Framing): Crop {
+export function cropAround({ hips, crown }: Placement, framing: Framing): BodyCrop {
   'worklet';
   const dx = crown.x - hips.x;
   const dy = crown.y - hips.y;
@@ -35,6 +44,7 @@ export function cropAround({ hips, crown }: Placement, framing: Framing): Crop {
     side: 2 * Math.hypot(dx, dy) * framing.margin,
     turn: Math.atan2(dx, -dy),
     flipped: framing.flipped,
+    margin: framing.margin,
   };
 }
 
@@ -44,14 +54,14 @@ export function offCentre(crop: Crop, point: Point): number {
   return Math.hypot(point.x - crop.x, point.y - crop.y) / crop.side;
 }
 
-/** Stays on `current` until the body really moves: a crop that wobbles shakes the joints. */
-export function steadyCrop(current: Crop, wanted: Crop): Crop {
+/** Whether the model would do about as well in either crop. */
+export function areAlike(one: Crop, other: Crop): boolean {
   'worklet';
-  const isClose =
-    offCentre(current, wanted) < SLACK.shiftPerSide &&
-    Math.abs(wanted.side / current.side - 1) < SLACK.growth &&
-    Math.cos(wanted.turn - current.turn) > Math.cos(SLACK.turnRadians);
-  return isClose ? current : wanted;
+  return (
+    offCentre(one, other) < SLACK.shiftPerSide &&
+    Math.abs(other.side / one.side - 1) < SLACK.growth &&
+    Math.cos(other.turn - one.turn) > Math.cos(SLACK.turnRadians)
+  );
 }
 
 /** Where a point of the crop, from 0 to 1 across and down, lies in the picture. */

@@ -1,5 +1,3 @@
-import type { Point } from './poseFrame';
-
 export interface Size {
   width: number;
   height: number;
@@ -12,9 +10,4 @@ export interface Pixels extends Size {
   order: 'rgba' | 'bgra';
   /** True when the picture is as a mirror shows it. Sampling undoes that. */
   mirrored: boolean;
-}
-
-export function isInside({ width, height }: Size, { x, y }: Point): boolean {
-  'worklet';
-  return x >= 0 && x <= width && y >= 0 && y <= height;
 }

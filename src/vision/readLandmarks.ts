@@ -1,6 +1,7 @@
 import { pointInPicture, type Crop, type Placement } from './crop';
-import { isInside, type Size } from './pixels';
-import { KEYPOINT_INDEX, type Point } from './poseFrame';
+import { gradeJoints, type Grade } from './gradeJoints';
+import type { Size } from './pixels';
+import type { Point } from './poseFrame';
 import { pickOutput, sigmoid } from './poseModels';
 
 const LANDMARK_COUNT = 39;
@@ -16,8 +17,6 @@ const CROWN_LANDMARK = 34;
 const HEATMAP_SIDE = 64;
 const HEAT_REACH_CELLS = 5;
 const MIN_PEAK_HEAT = 0.2;
-/** A joint beyond the picture speaks neither for a body nor against one. */
-const NEUTRAL_HEAT = 0.45;
 
 /** It reads colours from 0 to 1. */
 export const LANDMARKS_INPUT = { side: 256, zeroLevel: 0 };
@@ -34,15 +33,10 @@ export interface Joint extends Point {
   confidence: number;
 }
 
-export interface Body extends Placement {
+export interface Body extends Placement, Grade {
   joints: Joint[];
   /** The model's own chance that the crop holds a person. Furniture can score 1. */
   presence: number;
-  /**
-   * The mean heat at the twelve limb joints: how well the model's two ways of placing
-   * them agree. A body read well gives about 0.75, a misread one 0.45, furniture 0.3.
-   */
-  clarity: number;
 }
 
 /** Moves a point, in heatmap cells, to the centre of the heat round it. */
@@ -68,7 +62,7 @@ function refine(heatmap: Float32Array, landmark: number, point: Point) {
     }
   }
   return {
-    peak,
+    heat: peak,
     cell: peak < MIN_PEAK_HEAT ? point : { x: sumX / total, y: sumY / total },
   };
 }
@@ -87,17 +81,13 @@ export function readLandmarks(outputs: Float32Array[], crop: Crop, picture: Size
   const inPicture = (cell: Point) =>
     pointInPicture(crop, cell.x / HEATMAP_SIDE, cell.y / HEATMAP_SIDE);
 
-  const limbHeats: number[] = [];
-  const joints = (crop.flipped ? FLIPPED_LANDMARKS : LANDMARKS).map((landmark, index) => {
-    const { peak, cell } = refine(heatmap, landmark, cellOf(landmark));
-    const point = inPicture(cell);
-    // The model confidently invents limbs beyond the edge of the picture.
-    const inView = isInside(picture, point);
-    if (index >= KEYPOINT_INDEX.left_shoulder) {
-      limbHeats.push(inView ? peak : NEUTRAL_HEAT);
-    }
+  const joints = (crop.flipped ? FLIPPED_LANDMARKS : LANDMARKS).map((landmark) => {
+    const { heat, cell } = refine(heatmap, landmark, cellOf(landmark));
+    const { x, y } = inPicture(cell);
     const confidence = sigmoid(Math.min(value(landmark, 3), value(landmark, 4)));
-    return { x: point.x, y: point.y, confidence: inView ? confidence : 0 };
+    // The model confidently invents limbs beyond the edge of the picture.
+    const inView = x >= 0 && x <= picture.width && y >= 0 && y <= picture.height;
+    return { x, y, confidence: inView ? confidence : 0, heat, inView };
   });
 
   return {
@@ -105,6 +95,6 @@ export function readLandmarks(outputs: Float32Array[], crop: Crop, picture: Size
     hips: inPicture(cellOf(HIPS_LANDMARK)),
     crown: inPicture(cellOf(CROWN_LANDMARK)),
     presence: pickOutput(outputs, LANDMARKS_OUTPUTS.presence)[0]!,
-    clarity: limbHeats.reduce((sum, heat) => sum + heat) / limbHeats.length,
+    ...gradeJoints(joints),
   };
 }

@@ -1,10 +1,7 @@
-import type { Crop, Framing } from './crop';
+import { MARGIN, type Crop, type Framing } from './crop';
 import type { Size } from './pixels';
 
-/** The margin that the landmark model was trained with. */
-const USUAL_MARGIN = 1.25;
-/** A little less exact, but it takes in legs that the model had folded up. */
-const WIDE_MARGIN = 1.55;
+/** A close-up's share of the picture's longer side. */
 const CLOSE_UP = 0.6;
 /** People stand on the floor, so a close-up looks a little below the middle. */
 const CLOSE_UP_HEIGHT = 0.56;
@@ -16,16 +13,16 @@ const QUARTER_TURN = Math.PI / 2;
  * Each search that fails gives way to the next of these.
  */
 const SEARCHES = [
-  { scale: 1, across: 0.5, turn: 0, flipped: false, margin: USUAL_MARGIN },
-  { scale: CLOSE_UP, across: 0.5, turn: 0, flipped: true, margin: USUAL_MARGIN },
-  { scale: 1, across: 0.5, turn: -QUARTER_TURN, flipped: false, margin: WIDE_MARGIN },
-  { scale: 1, across: 0.5, turn: QUARTER_TURN, flipped: true, margin: USUAL_MARGIN },
-  { scale: 1, across: 0.5, turn: 0, flipped: true, margin: WIDE_MARGIN },
-  { scale: CLOSE_UP, across: 0.3, turn: 0, flipped: false, margin: WIDE_MARGIN },
-  { scale: CLOSE_UP, across: 0.7, turn: 0, flipped: false, margin: USUAL_MARGIN },
+  { scale: 1, across: 0.5, turn: 0, flipped: false, margin: MARGIN.usual },
+  { scale: CLOSE_UP, across: 0.5, turn: 0, flipped: true, margin: MARGIN.usual },
+  { scale: 1, across: 0.5, turn: -QUARTER_TURN, flipped: false, margin: MARGIN.wide },
+  { scale: 1, across: 0.5, turn: QUARTER_TURN, flipped: true, margin: MARGIN.usual },
+  { scale: 1, across: 0.5, turn: 0, flipped: true, margin: MARGIN.wide },
+  { scale: CLOSE_UP, across: 0.3, turn: 0, flipped: false, margin: MARGIN.wide },
+  { scale: CLOSE_UP, across: 0.7, turn: 0, flipped: false, margin: MARGIN.usual },
 ];
 
-interface SearchPlan {
+export interface SearchPlan {
   /** The part of the picture to show to the finder. */
   view: Crop;
   /** How to show whoever it finds to the landmark model. */

@@ -1,0 +1,56 @@
+import type { BodyCrop, Crop } from './crop';
+import type { Pixels } from './pixels';
+import type { PoseFrame } from './poseFrame';
+import type { ModelName } from './poseModels';
+import { readFinder, type Sighting } from './readFinder';
+import { readLandmarks, type Body } from './readLandmarks';
+import { sampleCrop, type InputTensor } from './sampleCrop';
+
+/**
+ * A model run that a frame is waiting for, and how the frame goes on after it. The caller
+ * runs the model, so the same logic serves a synchronous runtime and an asynchronous one.
+ */
+interface Inference {
+  model: ModelName;
+  input: Float32Array<ArrayBuffer>;
+  resume: (outputs: Float32Array[]) => Step;
+}
+
+export type Step = Inference | PoseFrame;
+
+/** One picture, and the tensors to sample it into. */
+export interface Scene {
+  pixels: Pixels;
+  inputs: Record<ModelName, InputTensor>;
+}
+
+export interface Reading {
+  crop: BodyCrop;
+  body: Body;
+}
+
+export function inferSighting(
+  { pixels, inputs }: Scene,
+  view: Crop,
+  then: (sighting: Sighting) => Step,
+): Step {
+  'worklet';
+  return {
+    model: 'finder',
+    input: sampleCrop(pixels, view, inputs.finder),
+    resume: (outputs) => then(readFinder(outputs, view)),
+  };
+}
+
+export function inferBody(
+  { pixels, inputs }: Scene,
+  crop: BodyCrop,
+  then: (reading: Reading) => Step,
+): Step {
+  'worklet';
+  return {
+    model: 'landmarks',
+    input: sampleCrop(pixels, crop, inputs.landmarks),
+    resume: (outputs) => then({ crop, body: readLandmarks(outputs, crop, pixels) }),
+  };
+}

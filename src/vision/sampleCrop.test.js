@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+import { rgbaPixels } from '../../dev/litert/rgbaPixels';
+import { reformat } from '../../test/model/reformat';
+import { pointInPicture } from './crop';
+import { createInputTensor, sampleCrop } from './sampleCrop';
+
+const [WIDTH, HEIGHT, SIDE] = [40, 30, 16];
+
+/** Each pixel's red is its x and its green is its y. Blue tells it from black. */
+const chart = rgbaPixels({
+  data: Uint8Array.from(
+    Array.from({ length: WIDTH * HEIGHT }, (_, at) => [
+      at % WIDTH,
+      Math.floor(at / WIDTH),
+      255,
+      255,
+    ]).flat(),
+  ),
+  width: WIDTH,
+  height: HEIGHT,
+});
+
+const crops = fc.record({
+  x: fc.integer({ min: -30, max: 70 }),
+  y: fc.integer({ min: -30, max: 60 }),
+  side: fc.integer({ min: 0, max: 120 }),
+  turn: fc.integer({ min: -12, max: 12 }).map((step) => (step * Math.PI) / 12),
+  flipped: fc.boolean(),
+});
+
+const sample = (pixels, crop, zeroLevel = 0) =>
+  sampleCrop(pixels, crop, createInputTensor({ side: SIDE, zeroLevel }));
+
+test('each value comes from the pixel under it, or is black beyond the picture', () => {
+  const reused = createInputTensor({ side: SIDE, zeroLevel: 0 });
+  const rounding = 0.001;
+  const holds = (crop) => {
+    const values = sampleCrop(chart, crop, reused);
+    return Array.from({ length: SIDE * SIDE }).every((_, at) => {
+      const [column, row] = [at % SIDE, Math.floor(at / SIDE)];
+      const { x, y } = pointInPicture(crop, (column + 0.5) / SIDE, (row + 0.5) / SIDE);
+      const [red, green, blue] = [0, 1, 2].map((colour) => values[at * 3 + colour] * 255);
+      return blue === 0
+        ? Math.min(x, y, WIDTH - x, HEIGHT - y) < rounding
+        : Math.max(Math.abs(red + 0.5 - x), Math.abs(green + 0.5 - y)) < 0.5 + rounding;
+    });
+  };
+  fc.assert(fc.property(crops, holds), { seed: 1, numRuns: 400 });
+});
+
+test('channel order, row padding and mirroring make no difference', () => {
+  const formats = fc.record({
+    order: fc.constantFrom('rgba', 'bgra'),
+    mirrored: fc.boolean(),
+    paddingBytes: fc.constantFrom(0, 4, 96),
+  });
+  fc.assert(
+    fc.property(crops, formats, (crop, format) => {
+      expect(sample(reformat(chart, format), crop)).toEqual(sample(chart, crop));
+    }),
+    { seed: 1 },
+  );
+});
+
+test("the finder's colours run from -1 to 1, the letterbox included", () => {
+  const letterbox = { x: 20, y: 15, side: WIDTH, turn: 0, flipped: false };
+  const values = sample(chart, letterbox, 128);
+  expect(values[0]).toBeCloseTo(-1, 1);
+  expect(Math.min(...values)).toBe(values[0]);
+  expect(Math.max(...values)).toBe(1);
+});

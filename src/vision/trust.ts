@@ -1,0 +1,31 @@
+import type { Reading } from './inference';
+
+const MIN_PRESENCE = 0.5;
+
+/** The clarity that a reading needs for each decision about it. */
+export const CLARITY = {
+  /** So plain that no special framing is needed. */
+  easy: 0.75,
+  /** Below this, another try often reads the body better. */
+  wellRead: 0.62,
+  /** Furniture falls short of this, even with what the finder's score adds. */
+  newPerson: 0.58,
+  /** Someone already followed gets the benefit of the doubt. */
+  stillAPerson: 0.47,
+  perhapsAPerson: 0.3,
+};
+
+export function reaches({ body }: Reading, clarity: number): boolean {
+  'worklet';
+  return body.presence >= MIN_PRESENCE && body.clarity >= clarity;
+}
+
+export function isSurelyAPerson(reading: Reading): boolean {
+  'worklet';
+  return reaches(reading, CLARITY.stillAPerson);
+}
+
+export function isWellRead(reading: Reading): boolean {
+  'worklet';
+  return reaches(reading, CLARITY.wellRead) && reading.body.flaws === 0;
+}
