@@ -3,9 +3,9 @@ import { relative, sep } from 'node:path';
 import { reactNative, run } from './run';
 
 export const PLATFORMS = ['android', 'ios'] as const;
-export type Platform = (typeof PLATFORMS)[number];
+type Platform = (typeof PLATFORMS)[number];
 
-export interface BundledModule {
+interface BundledModule {
   /** From the project's root. */
   file: string;
   sourceBytes: number;

@@ -1,4 +1,4 @@
-export interface VoiceDescription {
+interface VoiceDescription {
   /** A language tag, such as en-GB. */
   language: string;
   offline: boolean | 'unknown';

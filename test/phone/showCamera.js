@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { createCamera } from '../../src/services/phone/createCamera';
 import { deliver } from './native/camera';
 
-export const FRAME_MS = 33;
+const FRAME_MS = 33;
 
 export const pass = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
