@@ -1,6 +1,7 @@
 import { loadAndCompile, Tensor } from '@litertjs/core';
+import type { ModelInput } from '../../src/vision/poseModels';
 
-export type RunModelAsync = (input: Float32Array<ArrayBuffer>) => Promise<Float32Array[]>;
+export type RunModelAsync = (input: ModelInput) => Promise<Float32Array[]>;
 
 /** Compiles a model, from its bytes or its address. `loadLiteRt` must have finished. */
 export async function compileModel(source: Uint8Array | string): Promise<RunModelAsync> {

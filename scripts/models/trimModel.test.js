@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { compileModel } from '../../dev/litert/compileModel';
-import { FINDER_OUTPUTS, FINDER_INPUT } from '../../src/vision/readFinder';
-import { LANDMARKS_OUTPUTS, LANDMARKS_INPUT } from '../../src/vision/readLandmarks';
+import { FINDER_OUTPUTS, FINDER_SIDE } from '../../src/vision/readFinder';
+import { LANDMARKS_OUTPUTS, LANDMARKS_SIDE } from '../../src/vision/readLandmarks';
 import { loadModel } from '../media/loadPoseModels';
 import { SHIPPED_MODELS, STOCK_MODELS } from './modelFiles';
 import { readModel } from './tflite';
@@ -11,8 +11,8 @@ const bytesOf = ({ buffer, byteOffset, byteLength }) =>
   Buffer.from(buffer, byteOffset, byteLength);
 
 describe.each([
-  ['finder', FINDER_INPUT.side, Object.values(FINDER_OUTPUTS)],
-  ['landmarks', LANDMARKS_INPUT.side, Object.values(LANDMARKS_OUTPUTS)],
+  ['finder', FINDER_SIDE, Object.values(FINDER_OUTPUTS)],
+  ['landmarks', LANDMARKS_SIDE, Object.values(LANDMARKS_OUTPUTS)],
 ])('the trimmed %s model', (name, side, lengths) => {
   const stock = readFileSync(STOCK_MODELS[name]);
   const trimmed = trimModel(stock, lengths);

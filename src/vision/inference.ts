@@ -1,10 +1,10 @@
 import type { BodyCrop, Crop } from './crop';
 import type { Pixels } from './pixels';
 import type { PoseFrame } from './poseFrame';
-import type { ModelName } from './poseModels';
+import type { ModelInput, ModelName } from './poseModels';
 import { readFinder, type Sighting } from './readFinder';
 import { readLandmarks, type Body } from './readLandmarks';
-import { sampleCrop, type InputTensor } from './sampleCrop';
+import { sampleCrop } from './sampleCrop';
 
 /**
  * A model run that a frame is waiting for, and how the frame goes on after it. The caller
@@ -12,7 +12,7 @@ import { sampleCrop, type InputTensor } from './sampleCrop';
  */
 interface Inference {
   model: ModelName;
-  input: Float32Array<ArrayBuffer>;
+  input: ModelInput;
   resume: (outputs: Float32Array[]) => Step;
 }
 
@@ -21,7 +21,7 @@ export type Step = Inference | PoseFrame;
 /** One picture, and the tensors to sample it into. */
 export interface Scene {
   pixels: Pixels;
-  inputs: Record<ModelName, InputTensor>;
+  inputs: Record<ModelName, ModelInput>;
 }
 
 export interface Reading {
@@ -35,11 +35,12 @@ export function inferSighting(
   then: (sighting: Sighting) => Step,
 ): Step {
   'worklet';
-  return {
-    model: 'finder',
-    input: sampleCrop(pixels, view, inputs.finder),
-    resume: (outputs) => then(readFinder(outputs, view)),
-  };
+  const input = sampleCrop(pixels, view, inputs.finder);
+  // The finder reads colours from -1 to 1.
+  for (let at = input.length - 1; at >= 0; at--) {
+    input[at] = 2 * input[at]! - 1;
+  }
+  return { model: 'finder', input, resume: (outputs) => then(readFinder(outputs, view)) };
 }
 
 export function inferBody(

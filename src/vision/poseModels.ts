@@ -1,5 +1,8 @@
+/** Covers the whole of its buffer, and is refilled for every run. */
+export type ModelInput = Float32Array<ArrayBuffer>;
+
 /** Runs a model. The outputs come in any order, and the next run may overwrite them. */
-export type RunModel = (input: Float32Array<ArrayBuffer>) => Float32Array[];
+export type RunModel = (input: ModelInput) => Float32Array[];
 
 /** BlazePose is two models: one finds a person, the other places their joints. */
 export interface PoseModels {

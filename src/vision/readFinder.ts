@@ -2,8 +2,7 @@ import { pointInPicture, type Crop, type Placement } from './crop';
 import type { Point } from './poseFrame';
 import { pickOutput, sigmoid } from './poseModels';
 
-/** It reads colours from -1 to 1. */
-export const FINDER_INPUT = { side: 224, zeroLevel: 128 };
+export const FINDER_SIDE = 224;
 
 const ANCHOR_GRIDS = [
   { cells: 28, anchorsPerCell: 2 },
@@ -57,8 +56,8 @@ export function readFinder(outputs: Float32Array[], view: Crop): Sighting {
   const pointAt = (at: number) =>
     pointInPicture(
       view,
-      centre.x + offsets[best * VALUES_PER_ANCHOR + at]! / FINDER_INPUT.side,
-      centre.y + offsets[best * VALUES_PER_ANCHOR + at + 1]! / FINDER_INPUT.side,
+      centre.x + offsets[best * VALUES_PER_ANCHOR + at]! / FINDER_SIDE,
+      centre.y + offsets[best * VALUES_PER_ANCHOR + at + 1]! / FINDER_SIDE,
     );
   return {
     score: sigmoid(logits[best]!),

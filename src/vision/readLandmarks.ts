@@ -4,6 +4,8 @@ import type { Size } from './pixels';
 import type { Point } from './poseFrame';
 import { pickOutput, sigmoid } from './poseModels';
 
+export const LANDMARKS_SIDE = 256;
+
 const LANDMARK_COUNT = 39;
 /** x, y, z, visibility, presence. */
 const VALUES_PER_LANDMARK = 5;
@@ -17,9 +19,6 @@ const CROWN_LANDMARK = 34;
 const HEATMAP_SIDE = 64;
 const HEAT_REACH_CELLS = 5;
 const MIN_PEAK_HEAT = 0.2;
-
-/** It reads colours from 0 to 1. */
-export const LANDMARKS_INPUT = { side: 256, zeroLevel: 0 };
 
 /** The outputs that we read, by their lengths. */
 export const LANDMARKS_OUTPUTS = {
@@ -75,8 +74,8 @@ export function readLandmarks(outputs: Float32Array[], crop: Crop, picture: Size
   const value = (landmark: number, at: number) =>
     values[landmark * VALUES_PER_LANDMARK + at]!;
   const cellOf = (landmark: number) => ({
-    x: (value(landmark, 0) * HEATMAP_SIDE) / LANDMARKS_INPUT.side,
-    y: (value(landmark, 1) * HEATMAP_SIDE) / LANDMARKS_INPUT.side,
+    x: (value(landmark, 0) * HEATMAP_SIDE) / LANDMARKS_SIDE,
+    y: (value(landmark, 1) * HEATMAP_SIDE) / LANDMARKS_SIDE,
   });
   const inPicture = (cell: Point) =>
     pointInPicture(crop, cell.x / HEATMAP_SIDE, cell.y / HEATMAP_SIDE);

@@ -1,24 +1,21 @@
 /* eslint-disable no-bitwise -- Hermes interprets, so the hot loop keeps to integers. */
 import { pointInPicture, type Crop } from './crop';
 import type { Pixels } from './pixels';
-
-/** A model's square RGB input, reused from frame to frame. */
-export interface InputTensor {
-  side: number;
-  /** The colour level that the model reads as 0. Level 255 is always 1. */
-  zeroLevel: number;
-  values: Float32Array<ArrayBuffer>;
-}
+import type { ModelInput } from './poseModels';
 
 /** One pixel, in the 16.16 fixed point that positions are stepped in. */
 const PIXEL = 1 << 16;
 
-export function createInputTensor({
-  side,
-  zeroLevel,
-}: Omit<InputTensor, 'values'>): InputTensor {
+/** Where red, green and blue lie when a pixel is read as one little-endian word. */
+const CHANNEL_MASKS = {
+  rgba: [0x0000ff, 0x00ff00, 0xff0000],
+  bgra: [0xff0000, 0x00ff00, 0x0000ff],
+} as const;
+
+/** A model's square RGB input. */
+export function createInput(side: number): ModelInput {
   'worklet';
-  return { side, zeroLevel, values: new Float32Array(side * side * 3) };
+  return new Float32Array(side * side * 3);
 }
 
 /** The first and last n for which `start + n * step` is from 0 to `limit`. */
@@ -33,17 +30,16 @@ function stepsInside(start: number, step: number, limit: number) {
   };
 }
 
-/** Fills the tensor from the nearest pixels of the crop, and with black beyond the picture. */
-export function sampleCrop(pixels: Pixels, crop: Crop, tensor: InputTensor) {
+/** Fills `input` with the crop's nearest pixels, from 0 to 1, and black beyond the picture. */
+export function sampleCrop(pixels: Pixels, crop: Crop, input: ModelInput): ModelInput {
   'worklet';
   const { data, mirrored } = pixels;
-  const { side, zeroLevel, values } = tensor;
-  // One read gives a whole pixel, with its first byte lowest.
+  const side = Math.sqrt(input.length / 3);
   const words = new Int32Array(data.buffer, data.byteOffset, data.length >> 2);
   const wordsPerRow = pixels.bytesPerRow >> 2;
-  const redShift = pixels.order === 'rgba' ? 0 : 16;
-  const blueShift = 16 - redShift;
-  const scale = 1 / (255 - zeroLevel);
+  // Scaling a masked channel by its mask needs no shift.
+  const [red, green, blue] = CHANNEL_MASKS[pixels.order];
+  const [perRed, perGreen, perBlue] = [1 / red, 1 / green, 1 / blue];
 
   const maxX = pixels.width * PIXEL - 1;
   const maxY = pixels.height * PIXEL - 1;
@@ -51,7 +47,7 @@ export function sampleCrop(pixels: Pixels, crop: Crop, tensor: InputTensor) {
   const stepX = (Math.cos(crop.turn) * (mirrored ? -stride : stride)) | 0;
   const stepY = (Math.sin(crop.turn) * stride) | 0;
 
-  values.fill(-zeroLevel * scale);
+  input.fill(0);
   for (let row = 0; row < side; row++) {
     const start = pointInPicture(crop, 0.5 / side, (row + 0.5) / side);
     const unmirroredX = Math.floor(start.x * PIXEL);
@@ -68,14 +64,14 @@ export function sampleCrop(pixels: Pixels, crop: Crop, tensor: InputTensor) {
       let y = (startY + first * stepY) | 0;
       const end = ((row * side + last) * 3) | 0;
       for (let at = ((row * side + first) * 3) | 0; at <= end; at += 3) {
-        const word = words[(y >> 16) * wordsPerRow + (x >> 16)]!;
-        values[at] = (((word >> redShift) & 255) - zeroLevel) * scale;
-        values[at + 1] = (((word >> 8) & 255) - zeroLevel) * scale;
-        values[at + 2] = (((word >> blueShift) & 255) - zeroLevel) * scale;
+        const word = words[wordsPerRow * (y >> 16) + (x >> 16)]!;
+        input[at] = perRed * (red & word);
+        input[at + 1] = perGreen * (green & word);
+        input[at + 2] = perBlue * (blue & word);
         x += stepX;
         y += stepY;
       }
     }
   }
-  return values;
+  return input;
 }

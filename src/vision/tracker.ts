@@ -3,9 +3,9 @@ import type { Scene, Step } from './inference';
 import type { Pixels, Size } from './pixels';
 import { KEYPOINT_NAMES, type PoseFrame } from './poseFrame';
 import type { PoseModels } from './poseModels';
-import { FINDER_INPUT } from './readFinder';
-import { LANDMARKS_INPUT, type Joint } from './readLandmarks';
-import { createInputTensor } from './sampleCrop';
+import { FINDER_SIDE } from './readFinder';
+import { LANDMARKS_SIDE, type Joint } from './readLandmarks';
+import { createInput } from './sampleCrop';
 import { search } from './search';
 import { searchPlan } from './searchPlan';
 import { smoothJoints } from './smoothJoints';
@@ -27,8 +27,8 @@ export function createTracker(): Tracker {
   'worklet';
   return {
     inputs: {
-      finder: createInputTensor(FINDER_INPUT),
-      landmarks: createInputTensor(LANDMARKS_INPUT),
+      finder: createInput(FINDER_SIDE),
+      landmarks: createInput(LANDMARKS_SIDE),
     },
     track: null,
     smoothed: { joints: [], atMs: 0 },

@@ -56,7 +56,10 @@ function findDots(input, toLevel) {
 }
 
 function find(input, { score }) {
-  const { [HIPS]: hips, [CROWN]: crown } = findDots(input, (value) => value * 127 + 128);
+  const { [HIPS]: hips, [CROWN]: crown } = findDots(
+    input,
+    (value) => (value + 1) * 127.5,
+  );
   const offsets = new Float32Array(2254 * 12);
   const logits = new Float32Array(2254).fill(-9);
   if (hips && crown) {
