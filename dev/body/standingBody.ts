@@ -2,8 +2,10 @@ import { buildOutline } from '../../src/poses/buildOutline';
 import type { Body, FrameSize } from './body';
 import { poseBody } from './poseBody';
 
-const outline = buildOutline(
-  {
+const outline = buildOutline({
+  view: 'front',
+  side: null,
+  figure: {
     trunk: 0,
     head: 0,
     leftArm: [-172, -177],
@@ -11,8 +13,7 @@ const outline = buildOutline(
     leftLeg: [-179, 180],
     rightLeg: [179, 180],
   },
-  'front',
-);
+});
 
 /** Someone standing at ease, facing the phone. */
 export const standingBody = (frameSize: FrameSize): Body =>

@@ -43,6 +43,12 @@ export const shinToFloor = across('knee', 'ankle', 'ankle');
 /** 0 with the arm beside the ear, 60 square to the trunk and 180 down by the side. */
 export const reach = at('shoulder', 'elbow', 'hip');
 
+/** 0 with the hand overhead, about 45 straight ahead and over 60 hanging from a lean. */
+export const handOffTrunk = at('shoulder', 'hip', 'wrist');
+
+/** How high the hips are above the floor between the feet and the hands. */
+export const hipHeight = at('hip', 'ankle', 'wrist');
+
 /** The gap between a hand and its foot, seen from the shoulder: 0 is holding it. */
 export const handToFoot = at('wrist', 'shoulder', 'ankle');
 

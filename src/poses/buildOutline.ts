@@ -1,38 +1,34 @@
 import type { Point } from '../vision/poseFrame';
-import type { PoseView } from './definition';
+import type { Limb, PoseDefinition } from './definition';
 import { boundsOf, RADIANS_PER_DEGREE } from './geometry';
-
-type Limb = [upperDeg: number, lowerDeg: number];
-
-/**
- * Where each bone points in the figure that the user sees, as in a mirror: 0 is up, 90 is
- * right, 180 is down and -90 is left. Side-on figures face right when upright.
- */
-export interface Figure {
-  trunk: number;
-  head: number;
-  leftArm: Limb;
-  rightArm: Limb;
-  leftLeg: Limb;
-  rightLeg: Limb;
-}
 
 /** As shares of the outline's square, which a body at full stretch just fits. */
 const BONE = {
   trunk: 0.26,
-  neck: 0.11,
+  neck: 0.115,
   face: 0.04,
-  upperArm: 0.145,
-  forearm: 0.135,
+  upperArm: 0.15,
+  forearm: 0.14,
   thigh: 0.225,
   shin: 0.225,
 };
 
-/** From the midline to each of a pair. Side-on, the far half only just shows. */
+/** From the midline to each of a pair. Side-on, one hides the other. */
 const HALF_WIDTH = {
-  front: { shoulders: 0.075, hips: 0.045, ears: 0.035 },
-  side: { shoulders: 0.008, hips: 0.008, ears: 0 },
+  front: { shoulders: 0.07, hips: 0.038, ears: 0.035 },
+  side: { shoulders: 0, hips: 0, ears: 0 },
 };
+
+const PAIRED_PARTS = [
+  'eye',
+  'ear',
+  'shoulder',
+  'elbow',
+  'wrist',
+  'hip',
+  'knee',
+  'ankle',
+] as const;
 
 const step = (from: Point, directionDeg: number, length: number): Point => ({
   x: from.x + Math.sin(directionDeg * RADIANS_PER_DEGREE) * length,
@@ -40,8 +36,13 @@ const step = (from: Point, directionDeg: number, length: number): Point => ({
 });
 
 /** The figure's 17 keypoints as a camera sees them, centred and resting on y = 1. */
-export function buildOutline(figure: Figure, view: PoseView): Point[] {
+export function buildOutline({
+  figure,
+  view,
+  side,
+}: Pick<PoseDefinition, 'figure' | 'view' | 'side'>): Point[] {
   const width = HALF_WIDTH[view];
+  const halfBend = (figure.bend ?? 0) / 2;
   const pelvis = { x: 0, y: 0 };
   const chest = step(pelvis, figure.trunk, BONE.trunk);
   const head = step(chest, figure.head, BONE.neck);
@@ -49,9 +50,9 @@ export function buildOutline(figure: Figure, view: PoseView): Point[] {
   const brow = step(nose, figure.head, BONE.face / 3);
 
   const half = (outwardDeg: number, arm: Limb, leg: Limb) => {
-    const shoulder = step(chest, figure.trunk + outwardDeg, width.shoulders);
+    const shoulder = step(chest, figure.trunk + halfBend + outwardDeg, width.shoulders);
     const elbow = step(shoulder, arm[0], BONE.upperArm);
-    const hip = step(pelvis, figure.trunk + outwardDeg, width.hips);
+    const hip = step(pelvis, figure.trunk - halfBend + outwardDeg, width.hips);
     const knee = step(hip, leg[0], BONE.thigh);
     return {
       eye: step(brow, figure.head + outwardDeg, width.ears / 2),
@@ -66,22 +67,18 @@ export function buildOutline(figure: Figure, view: PoseView): Point[] {
   };
   const left = half(-90, figure.leftArm, figure.leftLeg);
   const right = half(90, figure.rightArm, figure.rightLeg);
-  const pairs = [
-    'eye',
-    'ear',
-    'shoulder',
-    'elbow',
-    'wrist',
-    'hip',
-    'knee',
-    'ankle',
-  ] as const;
-  const points = [nose, ...pairs.flatMap((part) => [left[part], right[part]])];
+  const halves = side === 'right' ? [right, left] : [left, right];
+  const points = [
+    nose,
+    ...PAIRED_PARTS.flatMap((part) => halves.map((each) => each[part])),
+  ];
 
   const bounds = boundsOf(points);
   const middle = (bounds.left + bounds.right) / 2;
+  // A camera sees the mirror image of the figure, and the right side mirrors it back.
+  const flip = side === 'right' ? 1 : -1;
   return points.map(({ x, y }) => ({
-    x: 0.5 - (x - middle),
+    x: 0.5 + flip * (x - middle),
     y: 1 - (bounds.bottom - y),
   }));
 }

@@ -1,7 +1,6 @@
 import { KEYPOINT_NAMES } from '../vision/poseFrame';
-import { buildOutline, type Figure } from './buildOutline';
+import { buildOutline } from './buildOutline';
 import type { Angle, AngleRule, LibraryEntry, PoseDefinition, Side } from './definition';
-import { pointOf } from './geometry';
 import { mirrorWords, TWIN } from './mirror';
 
 /** What to say when the angle is under the target, or over it. */
@@ -27,7 +26,6 @@ interface WrittenPose extends Omit<PoseDefinition, Derived> {
   spokenName?: string;
   rules: WrittenRule[];
   rulesIfSeen?: WrittenRule[];
-  figure: Figure;
 }
 
 export const rule = (
@@ -48,7 +46,7 @@ export const defineOneSidedPose = (pose: WrittenPose): LibraryEntry => ({
   variants: [variantOf(pose, 'left'), variantOf(pose, 'right')],
 });
 
-function variantOf({ figure, ...pose }: WrittenPose, side: Side | null): PoseDefinition {
+function variantOf(pose: WrittenPose, side: Side | null): PoseDefinition {
   const mirrored = side === 'right';
   const worded = (text: string) => (mirrored ? mirrorWords(text) : text);
   const cues = new Map<string, string>();
@@ -67,7 +65,6 @@ function variantOf({ figure, ...pose }: WrittenPose, side: Side | null): PoseDef
   });
   const rules = pose.rules.map(toRule);
   const rulesIfSeen = pose.rulesIfSeen?.map(toRule) ?? [];
-  const outline = buildOutline(figure, pose.view);
 
   return {
     ...pose,
@@ -81,12 +78,7 @@ function variantOf({ figure, ...pose }: WrittenPose, side: Side | null): PoseDef
     rules,
     rulesIfSeen,
     cues: Array.from(cues, ([id, text]) => ({ id, text })),
-    outline: mirrored
-      ? KEYPOINT_NAMES.map((name) => pointOf(outline, TWIN[name])).map(({ x, y }) => ({
-          x: 1 - x,
-          y,
-        }))
-      : outline,
+    outline: buildOutline({ ...pose, side }),
   };
 }
 

@@ -9,7 +9,7 @@ export type PoseView = 'front' | 'side';
  * How the rules' left and right apply to the body in view.
  * - named: to the person's own left and right.
  * - nearer: the halves are alike, so the rules name the left and the better-seen is judged.
- * - either: side-on the model confuses left and right, so any limb may play either part.
+ * - either: the model confuses left and right here, so either limb may play each part.
  */
 export type Halves = 'named' | 'nearer' | 'either';
 
@@ -31,6 +31,23 @@ export interface AngleRule extends Angle {
   cueId: string;
   /** Said instead of `cueId` when the angle is over the target. */
   overCueId?: string;
+}
+
+export type Limb = [upperDeg: number, lowerDeg: number];
+
+/**
+ * Where each bone points in the figure that the user sees, as in a mirror: 0 is up, 90 is
+ * right, 180 is down and -90 is left. Side-on figures face right when upright.
+ */
+export interface Figure {
+  trunk: number;
+  /** How far the spine turns clockwise on its way from the hips to the shoulders. */
+  bend?: number;
+  head: number;
+  leftArm: Limb;
+  rightArm: Limb;
+  leftLeg: Limb;
+  rightLeg: Limb;
 }
 
 export interface PoseDefinition {
@@ -57,6 +74,8 @@ export interface PoseDefinition {
   cues: Cue[];
   /** The 17 keypoints as a camera sees them, unmirrored, within a unit square. */
   outline: Point[];
+  /** What the outline is built from. Both sides of a pose hold the left side's. */
+  figure: Figure;
 }
 
 /** A pose as the library lists it: one definition, or a left and a right. */

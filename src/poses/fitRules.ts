@@ -1,10 +1,11 @@
 import { SEEN_CONFIDENCE, type KeypointName, type PoseFrame } from '../vision/poseFrame';
-import type { PoseDefinition } from './definition';
+import type { AngleRule, PoseDefinition } from './definition';
 import { measureAngle, pointOf } from './geometry';
 import type { Reading } from './judgement';
 import { readBody } from './readBody';
 
 export interface RuleCheck {
+  rule: AngleRule;
   /** The person's own joint, whichever part it played. */
   joint: KeypointName;
   /** The error divided by the tolerance: over 1, the rule fails. */
@@ -22,6 +23,9 @@ export interface Fit {
   confidence: number;
 }
 
+export const cueIdFor = (rule: AngleRule, errorDeg: number): string =>
+  (errorDeg > 0 && rule.overCueId) || rule.cueId;
+
 /** Holds one reading of the body against a pose's rules. */
 export function fitRules(pose: PoseDefinition, frame: PoseFrame, reading: Reading): Fit {
   const body = readBody(frame, reading);
@@ -33,9 +37,10 @@ export function fitRules(pose: PoseDefinition, frame: PoseFrame, reading: Readin
     .map((rule) => {
       const errorDeg = measureAngle(body, rule) - rule.targetDeg;
       return {
+        rule,
         joint: pointOf(body, rule.joint).name,
         strain: Math.abs(errorDeg) / rule.toleranceDeg,
-        cueId: (errorDeg > 0 && rule.overCueId) || rule.cueId,
+        cueId: cueIdFor(rule, errorDeg),
       };
     });
   const required = pose.requiredKeypoints.map((name) => pointOf(body, name));
@@ -52,3 +57,7 @@ export function fitRules(pose: PoseDefinition, frame: PoseFrame, reading: Readin
       required.reduce((sum, point) => sum + point.confidence, 0) / required.length,
   };
 }
+
+/** The rules that are seen to fail, worst first. */
+export const failures = ({ checks }: Fit): RuleCheck[] =>
+  checks.filter(({ strain }) => strain > 1).sort((a, b) => b.strain - a.strain);

@@ -1,17 +1,22 @@
 import { SEEN_CONFIDENCE, type KeypointName, type PoseFrame } from '../vision/poseFrame';
+import { chooseCorrection } from './chooseCorrection';
 import { chooseFit } from './chooseFit';
-import type { PoseDefinition, PoseView } from './definition';
-import { fitRules, type RuleCheck } from './fitRules';
+import type { PoseDefinition } from './definition';
+import { failures } from './fitRules';
 import { pointOf } from './geometry';
-import type { Correction, Judgement } from './judgement';
+import type { Judgement } from './judgement';
 import { TWIN } from './mirror';
 import { viewOf } from './viewOf';
 
-const SWITCH_SIDES: Correction = { text: 'Switch sides', joint: null };
-const TURN: Record<PoseView, Correction> = {
-  front: { text: 'Face the phone', joint: null },
-  side: { text: 'Turn side-on', joint: null },
-};
+function isBehindTwin(frame: PoseFrame, name: KeypointName): boolean {
+  const { x, y } = pointOf(frame.keypoints, name);
+  return (
+    Math.min(x, y) > 0 &&
+    Math.max(x, y) < 1 &&
+    pointOf(frame.keypoints, TWIN[name]).confidence >= SEEN_CONFIDENCE &&
+    viewOf(frame) !== 'front'
+  );
+}
 
 /** `previous` is the last frame's judgement of the same pose, and keeps this one steady. */
 export function judgePose(
@@ -19,45 +24,28 @@ export function judgePose(
   frame: PoseFrame,
   previous: Judgement | null,
 ): Judgement {
-  const { reading, matched, checks, unseen } = chooseFit(pose, frame, previous?.reading);
+  const fit = chooseFit(pose, frame, previous?.reading);
+  const { reading, matched, checks, unseen } = fit;
+  const failing = failures(fit);
+  const outOfView = unseen.filter((name) => !isBehindTwin(frame, name));
+  const correctable = failing.length > 0 || (!matched && outOfView.length === 0);
+  const correction = correctable ? chooseCorrection(pose, frame, failing) : null;
+  const precise = checks.filter(({ strain }) => strain <= 0.5);
+
   const joints: Judgement['joints'] = {};
-  let worst: RuleCheck | undefined;
-  for (const check of checks) {
-    joints[check.joint] = check.strain > 1 ? 'off' : (joints[check.joint] ?? 'good');
-    if (check.strain > (worst?.strain ?? 1)) {
-      worst = check;
-    }
+  checks.forEach(({ joint }) => (joints[joint] = 'good'));
+  failing.forEach(({ joint }) => (joints[joint] = 'off'));
+  if (correction?.joint) {
+    joints[correction.joint] = 'off';
   }
 
   return {
     matched,
     // On the way into a pose, a limb behind its twin is no reason to move the phone.
-    unseen: worst ? unseen.filter((name) => !isBehindTwin(frame, name)) : unseen,
-    precision:
-      checks.filter(({ strain }) => strain <= 0.5).length /
-      Math.max(checks.length, pose.rules.length),
-    correction: worst ? correctionFor(pose, frame, worst) : null,
+    unseen: correction ? outOfView : unseen,
+    precision: precise.length / Math.max(checks.length, pose.rules.length),
+    correction,
     joints,
     reading,
   };
-}
-
-const isBehindTwin = (frame: PoseFrame, name: KeypointName): boolean =>
-  pointOf(frame.keypoints, TWIN[name]).confidence >= SEEN_CONFIDENCE &&
-  viewOf(frame) === 'side';
-
-function correctionFor(
-  pose: PoseDefinition,
-  frame: PoseFrame,
-  { cueId, joint }: RuleCheck,
-): Correction | null {
-  if (pose.side && pose.halves === 'named' && fitRules(pose, frame, 'mirrored').matched) {
-    return SWITCH_SIDES;
-  }
-  const view = viewOf(frame);
-  if (view && view !== pose.view) {
-    return TURN[pose.view];
-  }
-  const cue = pose.cues.find(({ id }) => id === cueId);
-  return cue ? { text: cue.text, joint } : null;
 }

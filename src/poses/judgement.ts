@@ -13,11 +13,11 @@ export type Reading = 'asWritten' | 'mirrored' | 'armsMirrored' | 'legsMirrored'
 export interface Judgement {
   /** Every rule passes. */
   matched: boolean;
-  /** Required keypoints that aren't seen. */
+  /** Required keypoints that aren't seen, and that the user should bring into view. */
   unseen: KeypointName[];
   /** The share of rules within half their tolerance, from 0 to 1. */
   precision: number;
-  /** Null when no rule with seen keypoints fails. */
+  /** Null in a match, and when all that is wrong is something out of view. */
   correction: Correction | null;
   /** Joints that no rule judged in this frame are left out. */
   joints: Partial<Record<KeypointName, 'good' | 'off'>>;

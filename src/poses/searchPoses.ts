@@ -15,9 +15,9 @@ const wordsOf = (text: string): string[] =>
     .split(/[\s.,()-]+|(\d+)/)
     .filter(Boolean);
 
-/** A Roman numeral never comes first, where 'i' is only a letter. */
+/** On its own, 'i' is only a letter. */
 const withDigits = (words: string[]): string[] =>
-  words.map((word, index) => (index > 0 && NUMERALS.get(word)) || word);
+  words.join() === 'i' ? words : words.map((word) => NUMERALS.get(word) ?? word);
 
 /** Unspaced, since Sanskrit names are split in more than one way. */
 const searchText = ({ variants: [pose] }: LibraryEntry): string =>

@@ -3,11 +3,13 @@ import type { PoseView } from './definition';
 import { distance, pointOf } from './geometry';
 import { readBody } from './readBody';
 
-/** The shoulders' width in the picture, as a share of the trunk's length. */
+// The widths of the shoulders and the hips together, as a share of the trunk's length.
 const SIDE_ON_BELOW = 0.3;
-const FACING_ABOVE = 0.5;
+const FACING_ABOVE = 0.7;
+/** A trunk tipped further across the picture may be side-on with the chest open. */
+const MAX_FACING_LEAN = 0.35;
 
-/** How the person is turned to the phone; null when in between, or not seen. */
+/** How the person is turned to the phone; null when that isn't clear. */
 export function viewOf(frame: PoseFrame): PoseView | null {
   const body = readBody(frame, 'asWritten');
   const left = pointOf(body, 'left_shoulder');
@@ -20,9 +22,12 @@ export function viewOf(frame: PoseFrame): PoseView | null {
     return null;
   }
   const trunkLength = (distance(left, leftHip) + distance(right, rightHip)) / 2;
-  const breadth = distance(left, right) / trunkLength;
+  const breadth = (distance(left, right) + distance(leftHip, rightHip)) / trunkLength;
   if (breadth < SIDE_ON_BELOW) {
-    return 'side';
+    // Feet wide across the picture are already placed right for a pose that faces it.
+    const stride = distance(pointOf(body, 'left_ankle'), pointOf(body, 'right_ankle'));
+    return stride < trunkLength ? 'side' : null;
   }
-  return breadth > FACING_ABOVE ? 'front' : null;
+  const lean = Math.abs(left.x + right.x - leftHip.x - rightHip.x) / 2 / trunkLength;
+  return breadth > FACING_ABOVE && lean < MAX_FACING_LEAN ? 'front' : null;
 }

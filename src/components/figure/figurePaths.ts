@@ -7,51 +7,106 @@ export interface FigurePaths {
   near: string;
   far: string;
   head: string;
+  /** The trunk alone: a closed shape, for a drawing that fills it. */
+  trunk: string;
 }
 
-/** As a share of the trunk's length. */
-const HEAD_RADIUS = 0.17;
+// As shares of the trunk's length.
+const HEAD_RADIUS = 0.15;
+const SIDE_ON_DEPTH = 0.11;
+const JOINT_ROUNDING = 0.16;
+
+// As shares of the distance out from the spine to a shoulder or a hip.
+const CHEST_WIDTH = 0.72;
+const WAIST_PULL = 0.1;
 
 type Seen = Point | null | undefined;
+
+function xy({ x, y }: Point): string {
+  'worklet';
+  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+}
+
+function along(from: Point, to: Point, share: number): Point {
+  'worklet';
+  return { x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share };
+}
+
+function middle(a: Seen, b: Seen): Seen {
+  'worklet';
+  return a && b ? along(a, b, 0.5) : (a ?? b);
+}
+
+/** A line with rounded corners, broken wherever a stop isn't seen. */
+function softLine(stops: Seen[], rounding: number): string {
+  'worklet';
+  const near = (corner: Point, to: Point) =>
+    xy(
+      along(
+        corner,
+        to,
+        Math.min(0.5, rounding / (Math.hypot(to.x - corner.x, to.y - corner.y) || 1)),
+      ),
+    );
+  return stops
+    .map((stop, index) => {
+      const before = stops[index - 1];
+      const after = stops[index + 1];
+      if (!stop || !(before || after)) {
+        return '';
+      }
+      return before && after
+        ? `L${near(stop, before)}Q${xy(stop)} ${near(stop, after)}`
+        : `${before ? 'L' : 'M'}${xy(stop)}`;
+    })
+    .join('');
+}
+
+export function circle({ x, y }: Point, radius: number): string {
+  'worklet';
+  const r = Math.round(radius * 10) / 10;
+  const arc = `a${r} ${r} 0 1 0`;
+  return `M${xy({ x: x - r, y })}${arc} ${2 * r} 0${arc} ${-2 * r} 0Z`;
+}
 
 /** Draws the 17 keypoints, given in view pixels with null for any that isn't seen. */
 export function figurePaths(
   points: readonly (Point | null)[],
-  farSide?: Side | null,
+  farSide: Side | null = null,
+  spineBendDeg = 0,
 ): FigurePaths {
   'worklet';
   const at = (name: KeypointName): Seen => points[KEYPOINT_INDEX[name]];
-  const round = (value: number) => Math.round(value * 10) / 10;
-  const between = (a: Seen, b: Seen): Seen =>
-    a && b ? { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 } : (a ?? b);
-  const line = (stops: Seen[]) =>
-    stops
-      .map((stop, index) =>
-        stop && (stops[index - 1] || stops[index + 1])
-          ? `${stops[index - 1] ? 'L' : 'M'}${round(stop.x)} ${round(stop.y)}`
-          : '',
-      )
-      .join('');
-  const limbs = (side: Side) =>
-    line([at(`${side}_shoulder`), at(`${side}_elbow`), at(`${side}_wrist`)]) +
-    line([at(`${side}_hip`), at(`${side}_knee`), at(`${side}_ankle`)]);
+  const chest = middle(at('left_shoulder'), at('right_shoulder'));
+  const pelvis = middle(at('left_hip'), at('right_hip'));
+  const spine =
+    chest && pelvis ? { x: chest.x - pelvis.x, y: chest.y - pelvis.y } : { x: 0, y: 0 };
+  const length = Math.hypot(spine.x, spine.y);
 
-  const chest = between(at('left_shoulder'), at('right_shoulder'));
-  const pelvis = between(at('left_hip'), at('right_hip'));
-  const trunk =
-    line([at('left_shoulder'), at('right_shoulder')]) +
-    line([chest, pelvis]) +
-    line([at('left_hip'), at('right_hip')]);
-
-  let head = '';
-  const centre = between(at('left_ear'), at('right_ear')) ?? at('nose');
-  if (centre && chest && pelvis) {
-    const radius = round(
-      HEAD_RADIUS * Math.hypot(chest.x - pelvis.x, chest.y - pelvis.y),
-    );
-    const arc = `a${radius} ${radius} 0 1 0`;
-    head = `M${round(centre.x - radius)} ${round(centre.y)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+  let trunk = '';
+  if (chest && pelvis) {
+    const arch = Math.tan((spineBendDeg * Math.PI) / 360) / 2;
+    const flank = (side: Side) => {
+      const top = along(chest, at(`${side}_shoulder`) ?? chest, CHEST_WIDTH);
+      const hip = at(`${side}_hip`) ?? pelvis;
+      const pull = along(along(chest, pelvis, 0.5), along(top, hip, 0.5), WAIST_PULL);
+      const bow = arch + (farSide ? SIDE_ON_DEPTH : 0) * (side === 'left' ? 1 : -1);
+      const waist = { x: pull.x + spine.y * bow, y: pull.y - spine.x * bow };
+      return { top: xy(top), waist: xy(waist), hip: xy(hip) };
+    };
+    const left = flank('left');
+    const right = flank('right');
+    trunk = `M${left.top}Q${left.waist} ${left.hip}L${right.hip}Q${right.waist} ${right.top}Z`;
   }
+
+  const limbs = (side: Side) =>
+    [
+      [chest, at(`${side}_shoulder`), at(`${side}_elbow`), at(`${side}_wrist`)],
+      [at(`${side}_hip`), at(`${side}_knee`), at(`${side}_ankle`)],
+    ]
+      .map((stops) => softLine(stops, JOINT_ROUNDING * length))
+      .join('');
+  const face = middle(at('left_ear'), at('right_ear')) ?? at('nose');
 
   return {
     near:
@@ -59,6 +114,7 @@ export function figurePaths(
       (farSide === 'left' ? '' : limbs('left')) +
       (farSide === 'right' ? '' : limbs('right')),
     far: farSide ? limbs(farSide) : '',
-    head,
+    head: face && trunk ? circle(face, HEAD_RADIUS * length) : '',
+    trunk,
   };
 }

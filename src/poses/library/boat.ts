@@ -10,11 +10,10 @@ export const boat = definePose({
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 20,
-  wayIn:
-    'Sit, lean back and lift your feet. Reach your arms forward. Bent knees are fine.',
+  wayIn: 'Sit, lean back and lift your feet. Bent knees are fine.',
   rules: [
-    rule(trunk('left'), 39, 24, { under: 'Lean back a little', over: 'Lift your chest' }),
-    rule(kneeToHip('left'), 141, 28, {
+    rule(trunk('left'), 39, 26, { under: 'Lean back a little', over: 'Lift your chest' }),
+    rule(kneeToHip('left'), 140, 30, {
       under: 'Lift your knees higher',
       over: 'Ease your knees away',
     }),
@@ -25,10 +24,11 @@ export const boat = definePose({
   ],
   figure: {
     trunk: -38,
-    head: -20,
+    bend: -10,
+    head: -22,
     leftArm: [94, 92],
-    rightArm: [86, 84],
+    rightArm: [84, 82],
     leftLeg: [48, 48],
-    rightLeg: [42, 42],
+    rightLeg: [40, 40],
   },
 });

@@ -1,4 +1,4 @@
-import { kneeToAnkle, kneeToHip, reach, stance, trunk } from '../angles';
+import { handOffTrunk, kneeToAnkle, kneeToHip, stance, trunk } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const chair = definePose({
@@ -10,27 +10,25 @@ export const chair = definePose({
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Bend your knees, sit your hips back and reach your arms up.',
+  wayIn: 'Bend your knees and sit your hips back. Reach your arms up.',
   rules: [
-    rule(kneeToHip('left'), 56, 30, {
+    rule(kneeToHip('left'), 57, 30, {
       under: 'Bend your knees and sit back',
       over: 'Lift your hips a little',
     }),
-    rule(kneeToAnkle('left'), 159, 23, { under: 'Shift weight to your heels' }),
-    rule(trunk('left'), 30, 26, {
-      under: 'Lean forward a little',
-      over: 'Lift your chest',
-    }),
-    // Arms straight ahead count too.
-    rule(reach('left'), 20, 30, { over: 'Reach your arms higher' }),
+    rule(kneeToAnkle('left'), 158, 26, { under: 'Shift your weight into your heels' }),
+    rule(trunk('left'), 28, 28, { over: 'Lift your chest' }),
+    // Hands straight ahead or at the heart count too.
+    rule(handOffTrunk('left'), 15, 30, { over: 'Reach your arms higher' }),
   ],
   rulesIfSeen: [rule(stance('left'), 5, 30, { over: 'Bring your feet side by side' })],
   figure: {
-    trunk: 32,
-    head: 24,
-    leftArm: [44, 40],
-    rightArm: [54, 50],
-    leftLeg: [118, -152],
-    rightLeg: [112, -158],
+    trunk: 30,
+    bend: -16,
+    head: 4,
+    leftArm: [50, 44],
+    rightArm: [61, 55],
+    leftLeg: [118, -154],
+    rightLeg: [115, -160],
   },
 });

@@ -10,24 +10,25 @@ export const child = definePose({
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 45,
-  wayIn: 'Kneel, sit back on your heels and rest your forehead down.',
+  wayIn: 'Kneel and sit back on your heels. Fold forward and rest your forehead down.',
   rules: [
-    rule(kneeToHip('left'), 60, 28, {
-      under: 'Sink back towards your heels',
+    rule(kneeToHip('left'), 59, 30, {
+      under: 'Sink your hips towards your heels',
       over: 'Kneel and sit on your heels',
     }),
-    rule(trunk('left'), 101, 23, {
-      under: 'Let your chest rest down',
-      over: 'Sink back towards your heels',
+    rule(trunk('left'), 101, 25, {
+      under: 'Fold down over your knees',
+      over: 'Sink your hips towards your heels',
     }),
     rule(hip('left'), 24, 27, { over: 'Fold down over your knees' }),
   ],
   figure: {
-    trunk: 96,
-    head: 104,
-    leftArm: [128, 96],
-    rightArm: [120, 100],
-    leftLeg: [116, -90],
-    rightLeg: [116, -90],
+    trunk: 106,
+    bend: 76,
+    head: 84,
+    leftArm: [114, 90],
+    rightArm: [114, 90],
+    leftLeg: [126, -90],
+    rightLeg: [126, -90],
   },
 });

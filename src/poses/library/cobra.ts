@@ -1,4 +1,4 @@
-import { ankleToHip, elbowsAhead, knee, kneeToShoulder, upperArm } from '../angles';
+import { ankleToHip, arm, elbowsAhead, knee, kneeToShoulder } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const cobra = definePose({
@@ -10,27 +10,28 @@ export const cobra = definePose({
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 20,
-  wayIn: 'Lie on your front, hands under your shoulders, and gently lift your chest.',
+  wayIn: 'Lie on your front, hands under your shoulders. Gently lift your chest.',
   rules: [
     // A low cobra counts, so only someone lying flat is asked to lift.
-    rule(kneeToShoulder('left'), 54, 27, {
-      under: 'Lower your chest a little',
+    rule(kneeToShoulder('left'), 53, 26, {
+      under: 'Walk your hands forward a little',
       over: 'Ease your chest off the mat',
     }),
-    rule(ankleToHip('left'), 90, 15, {
+    rule(ankleToHip('left'), 92, 16, {
       under: 'Rest your hips on the floor',
       over: 'Rest your feet on the floor',
     }),
     rule(knee('left'), 163, 30, { under: 'Stretch your legs out long' }),
-    rule(elbowsAhead('left'), 166, 27, { under: 'Hands under your shoulders' }),
-    rule(upperArm('left'), 150, 30, { under: 'Hands under your shoulders' }),
+    rule(elbowsAhead('left'), 163, 30, { under: 'Walk your hands forward a little' }),
+    rule(arm('left'), 165, 30, { under: 'Bring your hands under your shoulders' }),
   ],
   figure: {
-    trunk: 40,
-    head: 20,
-    leftArm: [-150, 128],
-    rightArm: [-166, 118],
-    leftLeg: [-92, -90],
-    rightLeg: [-90, -88],
+    trunk: 42,
+    bend: -60,
+    head: 10,
+    leftArm: [-164, 125],
+    rightArm: [180, 122],
+    leftLeg: [-98, -90],
+    rightLeg: [-98, -90],
   },
 });

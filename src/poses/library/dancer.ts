@@ -13,22 +13,23 @@ export const dancer = defineOneSidedPose({
   wayIn: 'Stand on your left leg. Hold your right foot behind you and reach forward.',
   rules: [
     rule(knee('left'), 173, 25, { under: 'Lengthen your standing leg' }),
-    rule(ankleToHip('left'), 3, 17, { over: 'Bring hips over your foot' }),
+    rule(ankleToHip('left'), 3, 17, { over: 'Bring your hips over your foot' }),
     // How high the leg goes is left free: asking for more would deepen the backbend.
-    rule(kneeToAnkle('right'), 25, 30, { over: 'Bend your back knee' }),
+    rule(kneeToAnkle('right'), 21, 30, { over: 'Bend your back knee' }),
     rule(handToFoot('right'), 7, 28, { over: 'Hold your back foot' }),
-    rule(trunk('left'), 46, 30, {
+    rule(trunk('left'), 48, 30, {
       under: 'Tip your chest forward',
       over: 'Come up a little',
     }),
     rule(reach('left'), 17, 30, { over: 'Lift your front arm' }),
   ],
   figure: {
-    trunk: 48,
-    head: 26,
-    leftArm: [72, 68],
-    rightArm: [-72, -72],
+    trunk: 46,
+    bend: -50,
+    head: 12,
+    leftArm: [76, 68],
+    rightArm: [-71, -71],
     leftLeg: [180, 180],
-    rightLeg: [-68, 30],
+    rightLeg: [-70, 28],
   },
 });

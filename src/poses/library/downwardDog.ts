@@ -10,27 +10,28 @@ export const downwardDog = definePose({
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'From hands and knees, tuck your toes and lift your hips up and back.',
+  wayIn: 'From hands and knees, tuck your toes. Lift your hips up and back.',
   rules: [
     rule(trunk('left'), 138, 22, {
-      under: 'Hands down, hips up high',
+      under: 'Lift your hips up and back',
       over: 'Walk your hands forward',
     }),
-    rule(ankleToHip('left'), 34, 21, {
+    rule(ankleToHip('left'), 33, 22, {
       under: 'Walk your feet back',
       over: 'Lift your hips up and back',
     }),
     rule(shoulder('left'), 171, 30, { under: 'Press your chest back' }),
     rule(elbow('left'), 170, 28, { under: 'Straighten your arms' }),
     // Soft knees are good form.
-    rule(knee('left'), 167, 30, { under: 'Lengthen your legs' }),
+    rule(knee('left'), 167, 30, { under: 'Lift your hips and lengthen your legs' }),
   ],
   figure: {
-    trunk: 132,
-    head: 160,
-    leftArm: [126, 126],
-    rightArm: [122, 122],
-    leftLeg: [-139, -139],
-    rightLeg: [-143, -143],
+    trunk: 133,
+    bend: -6,
+    head: 168,
+    leftArm: [125, 125],
+    rightArm: [125, 125],
+    leftLeg: [-140, -140],
+    rightLeg: [-140, -140],
   },
 });

@@ -14,12 +14,12 @@ export const extendedSideAngle = defineOneSidedPose({
     'Step wide, bend your left knee and lean over it. Reach your right arm overhead.',
   rules: [
     rule(knee('left'), 108, 30, {
-      under: 'Bend your left knee less',
+      under: 'Ease your left knee back over the ankle',
       over: 'Bend your left knee more',
     }),
     rule(shinToFloor('left'), 84, 23, {
       under: 'Bend your left knee more',
-      over: 'Left knee over your ankle',
+      over: 'Ease your left knee back over the ankle',
     }),
     rule(knee('right'), 176, 20, { under: 'Straighten your right leg' }),
     rule(trunk('left'), 63, 30, {
@@ -27,14 +27,15 @@ export const extendedSideAngle = defineOneSidedPose({
       over: 'Lift your chest a little',
     }),
     // An arm straight up counts too.
-    rule(reach('right'), 14, 30, { over: 'Right arm up by your ear' }),
+    rule(reach('right'), 14, 30, { over: 'Reach your right arm overhead' }),
   ],
   figure: {
-    trunk: -58,
-    head: -62,
-    leftArm: [180, 180],
-    rightArm: [-46, -52],
-    leftLeg: [-96, 180],
-    rightLeg: [127, 127],
+    trunk: -62,
+    bend: -20,
+    head: -72,
+    leftArm: [-178, -178],
+    rightArm: [-48, -54],
+    leftLeg: [-98, 180],
+    rightLeg: [135, 135],
   },
 });

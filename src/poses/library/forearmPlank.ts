@@ -1,4 +1,4 @@
-import { ankleToHip, forearm, knee, trunk, upperArm } from '../angles';
+import { elbow, hipHeight, knee, trunk, upperArm } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const forearmPlank = definePose({
@@ -10,30 +10,30 @@ export const forearmPlank = definePose({
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Rest on your forearms and step back into one long line.',
+  wayIn: 'Come down onto your forearms. Step back into one long line.',
   rules: [
     // Sagging and piking close the hip alike, but tip the trunk opposite ways.
     rule(trunk('left'), 89, 13, {
       under: 'Lift your hips into line',
       over: 'Lower your hips into line',
     }),
-    rule(ankleToHip('left'), 78, 12, {
-      under: 'Lower your hips into line',
-      over: 'Lift your hips into line',
+    rule(hipHeight('left'), 15, 9, {
+      under: 'Lift your hips into line',
+      over: 'Lower your hips into line',
     }),
     rule(knee('left'), 174, 22, { under: 'Straighten your legs' }),
-    rule(upperArm('left'), 172, 26, { under: 'Elbows under your shoulders' }),
-    rule(forearm('left'), 90, 25, {
-      under: 'Rest on your forearms',
+    rule(upperArm('left'), 171, 30, { under: 'Bring your elbows under your shoulders' }),
+    rule(elbow('left'), 91, 30, {
+      under: 'Bring your elbows under your shoulders',
       over: 'Rest on your forearms',
     }),
   ],
   figure: {
-    trunk: 83,
-    head: 76,
+    trunk: 84,
+    head: 72,
     leftArm: [180, 90],
-    rightArm: [164, 90],
-    leftLeg: [-105, -105],
-    rightLeg: [-104, -104],
+    rightArm: [166, 90],
+    leftLeg: [-106, -106],
+    rightLeg: [-106, -106],
   },
 });

@@ -1,4 +1,4 @@
-import { knee, shinToFloor, trunk } from '../angles';
+import { kneeToHip, shinToFloor, trunk } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const goddess = definePose({
@@ -12,30 +12,30 @@ export const goddess = definePose({
   idealDurationSec: 30,
   wayIn: 'Step wide and turn your toes out. Bend your knees over your ankles.',
   rules: [
-    rule(knee('left'), 112, 30, {
-      under: 'Lift your hips a little',
-      over: 'Bend your left knee more',
+    rule(kneeToHip('left'), 71, 29, {
+      under: 'Bend both knees more',
+      over: 'Lift your hips a little',
     }),
-    rule(knee('right'), 112, 30, {
-      under: 'Lift your hips a little',
-      over: 'Bend your right knee more',
+    rule(kneeToHip('right'), 71, 29, {
+      under: 'Bend both knees more',
+      over: 'Lift your hips a little',
     }),
-    rule(shinToFloor('left'), 89, 22, {
+    rule(shinToFloor('left'), 92, 25, {
       under: 'Press your left knee out',
       over: 'Step your feet wider',
     }),
-    rule(shinToFloor('right'), 89, 22, {
+    rule(shinToFloor('right'), 92, 25, {
       under: 'Press your right knee out',
       over: 'Step your feet wider',
     }),
-    rule(trunk('left'), 7, 14, { over: 'Bring your chest upright' }),
-    rule(trunk('right'), 7, 14, { over: 'Bring your chest upright' }),
+    rule(trunk('left'), 7, 15, { over: 'Bring your chest upright' }),
+    rule(trunk('right'), 7, 15, { over: 'Bring your chest upright' }),
   ],
   figure: {
     trunk: 0,
     head: 0,
-    leftArm: [-96, -4],
-    rightArm: [96, 4],
+    leftArm: [-96, -2],
+    rightArm: [96, 2],
     leftLeg: [-110, 180],
     rightLeg: [110, 180],
   },

@@ -10,26 +10,26 @@ export const lowLunge = defineOneSidedPose({
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn:
-    'Step your left foot forward, lower your back knee and lift your chest and arms.',
+  wayIn: 'Step your left foot forward. Lower your back knee and lift your arms.',
   rules: [
-    rule(kneeToHip('left'), 100, 28, {
+    rule(kneeToHip('left'), 102, 30, {
       under: 'Bend your front knee more',
       over: 'Lift your hips a little',
     }),
-    rule(kneeToAnkle('left'), 171, 30, { under: 'Front knee over your ankle' }),
-    rule(kneeToAnkle('right'), 91, 20, {
+    rule(kneeToAnkle('left'), 171, 30, { under: 'Bring your front knee over the ankle' }),
+    rule(kneeToAnkle('right'), 89, 14, {
       under: 'Rest your back foot down',
       over: 'Lower your back knee',
     }),
     rule(trunk('left'), 12, 25, { over: 'Bring your chest upright' }),
   ],
   figure: {
-    trunk: -6,
-    head: -22,
-    leftArm: [8, -2],
-    rightArm: [20, 10],
-    leftLeg: [76, 180],
-    rightLeg: [-139, -90],
+    trunk: -4,
+    bend: -36,
+    head: -34,
+    leftArm: [14, 2],
+    rightArm: [25, 14],
+    leftLeg: [80, 180],
+    rightLeg: [-146, -90],
   },
 });

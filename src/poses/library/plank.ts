@@ -1,4 +1,4 @@
-import { ankleToHip, arm, elbow, knee, trunk, upperArm } from '../angles';
+import { arm, elbow, hipHeight, knee, trunk, upperArm } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const plank = definePose({
@@ -10,30 +10,30 @@ export const plank = definePose({
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Place your hands under your shoulders and step back into one long line.',
+  wayIn: 'Place your hands under your shoulders. Step back into one long line.',
   rules: [
     // Sagging and piking close the hip alike, but tip the trunk opposite ways.
-    rule(trunk('left'), 78, 14, {
+    rule(trunk('left'), 79, 16, {
       under: 'Lift your hips into line',
       over: 'Lower your hips into line',
     }),
-    rule(ankleToHip('left'), 67, 15, {
-      under: 'Lower your hips into line',
-      over: 'Lift your hips into line',
+    rule(hipHeight('left'), 31, 14, {
+      under: 'Lift your hips into line',
+      over: 'Lower your hips into line',
     }),
     rule(knee('left'), 175, 20, { under: 'Straighten your legs' }),
-    rule(arm('left'), 176, 20, { under: 'Hands under your shoulders' }),
+    rule(arm('left'), 176, 20, { under: 'Bring your hands under your shoulders' }),
     rule(elbow('left'), 172, 26, { under: 'Straighten your arms' }),
   ],
   rulesIfSeen: [
-    rule(upperArm('right'), 172, 30, { under: 'Hands under your shoulders' }),
+    rule(upperArm('right'), 172, 30, { under: 'Bring your hands under your shoulders' }),
   ],
   figure: {
     trunk: 72,
-    head: 74,
+    head: 70,
     leftArm: [180, 180],
     rightArm: [170, 170],
-    leftLeg: [-115, -115],
-    rightLeg: [-115, -115],
+    leftLeg: [-118, -118],
+    rightLeg: [-118, -118],
   },
 });

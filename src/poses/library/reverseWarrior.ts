@@ -1,4 +1,4 @@
-import { knee, shinToFloor, shoulder, shoulderToShoulder, upperArm } from '../angles';
+import { hip, knee, shoulder, shoulderToShoulder, upperArm } from '../angles';
 import { defineOneSidedPose, rule } from '../definePose';
 
 export const reverseWarrior = defineOneSidedPose({
@@ -6,32 +6,33 @@ export const reverseWarrior = defineOneSidedPose({
   name: 'Reverse Warrior',
   sanskritName: 'Viparita Virabhadrasana',
   view: 'front',
-  halves: 'named',
+  halves: 'either',
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 20,
-  wayIn: 'Step wide and bend your left knee. Left arm up, right hand down your leg.',
+  wayIn: 'Step wide and bend your left knee. Sweep your left arm up and over.',
   rules: [
     rule(knee('left'), 116, 30, {
-      under: 'Bend your left knee less',
-      over: 'Bend your left knee more',
+      under: 'Bring your front knee over the ankle',
+      over: 'Bend your front knee more',
     }),
-    rule(shinToFloor('left'), 84, 23, {
-      under: 'Bend your left knee more',
-      over: 'Left knee over your ankle',
+    rule(knee('right'), 173, 28, { under: 'Straighten your back leg' }),
+    // The side bend lifts the front shoulder, and closes the back hip.
+    rule(shoulderToShoulder('left'), 150, 30, { under: 'Lean towards your back leg' }),
+    rule(hip('right'), 104, 30, {
+      under: 'Ease your chest up a little',
+      over: 'Lean towards your back leg',
     }),
-    rule(knee('right'), 173, 27, { under: 'Straighten your right leg' }),
-    // The side bend lifts the front shoulder over the back one.
-    rule(shoulderToShoulder('left'), 150, 30, { under: 'Lean towards your right leg' }),
-    rule(shoulder('left'), 170, 30, { under: 'Sweep your left arm up' }),
-    rule(upperArm('right'), 163, 30, { under: 'Right hand down to your leg' }),
+    rule(shoulder('left'), 170, 30, { under: 'Reach your front arm overhead' }),
+    rule(upperArm('right'), 163, 30, { under: 'Rest your back hand on your leg' }),
   ],
   figure: {
-    trunk: 34,
-    head: 48,
-    leftArm: [24, 58],
-    rightArm: [160, 152],
-    leftLeg: [-110, 180],
-    rightLeg: [134, 134],
+    trunk: 24,
+    bend: 48,
+    head: 52,
+    leftArm: [6, 46],
+    rightArm: [158, 154],
+    leftLeg: [-108, 180],
+    rightLeg: [131, 131],
   },
 });

@@ -10,10 +10,9 @@ export const sidePlank = defineOneSidedPose({
   onFloor: true,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn:
-    'From plank, roll onto your left hand. Stack your feet and reach your right arm up.',
+  wayIn: 'From plank, roll onto your left hand. Reach your right arm up.',
   rules: [
-    rule(trunk('left'), 77, 15, {
+    rule(trunk('left'), 76, 17, {
       under: 'Lift your hips into line',
       over: 'Lower your hips into line',
     }),
@@ -23,7 +22,7 @@ export const sidePlank = defineOneSidedPose({
     }),
     rule(knee('right'), 176, 22, { under: 'Straighten your legs' }),
     rule(stance('left'), 6, 26, { over: 'Bring your feet together' }),
-    rule(upperArm('left'), 174, 22, { under: 'Left hand under shoulder' }),
+    rule(upperArm('left'), 174, 22, { under: 'Bring your left hand under the shoulder' }),
     rule(arm('right'), 5, 25, { over: 'Reach your right arm up' }),
   ],
   figure: {
@@ -31,7 +30,7 @@ export const sidePlank = defineOneSidedPose({
     head: -66,
     leftArm: [180, 180],
     rightArm: [0, 0],
-    leftLeg: [121, 121],
-    rightLeg: [128, 128],
+    leftLeg: [118, 118],
+    rightLeg: [125, 125],
   },
 });

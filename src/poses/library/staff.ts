@@ -1,4 +1,4 @@
-import { ankleToHip, knee, trunk, upperArm } from '../angles';
+import { ankleToHip, elbowsAhead, knee, trunk, upperArm } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const staff = definePose({
@@ -10,22 +10,27 @@ export const staff = definePose({
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Sit tall with your legs straight out and your hands beside your hips.',
+  wayIn: 'Sit tall with your legs straight out. Rest your hands beside your hips.',
   rules: [
-    rule(trunk('left'), 6, 15, { over: 'Sit up tall' }),
-    rule(ankleToHip('left'), 87, 17, {
+    rule(trunk('left'), 6, 16, { over: 'Sit up tall' }),
+    rule(ankleToHip('left'), 86, 18, {
       under: 'Sit with your legs out long',
       over: 'Rest your legs on the floor',
     }),
     rule(knee('left'), 175, 22, { under: 'Straighten your legs' }),
-    rule(upperArm('left'), 170, 28, { under: 'Hands beside your hips' }),
+    rule(upperArm('left'), 170, 28, { under: 'Rest your hands beside your hips' }),
+    rule(elbowsAhead('left'), 114, 30, {
+      under: 'Rest your hands beside your hips',
+      over: 'Rest your hands beside your hips',
+    }),
   ],
   figure: {
     trunk: 0,
+    bend: -8,
     head: 0,
-    leftArm: [-158, -166],
-    rightArm: [-166, -172],
-    leftLeg: [91, 90],
-    rightLeg: [89, 88],
+    leftArm: [-157, -152],
+    rightArm: [-157, -152],
+    leftLeg: [90, 90],
+    rightLeg: [90, 90],
   },
 });

@@ -1,4 +1,4 @@
-import { ankleToHip, knee, trunk } from '../angles';
+import { ankleToHip, knee, stance, trunk } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const standingForwardFold = definePose({
@@ -10,19 +10,21 @@ export const standingForwardFold = definePose({
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Soften your knees, fold from your hips and let your head hang.',
+  wayIn: 'Soften your knees and fold from your hips. Let your head hang.',
   rules: [
     rule(trunk('left'), 150, 30, { under: 'Fold forward from your hips' }),
     // Soft knees are good form.
-    rule(knee('left'), 163, 30, { under: 'Lengthen your legs a little' }),
-    rule(ankleToHip('left'), 4, 14, { over: 'Bring hips over your heels' }),
+    rule(knee('left'), 166, 30, { under: 'Lengthen your legs a little' }),
+    rule(ankleToHip('left'), 4, 14, { over: 'Bring your hips over your heels' }),
   ],
+  rulesIfSeen: [rule(stance('left'), 4, 30, { over: 'Bring your feet side by side' })],
   figure: {
-    trunk: 138,
-    head: 172,
-    leftArm: [-172, -128],
-    rightArm: [176, -150],
-    leftLeg: [176, -176],
-    rightLeg: [170, -178],
+    trunk: 141,
+    bend: 76,
+    head: -168,
+    leftArm: [144, 155],
+    rightArm: [144, 155],
+    leftLeg: [180, 180],
+    rightLeg: [180, 180],
   },
 });

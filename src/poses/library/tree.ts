@@ -16,7 +16,7 @@ export const tree = defineOneSidedPose({
     rule(ankleToHip('left'), 6, 14, { over: 'Balance over your left foot' }),
     // Wide enough for a foot at the ankle, on the calf or on the thigh.
     rule(kneeToHip('right'), 54, 30, {
-      under: 'Right foot up, knee out wide',
+      under: 'Lift your right foot and open the knee',
       over: 'Let your right knee drop',
     }),
     rule(trunk('left'), 8, 14, { over: 'Stand tall' }),
@@ -24,14 +24,14 @@ export const tree = defineOneSidedPose({
   ],
   rulesIfSeen: [
     // The lifted foot is often lost against the standing leg.
-    rule(ankleToHip('right'), 6, 20, { over: 'Right foot to calf or thigh' }),
+    rule(ankleToHip('right'), 6, 22, { over: 'Rest your foot on your calf or thigh' }),
   ],
   figure: {
     trunk: 0,
     head: 0,
-    leftArm: [-18, 52],
-    rightArm: [18, -52],
+    leftArm: [-30, -20],
+    rightArm: [30, 20],
     leftLeg: [175, 176],
-    rightLeg: [122, -84],
+    rightLeg: [117, -88],
   },
 });

@@ -10,7 +10,7 @@ export const triangle = defineOneSidedPose({
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Step wide, legs straight. Take your left hand to your shin, right arm up.',
+  wayIn: 'Step wide, legs straight. Left hand to your shin, right arm up.',
   rules: [
     rule(knee('left'), 175, 22, { under: 'Straighten your left leg' }),
     rule(knee('right'), 175, 22, { under: 'Straighten your right leg' }),
@@ -30,10 +30,11 @@ export const triangle = defineOneSidedPose({
   ],
   figure: {
     trunk: -72,
-    head: -72,
-    leftArm: [176, 176],
+    bend: -36,
+    head: -80,
+    leftArm: [180, 180],
     rightArm: [0, 0],
-    leftLeg: [-139, -139],
-    rightLeg: [153, 153],
+    leftLeg: [-141, -141],
+    rightLeg: [156, 156],
   },
 });

@@ -1,4 +1,4 @@
-import { ankleToHip, elbow, knee, trunk, upperArm } from '../angles';
+import { ankleToHip, elbow, knee, kneeToHip, trunk, upperArm } from '../angles';
 import { definePose, rule } from '../definePose';
 
 export const upwardSalute = definePose({
@@ -12,15 +12,16 @@ export const upwardSalute = definePose({
   idealDurationSec: 20,
   wayIn: 'Stand tall and sweep both arms up beside your ears.',
   rules: [
-    rule(trunk('left'), 6, 16, { over: 'Stand tall' }),
+    rule(trunk('left'), 6, 18, { over: 'Stand tall' }),
     rule(knee('left'), 176, 18, { under: 'Straighten your legs' }),
-    rule(ankleToHip('left'), 2, 12, { over: 'Bring your feet under you' }),
+    rule(ankleToHip('left'), 3, 15, { over: 'Bring your feet under you' }),
     rule(upperArm('left'), 9, 27, { over: 'Reach your arms overhead' }),
   ],
   rulesIfSeen: [
-    rule(trunk('right'), 6, 16, { over: 'Stand tall' }),
+    rule(trunk('right'), 6, 18, { over: 'Stand tall' }),
     rule(knee('right'), 176, 18, { under: 'Straighten your legs' }),
-    rule(ankleToHip('right'), 2, 12, { over: 'Bring your feet under you' }),
+    rule(ankleToHip('right'), 3, 15, { over: 'Bring your feet under you' }),
+    rule(kneeToHip('right'), 3, 18, { over: 'Straighten your legs' }),
     rule(upperArm('right'), 9, 27, { over: 'Reach your arms overhead' }),
     // In a small room, raised hands are often above the picture.
     rule(elbow('left'), 167, 30, { under: 'Straighten your arms' }),
@@ -29,9 +30,9 @@ export const upwardSalute = definePose({
   figure: {
     trunk: 0,
     head: 0,
-    leftArm: [-17, -10],
-    rightArm: [17, 10],
-    leftLeg: [178, 179],
-    rightLeg: [-178, -179],
+    leftArm: [-20, -9],
+    rightArm: [20, 9],
+    leftLeg: [179, 179],
+    rightLeg: [-179, -179],
   },
 });

@@ -17,25 +17,26 @@ export const warrior1 = defineOneSidedPose({
       under: 'Bend your front knee more',
       over: 'Lift your hips a little',
     }),
-    rule(shinToFloor('left'), 87, 27, {
+    rule(shinToFloor('left'), 86, 29, {
       under: 'Bend your front knee more',
-      over: 'Front knee over your ankle',
+      over: 'Bring your front knee over the ankle',
     }),
-    rule(knee('right'), 172, 27, { under: 'Straighten your back leg' }),
-    rule(kneeToAnkle('right'), 127, 26, {
+    rule(knee('right'), 171, 28, { under: 'Straighten your back leg' }),
+    rule(kneeToAnkle('right'), 126, 27, {
       under: 'Lift your back knee',
       over: 'Take a longer step',
     }),
-    rule(trunk('left'), 7, 18, { over: 'Bring your chest upright' }),
-    rule(upperArm('left'), 12, 30, { over: 'Reach your arms overhead' }),
+    rule(trunk('left'), 7, 20, { over: 'Bring your chest upright' }),
+    rule(upperArm('left'), 15, 30, { over: 'Reach your arms overhead' }),
   ],
-  rulesIfSeen: [rule(upperArm('right'), 14, 30, { over: 'Reach your arms overhead' })],
+  rulesIfSeen: [rule(upperArm('right'), 15, 30, { over: 'Reach your arms overhead' })],
   figure: {
     trunk: 0,
-    head: -14,
-    leftArm: [16, 10],
-    rightArm: [27, 20],
+    bend: -22,
+    head: -28,
+    leftArm: [18, 9],
+    rightArm: [28, 20],
     leftLeg: [110, 180],
-    rightLeg: [-132, -132],
+    rightLeg: [-133, -131],
   },
 });

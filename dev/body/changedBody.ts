@@ -1,0 +1,20 @@
+import { buildOutline } from '../../src/poses/buildOutline';
+import type { Figure, PoseDefinition } from '../../src/poses/definition';
+import { pointOf } from '../../src/poses/geometry';
+import type { Body, FrameSize } from './body';
+import { poseBody } from './poseBody';
+
+/** The pose with some bones pointing elsewhere, and its leading foot where it was. */
+export function changedBody(
+  pose: PoseDefinition,
+  changes: Partial<Figure>,
+  frameSize: FrameSize,
+): Body {
+  const changed = buildOutline({ ...pose, figure: { ...pose.figure, ...changes } });
+  const foot = `${pose.side ?? 'left'}_ankle` as const;
+  const shift = pointOf(pose.outline, foot).x - pointOf(changed, foot).x;
+  return poseBody(
+    { outline: changed.map(({ x, y }) => ({ x: x + shift, y })) },
+    frameSize,
+  );
+}

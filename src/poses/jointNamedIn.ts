@@ -1,0 +1,30 @@
+import { SEEN_CONFIDENCE, type KeypointName, type PoseFrame } from '../vision/poseFrame';
+import { pointOf } from './geometry';
+
+const PART_FOR_WORD = new Map(
+  Object.entries({
+    chest: 'shoulder',
+    arm: 'elbow',
+    elbow: 'elbow',
+    hand: 'wrist',
+    hip: 'hip',
+    leg: 'knee',
+    knee: 'knee',
+    foot: 'ankle',
+    feet: 'ankle',
+    heel: 'ankle',
+  } as const),
+);
+const BODY_WORD = new RegExp([...PART_FOR_WORD.keys()].join('|'));
+
+/** The first body part that a cue names, on the same half as its rule's joint. */
+export function jointNamedIn(
+  cue: string,
+  ruleJoint: KeypointName,
+  frame: PoseFrame,
+): KeypointName {
+  const part = PART_FOR_WORD.get(BODY_WORD.exec(cue.toLowerCase())?.[0] ?? '');
+  const side = ruleJoint.startsWith('left') ? 'left' : 'right';
+  const named = part && pointOf(frame.keypoints, `${side}_${part}`);
+  return named && named.confidence >= SEEN_CONFIDENCE ? named.name : ruleJoint;
+}
