@@ -1,0 +1,40 @@
+import { percent, type Share } from './counting';
+
+/** What the samples reach, less a little for differences between processors. */
+const LIMITS = {
+  accepted: { least: 0.95, most: 1 },
+  worstPose: { least: 0.8, most: 1 },
+  wronglyAccepted: { least: 0, most: 0.005 },
+  emptySeen: { least: 0, most: 0 },
+  inCredited: { least: 0.97, most: 1 },
+  outCredited: { least: 0, most: 0.01 },
+  faultCredited: { least: 0, most: 0.05 },
+};
+const MAX_FALL_IN_A_VARIATION = 0.03;
+
+type FigureName = keyof typeof LIMITS;
+
+/** A line for each figure outside its limit. One that wasn't measured can't fall short. */
+export function shortfalls(
+  figures: Record<FigureName, Share>,
+  variations: Record<string, Share> = {},
+): string[] {
+  const least = (figures.accepted ?? 0) - MAX_FALL_IN_A_VARIATION;
+  return [
+    ...Object.entries(figures).map(([name, value]) => ({
+      name,
+      value,
+      ...LIMITS[name as FigureName],
+    })),
+    ...Object.entries(variations).map(([name, value]) => ({
+      name,
+      value,
+      least,
+      most: 1,
+    })),
+  ].flatMap(({ name, value, ...limit }) =>
+    value === null || (value >= limit.least && value <= limit.most)
+      ? []
+      : `${name} is ${percent(value, 2)}, outside ${percent(limit.least, 2)} to ${percent(limit.most, 2)}`,
+  );
+}
