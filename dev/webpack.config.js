@@ -66,7 +66,6 @@ module.exports = (_env, { mode = 'development' }) => ({
       { directory: fromRoot('dev/page') },
       {
         directory: fromRoot('node_modules/@litertjs/core/wasm'),
-        publicPath: '/wasm',
         watch: false,
       },
     ],

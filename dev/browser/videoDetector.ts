@@ -1,50 +1,27 @@
-import { getGlobalLiteRtPromise, loadLiteRt } from '@litertjs/core';
+import { transfer, wrap } from 'comlink';
 import type { PoseDetector } from '../../src/services/camera';
 import { createSignal } from '../../src/services/createSignal';
 import type { PoseFrame } from '../../src/vision/poseFrame';
-import { compileModel } from '../litert/compileModel';
-import { rgbaPixels } from '../litert/rgbaPixels';
-import { startTracking, type TrackPose } from '../litert/startTracking';
+import type { TrackingWorker } from './trackingWorker';
 
+/** The model has a thread of its own, as on a phone, so that drawing never waits for it. */
+const worker = wrap<TrackingWorker>(
+  new Worker(new URL('./trackingWorker.ts', import.meta.url)),
+);
 const frames = createSignal<PoseFrame>();
-const context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true })!;
-let loading: Promise<TrackPose> | undefined;
 let lastVideoTime = -1;
 
-async function loadTracker(): Promise<TrackPose> {
-  await (getGlobalLiteRtPromise() ?? loadLiteRt('/wasm/'));
-  const [finder, landmarks] = await Promise.all([
-    compileModel(require('../../assets/models/finder.tflite')),
-    compileModel(require('../../assets/models/landmarks.tflite')),
-  ]);
-  return startTracking({ finder, landmarks });
-}
-
 export const videoDetector: PoseDetector = {
-  load: async () => {
-    loading ??= loadTracker().catch((error) => {
-      loading = undefined;
-      throw error;
-    });
-    await loading;
-  },
+  load: () => worker.load(),
   onFrame: frames.subscribe,
 };
 
 /** Runs the model on the video's picture, unless it is frozen on the one before. */
 export async function detectIn(video: HTMLVideoElement): Promise<void> {
-  const track = await loading;
-  const { videoWidth: width, videoHeight: height, currentTime } = video;
-  if (
-    !track ||
-    video.readyState < video.HAVE_CURRENT_DATA ||
-    currentTime === lastVideoTime
-  ) {
+  if (video.readyState < video.HAVE_CURRENT_DATA || video.currentTime === lastVideoTime) {
     return;
   }
-  lastVideoTime = currentTime;
-  Object.assign(context.canvas, { width, height });
-  context.drawImage(video, 0, 0);
-  const pixels = rgbaPixels(context.getImageData(0, 0, width, height));
-  frames.emit(await track(pixels, performance.now()));
+  lastVideoTime = video.currentTime;
+  const picture = await createImageBitmap(video);
+  frames.emit(await worker.track(transfer(picture, [picture]), performance.now()));
 }

@@ -12,9 +12,10 @@ const STEP_HEIGHT = 0.025;
 
 /** What the practitioner can read on the phone. */
 export interface PhoneScreen {
-  /** The pose in Live practice, with its place in the session; null in Camera setup. */
+  /** The pose that has been announced, with its place in the session. */
   turn: { pose: PoseDefinition; position: number } | null;
-  cue: string;
+  /** The words on screen while the timer waits for the pose; otherwise null. */
+  cue: string | null;
 }
 
 type Shape = (size: FrameSize) => Body;

@@ -21,10 +21,11 @@ function readScreen(): PhoneScreen {
   const read = (id: string) => find(id)?.textContent ?? '';
   const title = find('pose-title')?.ariaLabel;
   const pose = POSES.find((candidate) => poseTitle(candidate) === title);
-  const live = document.querySelector('[role=timer]') !== null;
+  const timer = document.querySelector('[role=timer]');
+  const announced = timer ?? find('count-in');
   return {
-    turn: live && pose ? { pose, position: parseInt(read('progress'), 10) } : null,
-    cue: read('cue'),
+    turn: announced && pose ? { pose, position: parseInt(read('progress'), 10) } : null,
+    cue: timer?.ariaLabel?.endsWith('waiting') ? read('cue') : null,
   };
 }
 

@@ -17,7 +17,9 @@ test.each(POSES)(
     });
 
     const heard = lines.map(({ text }) => text);
-    expect(pose.cues.map(({ text }) => text)).toContain(heard[heard.indexOf('Hold') - 1]);
+    expect(pose.cues.map(({ text }) => text)).toContain(
+      heard[heard.lastIndexOf('Hold') - 1],
+    );
     expect(current().results).toMatchObject([{ status: 'completed', heldSec: 10 }]);
   },
 );

@@ -6,7 +6,11 @@ import configure from '../../dev/webpack.config';
 /** Serves what `npm run dev` serves, on a free loopback port and with no live reload. */
 export async function serveApp(mode: 'development' | 'production' = 'development') {
   const config = configure({}, { mode }) as Configuration;
-  const compiler = webpack({ ...config, infrastructureLogging: { level: 'error' } });
+  const compiler = webpack({
+    ...config,
+    infrastructureLogging: { level: 'error' },
+    watchOptions: { ignored: /./ },
+  });
   const compiled = new Promise<webpack.Stats>((resolve) =>
     compiler.hooks.done.tap('serveApp', resolve),
   );

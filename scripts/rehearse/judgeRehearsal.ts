@@ -7,7 +7,7 @@ const SETTLING_SEC = 0.5;
 const MENDING_CUES: Record<string, RegExp> = {
   'arms drooping': /^Lift .*arm/,
   'torso leaning over the front leg': /upright|over your hips/,
-  'back knee bent': /^Straighten your (left|back) leg/,
+  'back knee bent': /^Straighten your (right|back) leg/,
 };
 
 type Check = [name: string, passed: boolean];
@@ -42,9 +42,16 @@ export function judgeRehearsal(
     ];
   });
 
+  // The person in the clip stands about three quarters as tall as the picture.
+  const holding = glances.filter(({ cue }) => cue === 'Hold');
+  const bodySized = holding.filter(
+    ({ skeletonShare }) => skeletonShare > 0.6 && skeletonShare < 0.95,
+  );
+
   return [
     ['says "Ready"', heard.includes('Ready')],
     ['counts in', glances.some(({ countingIn }) => countingIn)],
+    ['draws a skeleton the size of the body', bodySized.length > 0.9 * holding.length],
     ...faultChecks,
     ['chimes and says "Release"', heard.join('|').includes('(chime)|Release')],
     [['logs no error', ...errors].join('\n'), errors.length === 0],

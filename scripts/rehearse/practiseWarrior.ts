@@ -10,17 +10,22 @@ export interface Glance {
   cue: string;
   countingIn: boolean;
   secondsLeft: number;
+  /** How much of the picture's height the skeleton spans. */
+  skeletonShare: number;
 }
 
 /** Runs in the page. Null once the camera has gone. */
 function glance(): Glance | null {
   const video = document.querySelector('video');
+  const skeleton = document.querySelector<SVGSVGElement>('[data-testid=skeleton]');
+  const body = skeleton?.querySelector('path');
   return (
     video && {
       clipSec: video.currentTime,
       cue: document.querySelector('[data-testid=cue]')?.textContent ?? '',
       countingIn: document.querySelector('[data-testid=count-in]') !== null,
       secondsLeft: parseInt(document.querySelector('[role=timer]')?.ariaLabel ?? '', 10),
+      skeletonShare: skeleton && body ? body.getBBox().height / skeleton.clientHeight : 0,
     }
   );
 }
@@ -31,7 +36,7 @@ export async function practiseWarrior(page: Page, loopSec: number, folder: strin
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('tab', { name: 'Poses' }).click();
   await page.getByText('Warrior II', { exact: true }).click();
-  await page.getByRole('radio', { name: 'Right' }).click();
+  await page.getByRole('radio', { name: 'Left' }).click();
   await page.getByRole('button', { name: 'Practise this pose' }).click();
   await page.locator('video').waitFor();
 

@@ -39,6 +39,14 @@ test('a pose is announced in full, with its side and view, before any correction
   expect(run.lines.filter(({ cutOff }) => cutOff)).toEqual([]);
 });
 
+test('there is a breath between the way in and the first correction', () => {
+  const run = beginPractice([POSE]);
+  run.show(bad, 12_000);
+
+  const first = run.heard().indexOf(cueFor(bad));
+  expect(run.lines[first].at - run.lines[first - 1].until).toBeGreaterThanOrEqual(800);
+});
+
 test.each([
   [15, ['Hold', 'Five more seconds', 'Release', LINES.complete]],
   [14, ['Hold', 'Release', LINES.complete]],

@@ -1,6 +1,8 @@
 import type { Correction } from '../poses/judgement';
+import { LINES } from './lines';
 import type { Practice } from './state';
 import {
+  AFTER_INSTRUCTION_MS,
   BETWEEN_CORRECTIONS_MS,
   LONGEST_REMINDER_MS,
   NO_REPEAT_MS,
@@ -37,13 +39,16 @@ export function say(practice: Practice, text: string): boolean {
 
 /** Gives a correction once there has been time to act on the one before. */
 export function advise(practice: Practice, advice: Correction): void {
-  const { lastAdvice, now } = practice;
+  const { lastAdvice, line, now } = practice;
   const times = lastAdvice?.text === advice.text ? lastAdvice.times : 0;
   const waitMs =
     times > 0
       ? Math.min(times * REMINDER_STEP_MS, LONGEST_REMINDER_MS)
       : BETWEEN_CORRECTIONS_MS;
-  if ((!lastAdvice || now - lastAdvice.at >= waitMs) && say(practice, advice.text)) {
+  const justLostHold = line.text === LINES.hold || line.text === LINES.fiveMore;
+  const rested = justLostHold || now - line.until >= AFTER_INSTRUCTION_MS;
+  const due = !lastAdvice || now - lastAdvice.at >= waitMs;
+  if (rested && due && say(practice, advice.text)) {
     practice.lastAdvice = { text: advice.text, at: now, times: times + 1 };
     practice.caption = advice;
   }

@@ -15,6 +15,8 @@ export const SKIP_OFFER_MS = 60_000;
 /** No line at all is said twice within this time. */
 export const NO_REPEAT_MS = 4000;
 export const BETWEEN_CORRECTIONS_MS = 2500;
+/** A breath in which to act on one instruction before being given another. */
+export const AFTER_INSTRUCTION_MS = 800;
 /** A correction that goes unheeded comes back this much later each time... */
 export const REMINDER_STEP_MS = 5000;
 /** ...up to this, since by ear a longer silence would pass for a hold. */

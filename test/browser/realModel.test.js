@@ -20,11 +20,17 @@ afterEach(() => browser.close());
 async function openOnceLoaded(options) {
   const app = await openApp(browser, process.env.APP_URL, { stored, ...options });
   app.page.setDefaultTimeout(90_000);
-  await app.page.waitForFunction(
+  const worker = app.page.workers()[0] ?? (await app.page.waitForEvent('worker'));
+  await worker.evaluate(
     () =>
-      performance
-        .getEntriesByType('resource')
-        .filter(({ name }) => name.endsWith('.tflite')).length === 2,
+      new Promise((resolve) => {
+        const isModel = ({ name }) => name.endsWith('.tflite');
+        new PerformanceObserver(() => {
+          if (performance.getEntries().filter(isModel).length === 2) {
+            resolve();
+          }
+        }).observe({ type: 'resource', buffered: true });
+      }),
   );
   return app;
 }

@@ -6,7 +6,7 @@ import type { Display } from '../../practice/display';
 import { stage, type, usePalette } from '../../theme';
 
 const RING_WIDTH = 7;
-const FADE_MS = 150;
+const RESTING_SCALE = 0.85;
 
 function wording({ state, secondsLeft, startsInSec }: Display) {
   if (startsInSec !== null) {
@@ -24,8 +24,8 @@ export function Countdown({ display, size }: { display: Display; size: number })
   const { status, label } = wording(display);
   const fontSize =
     seconds < 100 ? Math.max(type.number.fontSize, size / 2) : type.number.fontSize;
-  const fade = useAnimatedStyle(() => ({
-    opacity: withTiming(counting ? 1 : 0, { duration: FADE_MS }),
+  const swell = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(counting ? 1 : RESTING_SCALE) }],
   }));
 
   return (
@@ -39,7 +39,12 @@ export function Countdown({ display, size }: { display: Display; size: number })
         backgroundColor={palette.divider}
       />
       <Animated.View
-        style={[StyleSheet.absoluteFill, styles.disc, { borderRadius: size / 2 }, fade]}
+        style={[
+          StyleSheet.absoluteFill,
+          counting && styles.disc,
+          { borderRadius: size / 2 },
+          swell,
+        ]}
       />
       <View style={[StyleSheet.absoluteFill, styles.face]}>
         <AppText

@@ -26,6 +26,7 @@ export function Picture({ coach, display, onFault }: Props) {
     (sideways: boolean) => coach.send({ type: 'turned', sideways }),
     [coach],
   );
+  const watching = isWatching(display.state);
   const picture =
     display.frameAspect === null ? null : fitPicture(room, display.frameAspect);
 
@@ -36,14 +37,14 @@ export function Picture({ coach, display, onFault }: Props) {
     >
       <View style={StyleSheet.absoluteFill}>
         <camera.View
-          active={isWatching(display.state)}
+          active={watching}
           facing={cameraFacing}
           maxInferencesPerSec={display.inferencesPerSec}
           onFault={onFault}
           onSidewaysChange={onSidewaysChange}
         />
       </View>
-      {picture && (
+      {watching && picture && (
         <View style={picture} testID="picture">
           {overlayOn && (
             <Skeleton coach={coach} {...picture} mirrored={cameraFacing === 'front'} />

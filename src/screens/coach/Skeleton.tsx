@@ -1,18 +1,19 @@
 import { memo, useEffect } from 'react';
 import Animated, {
-  Easing,
   useAnimatedProps,
   useDerivedValue,
+  useFrameCallback,
+  useReducedMotion,
   useSharedValue,
-  withTiming,
   type DerivedValue,
 } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
 import type { Coach } from '../../practice/createCoach';
 import { stage } from '../../theme';
-import type { PoseFrame } from '../../vision/poseFrame';
+import type { Point } from '../../vision/poseFrame';
 import { placeOnPicture, type Size } from './fitPicture';
-import { markKeypoints, skeletonPaths, type Mark } from './skeletonPaths';
+import { skeletonPaths } from './skeletonPaths';
+import { glide, skeletonPoints, type SkeletonPoints } from './skeletonPoints';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -44,35 +45,21 @@ interface Props extends Size {
 
 /** Glides between frames on the UI thread. No frame causes a React render. */
 export const Skeleton = memo(({ coach, width, height, mirrored }: Props) => {
-  const positions = useSharedValue<number[]>([]);
-  const marks = useSharedValue<Mark[]>([]);
-  const paths = useDerivedValue(() => skeletonPaths(positions.get(), marks.get()));
+  const target = useSharedValue<SkeletonPoints>([]);
+  const shown = useSharedValue<SkeletonPoints>([]);
+  const reducedMotion = useReducedMotion();
+  const paths = useDerivedValue(() =>
+    skeletonPaths((reducedMotion ? target : shown).get()),
+  );
+
+  useFrameCallback(({ timeSincePreviousFrame }) => {
+    shown.set(glide(shown.get(), target.get(), timeSincePreviousFrame ?? 0));
+  }, !reducedMotion);
 
   useEffect(() => {
-    let drawn: PoseFrame | null = null;
-    return coach.subscribe((practice) => {
-      const nextMarks = markKeypoints(practice);
-      const frame = nextMarks.some((mark) => mark !== 'hidden')
-        ? practice.lastFrame
-        : null;
-      if (frame === drawn) {
-        return;
-      }
-      if (frame) {
-        const target = frame.keypoints.flatMap((keypoint) => {
-          const { x, y } = placeOnPicture(keypoint, { width, height }, mirrored);
-          return [x, y];
-        });
-        // Someone who has just appeared is drawn in place, not flown in.
-        const duration = drawn && frame.timestampMs - drawn.timestampMs;
-        positions.set(
-          duration ? withTiming(target, { duration, easing: Easing.linear }) : target,
-        );
-      }
-      marks.set(nextMarks);
-      drawn = frame;
-    });
-  }, [coach, height, marks, mirrored, positions, width]);
+    const place = (point: Point) => placeOnPicture(point, { width, height }, mirrored);
+    return coach.subscribe((practice) => target.set(skeletonPoints(practice, place)));
+  }, [coach, height, mirrored, target, width]);
 
   return (
     <Svg width={width} height={height} testID="skeleton">

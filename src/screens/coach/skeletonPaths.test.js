@@ -6,17 +6,15 @@ import {
   withFault,
 } from '../../../test/practise';
 import { KEYPOINT_INDEX } from '../../vision/poseFrame';
-import { markKeypoints, skeletonPaths } from './skeletonPaths';
+import { skeletonPaths } from './skeletonPaths';
+import { glide, skeletonPoints } from './skeletonPoints';
 
 const POSE = 'warrior-2-left';
 const NOTHING = { body: '', good: '', off: '', ring: '' };
 
-function draw(run) {
-  const positions = run
-    .current()
-    .lastFrame.keypoints.flatMap(({ x, y }) => [640 * x, 480 * y]);
-  return skeletonPaths(positions, markKeypoints(run.current()));
-}
+const pointsOf = (run) =>
+  skeletonPoints(run.current(), ({ x, y }) => ({ x: 640 * x, y: 480 * y }));
+const draw = (run) => skeletonPaths(pointsOf(run));
 
 test('no joint is judged before the pose begins', () => {
   const run = setUpPractice([POSE]);
@@ -35,7 +33,7 @@ test('good form has green joints alone, and a fault rings the joint that the cue
   });
 
   run.show(withFault(POSE), 1000);
-  expect(markKeypoints(run.current()).indexOf('fix')).toBe(
+  expect(pointsOf(run).findIndex(({ mark }) => mark === 'fix')).toBe(
     KEYPOINT_INDEX[run.current().caption.joint],
   );
   expect(draw(run).ring.match(/M/g)).toHaveLength(1);
@@ -50,4 +48,14 @@ test.each([
   happen(run);
 
   expect(draw(run)).toEqual(NOTHING);
+});
+
+test('a point glides to its target and never past it, and a new one appears in place', () => {
+  const at = (x) => ({ x, y: 0, mark: 'good' });
+  const reached = [0, 16, 66, 5000].map((ms) =>
+    Math.round(glide([at(0)], [at(100)], ms)[0].x),
+  );
+
+  expect(reached).toEqual([0, 27, 73, 100]);
+  expect(glide([null, at(0)], [at(100), null], 16)).toEqual([at(100), null]);
 });
