@@ -1,10 +1,10 @@
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AboveKeyboard } from './components/ui/AboveKeyboard';
 import { AppStack } from './navigation/AppStack';
 import { StoreGate } from './screens/launch/StoreGate';
 import { ServicesContext, type Services } from './services/services';
-import { usePalette } from './theme';
 import { AppTheme } from './theme/AppTheme';
 
 export function App({ services }: { services: Services }) {
@@ -13,25 +13,14 @@ export function App({ services }: { services: Services }) {
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <SafeAreaProvider>
           <AppTheme>
-            <Screens />
+            <AboveKeyboard>
+              <StoreGate>
+                <AppStack />
+              </StoreGate>
+            </AboveKeyboard>
           </AppTheme>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     </ServicesContext>
-  );
-}
-
-function Screens() {
-  const palette = usePalette();
-  return (
-    // Android needs the padding too: edge to edge, its window no longer shrinks.
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[StyleSheet.absoluteFill, { backgroundColor: palette.page }]}
-    >
-      <StoreGate>
-        <AppStack />
-      </StoreGate>
-    </KeyboardAvoidingView>
   );
 }

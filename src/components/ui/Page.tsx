@@ -60,6 +60,8 @@ export const scrollerProps = {
     paddingBottom: space.lg,
   },
   keyboardShouldPersistTaps: 'handled',
+  // So that a keyboard can scroll a screen that has no controls.
+  tabIndex: 0,
 } as const;
 
 const stacked = StyleSheet.create({
