@@ -62,7 +62,7 @@ export function bendRule(
     changedBody(pose, move(pose.figure, turnDeg), frameSize);
   const missDeg = (body: Body) => Math.abs(measureAngle(body, rule) - wantedDeg);
   const hasEffect = (move: Move) =>
-    Math.abs(missDeg(moved(move, 0.5)) - missDeg(moved(move, 0))) > 1e-6;
+    Math.abs(missDeg(moved(move, PROBE_DEG)) - missDeg(moved(move, 0))) > 1e-6;
   const sweep = (move: Move, sign: number): Body[] => {
     for (let turnDeg = 0; turnDeg <= MAX_TURN_DEG; turnDeg += TURN_STEP_DEG) {
       const body = moved(move, sign * turnDeg);

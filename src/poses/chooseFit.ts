@@ -10,7 +10,9 @@ interface Choice {
   margin: number;
 }
 
+/** Outweighs any strain, so a reading that matches always wins. */
 const MATCH_MERIT = 1000;
+/** A joint that isn't seen counts like a rule missed by twice its tolerance. */
 const UNSEEN_STRAIN = 2;
 
 const CHOICES: Record<Halves, Choice> = {

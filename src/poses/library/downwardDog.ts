@@ -12,7 +12,7 @@ export const downwardDog = definePose({
   idealDurationSec: 30,
   wayIn: 'From hands and knees, tuck your toes. Lift your hips up and back.',
   rules: [
-    rule(trunk('left'), 138, 22, {
+    rule(trunk('left'), 139, 23, {
       under: 'Lift your hips up and back',
       over: 'Walk your hands forward',
     }),
@@ -20,7 +20,7 @@ export const downwardDog = definePose({
       under: 'Walk your feet back',
       over: 'Lift your hips up and back',
     }),
-    rule(shoulder('left'), 171, 30, { under: 'Press your chest back' }),
+    rule(shoulder('left'), 169, 30, { under: 'Press your chest back' }),
     rule(elbow('left'), 170, 28, { under: 'Straighten your arms' }),
     // Soft knees are good form.
     rule(knee('left'), 167, 30, { under: 'Lift your hips and lengthen your legs' }),

@@ -17,7 +17,7 @@ export const plank = definePose({
       under: 'Lift your hips into line',
       over: 'Lower your hips into line',
     }),
-    rule(hipHeight('left'), 31, 14, {
+    rule(hipHeight('left'), 32, 15, {
       under: 'Lift your hips into line',
       over: 'Lower your hips into line',
     }),

@@ -19,7 +19,7 @@ export const reverseWarrior = defineOneSidedPose({
     rule(knee('right'), 173, 28, { under: 'Straighten your back leg' }),
     // The side bend lifts the front shoulder, and closes the back hip.
     rule(shoulderToShoulder('left'), 150, 30, { under: 'Lean towards your back leg' }),
-    rule(hip('right'), 104, 30, {
+    rule(hip('right'), 102, 30, {
       under: 'Ease your chest up a little',
       over: 'Lean towards your back leg',
     }),

@@ -22,6 +22,7 @@ export const warrior2 = defineOneSidedPose({
       over: 'Ease your left knee back over the ankle',
     }),
     rule(knee('right'), 175, 18, { under: 'Straighten your right leg' }),
+    // Shoulders are wider than hips, so each flank of an upright trunk leans out a little.
     rule(trunk('left'), 7, 14, { over: 'Bring your chest upright' }),
     rule(trunk('right'), 7, 14, { over: 'Bring your chest upright' }),
     rule(arm('left'), 88, 19, {
