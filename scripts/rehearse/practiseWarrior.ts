@@ -25,7 +25,10 @@ function glance(): Glance | null {
       cue: document.querySelector('[data-testid=cue]')?.textContent ?? '',
       countingIn: document.querySelector('[data-testid=count-in]') !== null,
       secondsLeft: parseInt(document.querySelector('[role=timer]')?.ariaLabel ?? '', 10),
-      skeletonShare: skeleton && body ? body.getBBox().height / skeleton.clientHeight : 0,
+      skeletonShare:
+        skeleton && body
+          ? body.getBoundingClientRect().height / skeleton.clientHeight
+          : 0,
     }
   );
 }

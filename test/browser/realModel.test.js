@@ -108,11 +108,16 @@ test.each([
       x: video.x + video.width / 2 - (x - WIDTH / 2) * scale - overlay.x,
       y: video.y + video.height / 2 + (y - HEIGHT / 2) * scale - overlay.y,
     }));
+    const zoom =
+      overlay.width /
+      (await page.getByTestId('skeleton').evaluate((svg) => svg.viewBox.baseVal.width));
     const path = await page.locator(`path[fill="${stage.good}"]`).getAttribute('d');
     const missesPx = [...path.matchAll(/M(\S+) ([^a]+)a(\S+)/g)].map(
       ([, left, y, radius]) =>
         Math.min(
-          ...body.map((point) => Math.hypot(point.x - left - radius, point.y - y)),
+          ...body.map((point) =>
+            Math.hypot(point.x - zoom * left - zoom * radius, point.y - zoom * y),
+          ),
         ) / scale,
     );
     expect(missesPx.length).toBeGreaterThanOrEqual(4);

@@ -51,6 +51,7 @@ export function Countdown({ display, size }: { display: Display; size: number })
           variant="label"
           tone={counting ? 'page' : 'softInk'}
           allowFontScaling={false}
+          style={{ fontSize: size / 9, lineHeight: size / 8 }}
         >
           {status}
         </AppText>

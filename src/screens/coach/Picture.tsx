@@ -27,8 +27,7 @@ export function Picture({ coach, display, onFault }: Props) {
     [coach],
   );
   const watching = isWatching(display.state);
-  const picture =
-    display.frameAspect === null ? null : fitPicture(room, display.frameAspect);
+  const { frameAspect } = display;
 
   return (
     <View
@@ -44,10 +43,14 @@ export function Picture({ coach, display, onFault }: Props) {
           onSidewaysChange={onSidewaysChange}
         />
       </View>
-      {watching && picture && (
-        <View style={picture} testID="picture">
+      {watching && frameAspect !== null && (
+        <View style={fitPicture(room, frameAspect)} testID="picture">
           {overlayOn && (
-            <Skeleton coach={coach} {...picture} mirrored={cameraFacing === 'front'} />
+            <Skeleton
+              coach={coach}
+              frameAspect={frameAspect}
+              mirrored={cameraFacing === 'front'}
+            />
           )}
           {!isLive(display.state) && <FramingGuide count={display.startsInSec} />}
         </View>

@@ -11,11 +11,14 @@ import Svg, { Path, type PathProps } from 'react-native-svg';
 import type { Coach } from '../../practice/createCoach';
 import { stage } from '../../theme';
 import type { Point } from '../../vision/poseFrame';
-import { placeOnPicture, type Size } from './fitPicture';
+import { fitPicture, placeOnPicture } from './fitPicture';
 import { skeletonPaths } from './skeletonPaths';
 import { glide, skeletonPoints, type SkeletonPoints } from './skeletonPoints';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+/** Strokes are sized for a typical phone's picture, and scale with any other. */
+const CANVAS = { width: 520, height: 520 };
 
 type Paths = ReturnType<typeof skeletonPaths>;
 
@@ -38,13 +41,15 @@ function Layer({ paths, part, ...paint }: LayerProps) {
   );
 }
 
-interface Props extends Size {
+interface Props {
   coach: Coach;
+  frameAspect: number;
   mirrored: boolean;
 }
 
 /** Glides between frames on the UI thread. No frame causes a React render. */
-export const Skeleton = memo(({ coach, width, height, mirrored }: Props) => {
+export const Skeleton = memo(({ coach, frameAspect, mirrored }: Props) => {
+  const { width, height } = fitPicture(CANVAS, frameAspect);
   const target = useSharedValue<SkeletonPoints>([]);
   const shown = useSharedValue<SkeletonPoints>([]);
   const reducedMotion = useReducedMotion();
@@ -62,7 +67,7 @@ export const Skeleton = memo(({ coach, width, height, mirrored }: Props) => {
   }, [coach, height, mirrored, target, width]);
 
   return (
-    <Svg width={width} height={height} testID="skeleton">
+    <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} testID="skeleton">
       <Layer paths={paths} part="body" stroke={stage.underStroke} strokeWidth={8} />
       <Layer paths={paths} part="body" stroke={stage.limb} strokeWidth={4} />
       <Layer

@@ -1,6 +1,6 @@
 import type { Point } from '../../vision/poseFrame';
 
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
