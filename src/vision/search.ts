@@ -11,7 +11,7 @@ import type { SearchPlan } from './searchPlan';
 import { CLARITY, isSurelyAPerson, reaches } from './trust';
 
 const MIN_FINDER_SCORE = 0.2;
-const CLARITY_PER_FINDER_SCORE = 0.1;
+const CLARITY_PER_FINDER_SCORE = 0.14;
 /** A smaller gain isn't worth a jump in the skeleton. */
 const MIN_CLARITY_GAIN = 0.02;
 /** Hips further than this share of the crop from its middle are someone else's. */

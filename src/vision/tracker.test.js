@@ -139,6 +139,21 @@ describe('second tries', () => {
     expect(camera.runsOf('finder')).toBe(finderRuns);
   });
 
+  test('a bystander cannot take the track from someone who is hard to read', () => {
+    const bystander = startCamera();
+    const finder = jest.spyOn(bystander.models, 'finder');
+    bystander.show(shifted(MOUNTAIN, 220, 0));
+
+    const camera = startCamera();
+    const body = shifted(MOUNTAIN, -150, 0);
+    camera.show(body);
+    camera.script.heat = 0.55;
+    camera.models.finder = jest.fn(() => finder.mock.results[0].value);
+    expect(worstError(camera.show(body), body)).toBeLessThan(EXACT_PX);
+    expect(camera.models.finder).toHaveBeenCalled();
+    expect(camera.runsOf('landmarks')).toBe(2);
+  });
+
   test('a body that stays hard to read is shown throughout, and retried every 2 s', () => {
     const camera = startCamera();
     camera.script.heat = 0.55;

@@ -57,7 +57,7 @@ function finishFrame(
   'worklet';
   const { track, smoothed } = tracker;
   const elapsedMs = nowMs - smoothed.atMs;
-  // A doubtful body is followed in case it clears, but it may be furniture, so it isn't shown.
+  // A doubtful body is followed in case it clears, but not shown: it may be furniture.
   const joints =
     track && isSurelyAPerson(track)
       ? smoothJoints(smoothed.joints, track.body.joints, elapsedMs, track.crop.side)

@@ -9,7 +9,7 @@ export const CLARITY = {
   /** Below this, another try often reads the body better. */
   wellRead: 0.62,
   /** Furniture falls short of this, even with what the finder's score adds. */
-  newPerson: 0.58,
+  newPerson: 0.64,
   /** Someone already followed gets the benefit of the doubt. */
   stillAPerson: 0.47,
   perhapsAPerson: 0.3,
