@@ -69,7 +69,10 @@ export function circle({ x, y }: Point, radius: number): string {
   return `M${xy({ x: x - r, y })}${arc} ${2 * r} 0${arc} ${-2 * r} 0Z`;
 }
 
-/** Draws the 17 keypoints, given in view pixels with null for any that isn't seen. */
+/**
+ * Draws the 17 keypoints, given in view pixels with null for any that isn't seen.
+ * Keypoints can't show a curved spine, so a drawing that wants one says how far it turns.
+ */
 export function figurePaths(
   points: readonly (Point | null)[],
   farSide: Side | null = null,

@@ -11,7 +11,7 @@ export const extendedSideAngle = defineOneSidedPose({
   difficulty: 2,
   idealDurationSec: 30,
   wayIn:
-    'Step wide, bend your left knee and lean over it. Reach your right arm overhead.',
+    'Step wide, left foot out, and bend that knee. Lean over it, right arm overhead.',
   rules: [
     rule(knee('left'), 108, 30, {
       under: 'Ease your left knee back over the ankle',
@@ -33,7 +33,7 @@ export const extendedSideAngle = defineOneSidedPose({
     trunk: -62,
     bend: -20,
     head: -72,
-    leftArm: [-178, -178],
+    leftArm: [180, 180],
     rightArm: [-48, -54],
     leftLeg: [-98, 180],
     rightLeg: [135, 135],

@@ -10,7 +10,7 @@ export const forearmPlank = definePose({
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Come down onto your forearms. Step back into one long line.',
+  wayIn: 'Come down onto your forearms. Walk your feet back into one long line.',
   rules: [
     // Sagging and piking close the hip alike, but tip the trunk opposite ways.
     rule(trunk('left'), 89, 13, {

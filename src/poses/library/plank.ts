@@ -10,7 +10,7 @@ export const plank = definePose({
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Place your hands under your shoulders. Step back into one long line.',
+  wayIn: 'Place your hands under your shoulders. Walk your feet back into one long line.',
   rules: [
     // Sagging and piking close the hip alike, but tip the trunk opposite ways.
     rule(trunk('left'), 79, 16, {

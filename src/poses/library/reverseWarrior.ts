@@ -10,7 +10,7 @@ export const reverseWarrior = defineOneSidedPose({
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 20,
-  wayIn: 'Step wide and bend your left knee. Sweep your left arm up and over.',
+  wayIn: 'Step wide, left foot out, and bend that knee. Sweep your left arm up and over.',
   rules: [
     rule(knee('left'), 116, 30, {
       under: 'Bring your front knee over the ankle',

@@ -10,7 +10,7 @@ export const triangle = defineOneSidedPose({
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Step wide, legs straight. Left hand to your shin, right arm up.',
+  wayIn: 'Step wide, left foot out, legs straight. Left hand to your shin, right arm up.',
   rules: [
     rule(knee('left'), 175, 22, { under: 'Straighten your left leg' }),
     rule(knee('right'), 175, 22, { under: 'Straighten your right leg' }),

@@ -11,7 +11,8 @@ export const warrior2 = defineOneSidedPose({
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Step wide and bend your left knee. Reach both arms out at shoulder height.',
+  wayIn:
+    'Step wide and turn your left foot out. Bend that knee and reach your arms wide.',
   rules: [
     rule(knee('left'), 114, 30, {
       under: 'Ease your left knee back over the ankle',
