@@ -1,6 +1,6 @@
 import { INDEX_TYPE, type Tensor } from './tflite';
 
-export interface StoredTensor {
+interface StoredTensor {
   tensor: Tensor;
   weights?: Uint8Array;
 }

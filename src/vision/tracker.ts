@@ -15,7 +15,7 @@ import { isSurelyAPerson, isWellRead } from './trust';
 const SECOND_TRIES = { burst: 5, thenEveryMs: 2000 };
 
 /** All that is kept from frame to frame. It is plain data, changed in place. */
-export interface Tracker {
+interface Tracker {
   inputs: Scene['inputs'];
   track: Track | null;
   smoothed: { joints: Joint[]; atMs: number };

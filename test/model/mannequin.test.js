@@ -13,7 +13,7 @@ import { isEmpty, seenNames, shifted, turned, worstError } from './keypoints';
 import { reformat } from './reformat';
 import { HEIGHT, LEFT_ARM_RAISED, MOUNTAIN, TREE, WARRIOR_2, WIDTH } from './stances';
 
-/** About a hand's length on this figure, and half the gap between its left and right. */
+/** About a hand's length on this figure, and half the gap between its hips. */
 const TOLERANCE_PX = 20;
 const FPS = 5;
 
