@@ -46,7 +46,10 @@ export const aLog = (day, fields) => ({
   ...fields,
 });
 
-/** The stored values of someone who has accepted the safety notice. */
+/**
+ * The stored values of someone who has accepted the safety notice.
+ * @param {{ sessions?: object[], logs?: object[], settings?: object }} data
+ */
 export function storedValues({ sessions = [], logs = [], settings } = {}) {
   const accepted = { ...DEFAULT_SETTINGS, safetyAcceptedAt: onDay(0), ...settings };
   const values = {};

@@ -45,6 +45,8 @@ function parsePage<K extends Kind>(
       return { records: [], fault: page.version > FORMAT_VERSION ? 'newer' : 'damaged' };
     }
     const records = page.records.filter(isRecord[kind]);
+    // Or the first change would wait for Immer to freeze the whole history, deeply.
+    records.forEach(Object.freeze);
     return { records, fault: records.length < page.records.length ? 'damaged' : null };
   } catch {
     return { records: [], fault: 'damaged' };
