@@ -14,7 +14,7 @@ export const SAFETY_NOTICE: Point[] = [
   {
     icon: 'pause',
     title: 'Stop if you feel pain',
-    text: 'Stop too if you are dizzy or short of breath. Never force a pose to start the timer.',
+    text: 'Stop too if you are dizzy or short of breath. Never force a pose.',
   },
   {
     icon: 'person',

@@ -9,7 +9,7 @@ export const TERMS = [
   {
     heading: 'Your safety',
     paragraphs: [
-      'You practise at your own risk. Follow the safety notice, clear the space around you, and stand the phone where it cannot fall or trip you.',
+      "You practise at your own risk. Follow the safety notice, clear the space around you, and stand the phone where it can't fall or trip you.",
     ],
   },
   {

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from '../components/ui/TapShield';
 import { CoachScreen } from '../screens/coach/CoachScreen';
 import { SessionEditorScreen } from '../screens/editor/SessionEditorScreen';
 import { SummaryScreen } from '../screens/history/SummaryScreen';
@@ -22,7 +23,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function AppStack() {
   const palette = usePalette();
   const accepted = useAppSelector((state) => state.settings.safetyAcceptedAt !== null);
-  const [practising, setPractising] = useState(false);
+  const [topRoute, setTopRoute] = useState<{ key: string; name: string }>();
   const colors = {
     ...DefaultTheme.colors,
     background: palette.page,
@@ -33,9 +34,9 @@ export function AppStack() {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ enabled: false }}
-      onStateChange={(state) => setPractising(state?.routes.at(-1)?.name === 'Coach')}
+      onStateChange={(state) => setTopRoute(state?.routes.at(-1))}
     >
-      {!practising && <DataNotices />}
+      {topRoute?.name !== 'Coach' && <DataNotices />}
       {/* Measures the insets afresh, since a notice takes up the top one. */}
       <SafeAreaProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -60,6 +61,7 @@ export function AppStack() {
             <Stack.Screen name="FirstLaunch" component={SafetyScreen} />
           )}
         </Stack.Navigator>
+        {topRoute && <TapShield key={topRoute.key} />}
       </SafeAreaProvider>
     </NavigationContainer>
   );

@@ -58,7 +58,6 @@ export function DraftItemRow({ item, onPress, onDurationChange, onRemove }: Prop
                 {title}
               </AppText>
             </Pressable>
-
             <Field
               accessibilityLabel={`Seconds to hold ${title}`}
               placeholder={String(pose.idealDurationSec)}
@@ -105,7 +104,6 @@ const styles = StyleSheet.create({
   digits: { paddingHorizontal: 0, textAlign: 'center' },
   handle: {
     width: size.target,
-
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import uuid from 'react-native-uuid';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { IconButton } from '../../components/ui/IconButton';
+import { TapShield } from '../../components/ui/TapShield';
 import type { StackProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { fromDraft, toDraftItem, type SessionDraft } from '../../store/sessionDraft';
@@ -68,6 +69,7 @@ export function SessionEditorScreen({ navigation, route }: StackProps<'SessionEd
           )
         }
       />
+      <TapShield />
       <ConfirmDialog
         {...leaving}
         title="Discard changes?"

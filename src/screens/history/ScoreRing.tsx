@@ -5,7 +5,7 @@ import { size, usePalette } from '../../theme';
 
 const SIZES = {
   small: { side: size.tile, strokeWidth: 4, variant: 'label' },
-  large: { side: 120, strokeWidth: 8, variant: 'cue' },
+  large: { side: 108, strokeWidth: 8, variant: 'cue' },
 } as const;
 
 interface Props {

@@ -57,7 +57,7 @@ export function SummaryScreen({ navigation, route }: StackProps<'Summary'>) {
         <View style={styles.figures}>
           <Total label="Total time" value={practiceDuration(log)} />
           <Total
-            label="Poses completed"
+            label="Completed"
             value={`${completed.length} of ${log.results.length}`}
           />
         </View>

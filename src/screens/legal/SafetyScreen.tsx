@@ -29,18 +29,24 @@ export function SafetyScreen({
   return (
     <Screen
       onBack={rereading ? navigation.goBack : undefined}
-      footer={<Button label="Continue" disabled={!ticked} onPress={accept} />}
+      footer={
+        <>
+          <TickBox
+            label="I understand and accept responsibility."
+            ticked={ticked}
+            onChange={setTicked}
+          />
+          <Button label="Continue" disabled={!ticked} onPress={accept} />
+        </>
+      }
     >
       {!rereading && (
-        <Frieze poseIds={['warrior-2-left', 'tree-left', 'triangle-right']} />
+        <Frieze
+          poseIds={['warrior-2-left', 'tree-left', 'triangle-right', 'dancer-left']}
+        />
       )}
       <Title title="Safety notice" subtitle="Before you practise with Plumbline" />
       <Points points={SAFETY_NOTICE} />
-      <TickBox
-        label="I understand and accept responsibility."
-        ticked={ticked}
-        onChange={setTicked}
-      />
     </Screen>
   );
 }
