@@ -1,0 +1,91 @@
+import axe from 'axe-core';
+
+const MIN_TARGET = 48;
+
+/** Drives a page as a person would, waiting on what shows and never on the clock. */
+export function userOf(page) {
+  page.setDefaultTimeout(60_000);
+  const button = (name) => page.getByRole('button', { name, exact: true });
+
+  async function pressOn(target) {
+    await target.hover();
+    await page.mouse.down();
+    return centreOf(target);
+  }
+
+  return {
+    button,
+    tap: (name) => button(name).click(),
+    openTab: (name) => page.getByRole('tab', { name }).click(),
+    see: (text) =>
+      page.getByText(text, { exact: true }).filter({ visible: true }).waitFor(),
+
+    async swipeLeft(target) {
+      const { x, y } = await pressOn(target);
+      await page.mouse.move(x - 110, y, { steps: 10 });
+      await page.mouse.up();
+    },
+
+    /** Holds the handle over the row until the row has moved out of its way. */
+    async drag(handle, row) {
+      const to = await centreOf(row);
+      const { x } = await pressOn(handle);
+      const element = await row.elementHandle();
+      // The other rows fade once one has been picked up.
+      await page.waitForFunction(
+        (node) => node.closest('[style*="opacity: 0."]'),
+        element,
+      );
+      await page.mouse.move(x, to.y, { steps: 20 });
+      await page.waitForFunction(
+        ([node, y]) => {
+          const { top, bottom } = node.getBoundingClientRect();
+          return y < top || y > bottom;
+        },
+        [element, to.y],
+      );
+      await page.mouse.up();
+    },
+
+    /** Serious axe findings, small targets, and anything cut off at the sides. */
+    async findFlaws() {
+      await page.evaluate(axe.source);
+      const { violations } = await page.evaluate(
+        "axe.run({ resultTypes: ['violations'] })",
+      );
+      const serious = violations
+        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+        .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+      const small = await page
+        .locator(
+          '[role=button], [role=tab], [role=radio], [role=checkbox], input:not([role=switch])',
+        )
+        .filter({ visible: true })
+        .evaluateAll(
+          (nodes, min) =>
+            nodes
+              .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < min)
+              .map((node) => `small: ${node.ariaLabel || node.innerText}`),
+          MIN_TARGET,
+        );
+      const clipped = await page
+        .getByText(/./)
+        .filter({ visible: true })
+        .evaluateAll((nodes) =>
+          nodes
+            .filter(
+              (node) =>
+                node.scrollWidth > node.clientWidth + 1 ||
+                node.getBoundingClientRect().right > innerWidth,
+            )
+            .map((node) => `clipped: ${node.innerText}`),
+        );
+      return [...serious, ...small, ...clipped];
+    },
+  };
+}
+
+async function centreOf(target) {
+  const { x, y, width, height } = await target.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
