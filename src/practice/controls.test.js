@@ -65,6 +65,17 @@ test('Stop marks the current pose stopped and leaves out those not reached', () 
   ]);
 });
 
+test.each([
+  ['skip', ['skipped', 'stopped']],
+  ['previous', ['stopped']],
+])('Stop in the transition after %s marks the pose on screen', (control, statuses) => {
+  const run = threeChairs();
+  run.press(control);
+  run.press('stop');
+
+  expect(run.current().results.map(({ status }) => status)).toEqual(statuses);
+});
+
 test('stopping before the first pose has begun leaves no result', () => {
   const run = setUpPractice(['chair']);
   run.show(standing, 3000);

@@ -22,9 +22,16 @@ function recordResult(practice: Practice, status: PoseResult['status']): void {
   practice.attempt = null;
 }
 
+/** Looks afresh at the current pose. An attempt that a pause broke off carries on. */
+function turnToPose(practice: Practice, state: 'transition' | 'seeking'): void {
+  const { now } = practice;
+  enter(practice, state);
+  practice.sight = freshSight(now);
+  practice.attempt ??= { beganAt: now, heldMs: 0, heldFrames: 0, precisionSum: 0 };
+}
+
 function beginTransition(practice: Practice): void {
-  enter(practice, 'transition');
-  practice.sight = freshSight(practice.now);
+  turnToPose(practice, 'transition');
   practice.script = announcement(currentStep(practice).pose);
 }
 
@@ -56,14 +63,7 @@ export function beginCountIn(practice: Practice): void {
 }
 
 export function beginPose(practice: Practice): void {
-  enter(practice, 'seeking');
-  practice.sight = freshSight(practice.now);
-  practice.attempt ??= {
-    beganAt: practice.now,
-    heldMs: 0,
-    heldFrames: 0,
-    precisionSum: 0,
-  };
+  turnToPose(practice, 'seeking');
 }
 
 export function beginHold(practice: Practice): void {

@@ -44,7 +44,7 @@ export interface Practice {
   stateSince: number;
   /** One for each position passed, so its length is the current position. */
   results: readonly PoseResult[];
-  /** Null until the current pose has begun. */
+  /** At the current pose. Null before the first has begun, and once finished. */
   attempt: Readonly<Attempt> | null;
 
   /** Timed on the engine's clock. Null until a starting camera's first frame. */

@@ -23,8 +23,7 @@ export function useFinish(
   }, [hasBegun]);
 
   const finish = useEffectEvent(() => {
-    const results = [...coach.current().results];
-    if (!startedAt.current || results.length === 0) {
+    if (!startedAt.current) {
       navigation.goBack();
       return;
     }
@@ -35,7 +34,7 @@ export function useFinish(
       startedAt: startedAt.current,
       endedAt: new Date().toISOString(),
       speed,
-      results,
+      results: [...coach.current().results],
     };
     dispatch(practiceLogged(log));
     navigation.replace('Summary', { logId: log.id });
