@@ -2,13 +2,13 @@ import { percent, type Share } from './counting';
 
 /** What the samples reach, less a little for differences between processors. */
 const LIMITS = {
-  accepted: { least: 0.95, most: 1 },
-  worstPose: { least: 0.8, most: 1 },
-  wronglyAccepted: { least: 0, most: 0.005 },
+  accepted: { least: 0.955, most: 1 },
+  worstPose: { least: 0.82, most: 1 },
+  wronglyAccepted: { least: 0, most: 0.001 },
   emptySeen: { least: 0, most: 0 },
-  inCredited: { least: 0.97, most: 1 },
-  outCredited: { least: 0, most: 0.01 },
-  faultCredited: { least: 0, most: 0.05 },
+  inCredited: { least: 0.985, most: 1 },
+  outCredited: { least: 0, most: 0.005 },
+  faultCredited: { least: 0, most: 0.02 },
 };
 const MAX_FALL_IN_A_VARIATION = 0.03;
 
