@@ -37,9 +37,9 @@ export function sampleCrop(pixels: Pixels, crop: Crop, input: ModelInput): Model
   const side = Math.sqrt(input.length / 3);
   const words = new Int32Array(data.buffer, data.byteOffset, data.length >> 2);
   const wordsPerRow = pixels.bytesPerRow >> 2;
-  // Scaling a masked channel by its mask needs no shift.
+  // Dividing a masked channel by its mask needs no shift.
   const [red, green, blue] = CHANNEL_MASKS[pixels.order];
-  const [perRed, perGreen, perBlue] = [1 / red, 1 / green, 1 / blue];
+  const [greens, blues] = [input.subarray(1), input.subarray(2)];
 
   const maxX = pixels.width * PIXEL - 1;
   const maxY = pixels.height * PIXEL - 1;
@@ -65,9 +65,9 @@ export function sampleCrop(pixels: Pixels, crop: Crop, input: ModelInput): Model
       const end = ((row * side + last) * 3) | 0;
       for (let at = ((row * side + first) * 3) | 0; at <= end; at += 3) {
         const word = words[wordsPerRow * (y >> 16) + (x >> 16)]!;
-        input[at] = perRed * (red & word);
-        input[at + 1] = perGreen * (green & word);
-        input[at + 2] = perBlue * (blue & word);
+        input[at] = (red & word) / red;
+        greens[at] = (green & word) / green;
+        blues[at] = (blue & word) / blue;
         x += stepX;
         y += stepY;
       }
