@@ -51,7 +51,8 @@ export function inferBody(
   'worklet';
   return {
     model: 'landmarks',
-    input: sampleCrop(pixels, crop, inputs.landmarks),
+    // The margin round the body's circle is half the crop, and only background.
+    input: sampleCrop(pixels, crop, inputs.landmarks, 0.5 / crop.margin),
     resume: (outputs) => then({ crop, body: readLandmarks(outputs, crop, pixels) }),
   };
 }

@@ -47,6 +47,20 @@ test('each value comes from the pixel under it, or is black beyond the picture',
   fc.assert(fc.property(crops, holds), { seed: 1, numRuns: 400 });
 });
 
+test('the circle in focus is exact, and beyond it every third row stands for three', () => {
+  const focus = 0.3;
+  const reused = createInput(SIDE);
+  const holds = (crop) => {
+    const sharp = sample(chart, crop);
+    return sampleCrop(chart, crop, reused, focus).every((value, at) => {
+      const [column, row] = [Math.floor(at / 3) % SIDE, Math.floor(at / 3 / SIDE)];
+      const inFocus = Math.hypot((column + 0.5) / SIDE - 0.5, row / SIDE - 0.5) <= focus;
+      return value === sharp[inFocus ? at : at - (row % 3) * SIDE * 3];
+    });
+  };
+  fc.assert(fc.property(crops, holds), { seed: 1 });
+});
+
 test('channel order, row padding and mirroring make no difference', () => {
   const formats = fc.record({
     order: fc.constantFrom('rgba', 'bgra'),

@@ -12,6 +12,9 @@ const CHANNEL_MASKS = {
   bgra: [0xff0000, 0x00ff00, 0x0000ff],
 } as const;
 
+/** Out of focus, one row in this many is sampled and the others repeat it. */
+const BLUR_ROWS = 3;
+
 /** A model's square RGB input. */
 export function createInput(side: number): ModelInput {
   'worklet';
@@ -30,8 +33,30 @@ function stepsInside(start: number, step: number, limit: number) {
   };
 }
 
-/** Fills `input` with the crop's nearest pixels, from 0 to 1, and black beyond the picture. */
-export function sampleCrop(pixels: Pixels, crop: Crop, input: ModelInput): ModelInput {
+/** Blacks out the part of a row that is to be sampled, and returns where that starts. */
+function clearRow(input: ModelInput, row: number, side: number, focus: number): number {
+  'worklet';
+  const [start, length] = [row * side * 3, side * 3];
+  let inset = 0;
+  if (row % BLUR_ROWS > 0) {
+    input.copyWithin(start, start - length, start);
+    const halfChord = Math.sqrt(Math.max(focus ** 2 - (row / side - 0.5) ** 2, 0));
+    inset = Math.max(Math.round((0.5 - halfChord) * side), 0);
+  }
+  input.fill(0, start + inset * 3, start + length - inset * 3);
+  return inset;
+}
+
+/**
+ * Fills `input` with the crop's nearest pixels, from 0 to 1, and black beyond the picture.
+ * `focus` is the radius, as a share of the side, of the circle that needs full detail.
+ */
+export function sampleCrop(
+  pixels: Pixels,
+  crop: Crop,
+  input: ModelInput,
+  focus = 1,
+): ModelInput {
   'worklet';
   const { data, mirrored } = pixels;
   const side = Math.sqrt(input.length / 3);
@@ -47,18 +72,19 @@ export function sampleCrop(pixels: Pixels, crop: Crop, input: ModelInput): Model
   const stepX = (Math.cos(crop.turn) * (mirrored ? -stride : stride)) | 0;
   const stepY = (Math.sin(crop.turn) * stride) | 0;
 
-  input.fill(0);
   for (let row = 0; row < side; row++) {
     const start = pointInPicture(crop, 0.5 / side, (row + 0.5) / side);
     const unmirroredX = Math.floor(start.x * PIXEL);
     const startX = mirrored ? maxX - unmirroredX : unmirroredX;
     const startY = Math.floor(start.y * PIXEL);
 
+    const inset = clearRow(input, row, side, focus);
+
     // Clipping each row once spares the loop four comparisons a pixel.
     const across = stepsInside(startX, stepX, maxX);
     const down = stepsInside(startY, stepY, maxY);
-    const first = Math.max(across.first, down.first, 0);
-    const last = Math.min(across.last, down.last, side - 1);
+    const first = Math.max(across.first, down.first, inset);
+    const last = Math.min(across.last, down.last, side - 1 - inset);
     if (first <= last) {
       let x = (startX + first * stepX) | 0;
       let y = (startY + first * stepY) | 0;
