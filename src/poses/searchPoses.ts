@@ -7,6 +7,9 @@ const NUMERALS = new Map([
   ['iii', '3'],
 ]);
 
+/** As in "Tree Pose" and "Downward-Facing Dog". */
+const OPTIONAL_WORDS = ['pose', 'facing'];
+
 const wordsOf = (text: string): string[] =>
   text
     .normalize('NFKD')
@@ -19,20 +22,23 @@ const wordsOf = (text: string): string[] =>
 const withDigits = (words: string[]): string[] =>
   words.join() === 'i' ? words : words.map((word) => NUMERALS.get(word) ?? word);
 
-/** Unspaced, since Sanskrit names are split in more than one way. */
-const searchText = ({ variants: [pose] }: LibraryEntry): string =>
-  [pose.name, pose.spokenName, pose.sanskritName]
-    .map((name) => withDigits(wordsOf(name)).join(''))
-    .join(' ');
+/** Sanskrit names are split in more than one way. */
+const unspaced = (name: string): string => withDigits(wordsOf(name)).join('');
+
+/** Sanskrit is spelt as it is written or as it sounds: Vrksasana or Vrikshasana. */
+const asWritten = (sanskrit: string): string => sanskrit.replace(/([cs])h|(r)i/g, '$1$2');
 
 /** The entries whose English or Sanskrit name holds every word of the query. */
 export function searchPoses(query: string): LibraryEntry[] {
   const words = withDigits(wordsOf(query)).filter(
-    // People add "pose" to any name, and the list shouldn't empty while they type it.
-    (word, index) => index === 0 || !'pose'.startsWith(word),
+    // The list shouldn't empty while an optional word is being typed.
+    (word, index) => index === 0 || !OPTIONAL_WORDS.some((each) => each.startsWith(word)),
   );
-  return LIBRARY.filter((entry) => {
-    const text = searchText(entry);
-    return words.every((word) => text.includes(word));
+  return LIBRARY.filter(({ variants: [pose] }) => {
+    const english = `${unspaced(pose.name)} ${unspaced(pose.spokenName)}`;
+    const sanskrit = asWritten(unspaced(pose.sanskritName));
+    return words.every(
+      (word) => english.includes(word) || sanskrit.includes(asWritten(word)),
+    );
   });
 }

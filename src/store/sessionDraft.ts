@@ -6,7 +6,7 @@ export const MAX_ITEMS = 30;
 const MAX_NAME_CHARACTERS = 40;
 /** The longest emoji takes 15 code units. The bound stops an endless pile of accents. */
 const MAX_UNITS_PER_CHARACTER = 16;
-export const OVERRIDE_SEC = { min: 10, max: 300 };
+const OVERRIDE_SEC = { min: 10, max: 300 };
 
 /** A session item as it is being typed. */
 export interface DraftItem extends Omit<SessionItem, 'durationOverrideSec'> {
