@@ -97,7 +97,7 @@ test('no line is repeated within 4 s', () => {
 
 test('an event leaves the practice that it was given unchanged', () => {
   forAnyScript((_run, history) => {
-    const before = history[history.length >> 1];
+    const before = history[Math.floor(history.length / 2)];
     const copy = JSON.stringify(before);
     for (const type of ['frame', 'tick', 'pause', 'resume', 'skip', 'previous', 'stop']) {
       advance(before, { type, frame: frames.bad }, before.now + 100);
