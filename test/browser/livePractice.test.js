@@ -47,3 +47,13 @@ test.each([
     expect(errors).toEqual([]);
   },
 );
+
+test('a double tap on Pause does not press Stop', async () => {
+  const { page } = await openApp(browser, `${process.env.APP_URL}?demo`, { stored });
+  await page.getByText('Morning').click();
+  await page.getByRole('button', { name: 'Start' }).click();
+  await page.getByRole('button', { name: 'Pause' }).dblclick();
+  await page.getByRole('button', { name: /Resume|Done/ }).waitFor();
+
+  expect(await page.getByText('Paused').isVisible()).toBe(true);
+});

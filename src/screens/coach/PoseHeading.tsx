@@ -7,6 +7,8 @@ import { space, usePalette } from '../../theme';
 
 /** As tall as a name on two lines with its caption, so that every pose takes equal room. */
 const FIGURE_SIZE = 68;
+/** Any larger, and a long name breaks mid-word beside the countdown. */
+const MAX_SCALE = 1.2;
 const SIDES = { left: 'Left', right: 'Right' };
 
 export function PoseHeading({ display }: { display: Display }) {
@@ -20,11 +22,17 @@ export function PoseHeading({ display }: { display: Display }) {
           variant="strong"
           role="heading"
           aria-label={poseTitle(pose)}
+          maxFontSizeMultiplier={MAX_SCALE}
           testID="pose-title"
         >
           {pose.name}
         </AppText>
-        <AppText variant="caption" tone="softInk" testID="progress">
+        <AppText
+          variant="caption"
+          tone="softInk"
+          maxFontSizeMultiplier={MAX_SCALE}
+          testID="progress"
+        >
           {display.position + 1}/{display.poseCount}
           {pose.side && ` · ${SIDES[pose.side]}`}
         </AppText>
