@@ -18,10 +18,13 @@ export const videoDetector: PoseDetector = {
 
 /** Runs the model on the video's picture, unless it is frozen on the one before. */
 export async function detectIn(video: HTMLVideoElement): Promise<void> {
-  if (video.readyState < video.HAVE_CURRENT_DATA || video.currentTime === lastVideoTime) {
+  if (video.currentTime === lastVideoTime) {
     return;
   }
   lastVideoTime = video.currentTime;
-  const picture = await createImageBitmap(video);
-  frames.emit(await worker.track(transfer(picture, [picture]), performance.now()));
+  // A starting camera has no picture yet, even once it calls itself ready.
+  const picture = await createImageBitmap(video).catch(() => null);
+  if (picture) {
+    frames.emit(await worker.track(transfer(picture, [picture]), performance.now()));
+  }
 }

@@ -128,3 +128,17 @@ test.each([
     await page.waitForFunction((camera) => !camera.active, stream);
   },
 );
+
+test('a camera with no first picture yet is not taken for a broken model', async () => {
+  const { page, heard } = await openOnceLoaded();
+  await page.evaluate(() => {
+    const { createImageBitmap } = window;
+    window.createImageBitmap = () => {
+      window.createImageBitmap = createImageBitmap;
+      return Promise.reject(new DOMException('No picture', 'InvalidStateError'));
+    };
+  });
+  await startHolding(page);
+
+  expect(heard).toContain('Ready');
+});
