@@ -1,6 +1,6 @@
 import type { AngleRule, Figure, Limb, PoseDefinition } from '../../src/poses/definition';
-import { cueIdFor } from '../../src/poses/fitRules';
-import { measureAngle } from '../../src/poses/geometry';
+import { cueIdFor } from '../../src/poses/judging/fitRules';
+import { measureAngle } from '../../src/poses/body/geometry';
 import type { Body, FrameSize } from './body';
 import { changedBody } from './changedBody';
 

@@ -1,4 +1,4 @@
-import { judgePose } from '../../src/poses/judgePose';
+import { judgePose } from '../../src/poses/judging/judgePose';
 import { POSES } from '../../src/poses/library';
 import { bodyFrame, faultyBody, poseBody } from '.';
 

@@ -1,4 +1,4 @@
-import { pointOf } from '../../src/poses/geometry';
+import { pointOf } from '../../src/poses/body/geometry';
 import { KEYPOINT_NAMES, type PoseFrame } from '../../src/vision/poseFrame';
 import type { Body, FrameSize } from './body';
 

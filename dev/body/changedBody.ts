@@ -1,6 +1,6 @@
-import { buildOutline } from '../../src/poses/buildOutline';
+import { buildOutline } from '../../src/poses/drawing/buildOutline';
 import type { Figure, PoseDefinition } from '../../src/poses/definition';
-import { pointOf } from '../../src/poses/geometry';
+import { pointOf } from '../../src/poses/body/geometry';
 import type { Body, FrameSize } from './body';
 import { poseBody } from './poseBody';
 

@@ -1,4 +1,4 @@
-import { buildOutline } from '../../src/poses/buildOutline';
+import { buildOutline } from '../../src/poses/drawing/buildOutline';
 import type { Body, FrameSize } from './body';
 import { poseBody } from './poseBody';
 

@@ -1,7 +1,7 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { figurePaths } from '../../src/components/figure/figurePaths';
-import { readBody } from '../../src/poses/readBody';
+import { readBody } from '../../src/poses/body/readBody';
 import { stage } from '../../src/theme/palettes';
 import { SEEN_CONFIDENCE } from '../../src/vision/poseFrame';
 import { readPhoto } from '../media/readPhoto';

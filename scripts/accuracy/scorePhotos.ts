@@ -1,7 +1,7 @@
-import { chooseFit } from '../../src/poses/chooseFit';
+import { chooseFit } from '../../src/poses/judging/chooseFit';
 import type { LibraryEntry } from '../../src/poses/definition';
-import { failures, type Fit } from '../../src/poses/fitRules';
-import { judgePose } from '../../src/poses/judgePose';
+import { failures, type Fit } from '../../src/poses/judging/fitRules';
+import { judgePose } from '../../src/poses/judging/judgePose';
 import { LIBRARY } from '../../src/poses/library';
 import type { PoseFrame } from '../../src/vision/poseFrame';
 import { share, sum, type Share } from './counting';

@@ -1,6 +1,6 @@
 import type { PoseDefinition } from '../poses/definition';
-import type { Correction, Judgement } from '../poses/judgement';
-import { judgePose } from '../poses/judgePose';
+import type { Correction, Judgement } from '../poses/judging/judgement';
+import { judgePose } from '../poses/judging/judgePose';
 import type { PoseFrame } from '../vision/poseFrame';
 import { MAX_FRAME_GAP_MS, OUT_OF_VIEW_MS, STEADY_MS } from './timing';
 

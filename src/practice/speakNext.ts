@@ -1,4 +1,4 @@
-import type { Correction } from '../poses/judgement';
+import type { Correction } from '../poses/judging/judgement';
 import { LINES, unseenLine } from './lines';
 import { hasBeen, trustedCorrection } from './sight';
 import { advise, isSpeaking, say, wasSaid } from './speech';

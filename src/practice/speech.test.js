@@ -7,7 +7,7 @@ import {
   standing,
   withFault,
 } from '../../test/practise';
-import { judgePose } from '../poses/judgePose';
+import { judgePose } from '../poses/judging/judgePose';
 import { findPose } from '../poses/library';
 import { LINES } from './lines';
 

@@ -1,4 +1,4 @@
-import type { Correction } from '../poses/judgement';
+import type { Correction } from '../poses/judging/judgement';
 import { LINES } from './lines';
 import type { Practice } from './state';
 import {

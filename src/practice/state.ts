@@ -1,4 +1,4 @@
-import type { Correction } from '../poses/judgement';
+import type { Correction } from '../poses/judging/judgement';
 import type { PoseFrame } from '../vision/poseFrame';
 import type { Plan, PlanStep } from './plan';
 import type { PoseResult } from './practiceLog';

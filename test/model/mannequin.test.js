@@ -6,7 +6,7 @@ import { startTracking } from '../../dev/litert/startTracking';
 import { mannequinSvg } from '../../dev/mannequin';
 import { loadPoseModels } from '../../scripts/media/loadPoseModels';
 import { toPixels } from '../../scripts/media/readPhoto';
-import { judgePose } from '../../src/poses/judgePose';
+import { judgePose } from '../../src/poses/judging/judgePose';
 import { LIBRARY } from '../../src/poses/library';
 import { KEYPOINT_INDEX, KEYPOINT_NAMES } from '../../src/vision/poseFrame';
 import { isEmpty, seenNames, shifted, turned, worstError } from './keypoints';

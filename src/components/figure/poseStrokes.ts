@@ -1,5 +1,5 @@
 import type { PoseDefinition } from '../../poses/definition';
-import { boundsOf } from '../../poses/geometry';
+import { boundsOf } from '../../poses/body/geometry';
 import { figurePaths } from './figurePaths';
 
 /** The side of the square that a pose is drawn in. The lengths below share its unit. */

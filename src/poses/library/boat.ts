@@ -1,5 +1,5 @@
-import { ankleToHip, kneeToHip, trunk } from '../angles';
-import { definePose, rule } from '../definePose';
+import { ankleToHip, kneeToHip, trunk } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const boat = definePose({
   id: 'boat',

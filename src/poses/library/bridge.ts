@@ -1,5 +1,5 @@
-import { knee, kneeToAnkle, trunk } from '../angles';
-import { definePose, rule } from '../definePose';
+import { knee, kneeToAnkle, trunk } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const bridge = definePose({
   id: 'bridge',

@@ -1,5 +1,5 @@
-import { handOffTrunk, kneeToAnkle, kneeToHip, stance, trunk } from '../angles';
-import { definePose, rule } from '../definePose';
+import { handOffTrunk, kneeToAnkle, kneeToHip, stance, trunk } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const chair = definePose({
   id: 'chair',

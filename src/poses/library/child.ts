@@ -1,5 +1,5 @@
-import { hip, kneeToHip, trunk } from '../angles';
-import { definePose, rule } from '../definePose';
+import { hip, kneeToHip, trunk } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const child = definePose({
   id: 'child',

@@ -1,5 +1,5 @@
-import { ankleToHip, arm, elbowsAhead, knee, kneeToShoulder } from '../angles';
-import { definePose, rule } from '../definePose';
+import { ankleToHip, arm, elbowsAhead, knee, kneeToShoulder } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const cobra = definePose({
   id: 'cobra',

@@ -1,5 +1,12 @@
-import { ankleToHip, handToFoot, knee, kneeToAnkle, reach, trunk } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import {
+  ankleToHip,
+  handToFoot,
+  knee,
+  kneeToAnkle,
+  reach,
+  trunk,
+} from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const dancer = defineOneSidedPose({
   id: 'dancer',

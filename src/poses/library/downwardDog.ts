@@ -1,5 +1,5 @@
-import { ankleToHip, elbow, knee, shoulder, trunk } from '../angles';
-import { definePose, rule } from '../definePose';
+import { ankleToHip, elbow, knee, shoulder, trunk } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const downwardDog = definePose({
   id: 'downward-dog',

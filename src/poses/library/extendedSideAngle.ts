@@ -1,5 +1,5 @@
-import { knee, reach, shinToFloor, trunk } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { knee, reach, shinToFloor, trunk } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const extendedSideAngle = defineOneSidedPose({
   id: 'extended-side-angle',

@@ -1,5 +1,5 @@
-import { elbow, hipHeight, knee, trunk, upperArm } from '../angles';
-import { definePose, rule } from '../definePose';
+import { elbow, hipHeight, knee, trunk, upperArm } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const forearmPlank = definePose({
   id: 'forearm-plank',

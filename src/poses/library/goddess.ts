@@ -1,5 +1,5 @@
-import { kneeToHip, shinToFloor, trunk } from '../angles';
-import { definePose, rule } from '../definePose';
+import { kneeToHip, shinToFloor, trunk } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const goddess = definePose({
   id: 'goddess',

@@ -1,5 +1,5 @@
-import { ankleToHip, arm, knee, trunk } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { ankleToHip, arm, knee, trunk } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const halfMoon = defineOneSidedPose({
   id: 'half-moon',

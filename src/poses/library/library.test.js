@@ -6,7 +6,7 @@ import {
   standingBody,
 } from '../../../dev/body';
 import { KEYPOINT_INDEX } from '../../vision/poseFrame';
-import { judgePose } from '../judgePose';
+import { judgePose } from '../judging/judgePose';
 import { findPose, LIBRARY, POSES } from '.';
 
 const SIZE = { width: 640, height: 480 };

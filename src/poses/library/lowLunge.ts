@@ -1,5 +1,5 @@
-import { kneeToAnkle, kneeToHip, trunk } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { kneeToAnkle, kneeToHip, trunk } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const lowLunge = defineOneSidedPose({
   id: 'low-lunge',

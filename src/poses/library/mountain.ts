@@ -1,5 +1,5 @@
-import { ankleToHip, arm, knee, trunk } from '../angles';
-import { definePose, rule } from '../definePose';
+import { ankleToHip, arm, knee, trunk } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const mountain = definePose({
   id: 'mountain',

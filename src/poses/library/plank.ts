@@ -1,5 +1,5 @@
-import { arm, elbow, hipHeight, knee, trunk, upperArm } from '../angles';
-import { definePose, rule } from '../definePose';
+import { arm, elbow, hipHeight, knee, trunk, upperArm } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const plank = definePose({
   id: 'plank',

@@ -1,5 +1,5 @@
-import { hip, knee, shoulder, shoulderToShoulder, upperArm } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { hip, knee, shoulder, shoulderToShoulder, upperArm } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const reverseWarrior = defineOneSidedPose({
   id: 'reverse-warrior',

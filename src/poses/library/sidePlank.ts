@@ -1,5 +1,5 @@
-import { ankleToHip, arm, knee, stance, trunk, upperArm } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { ankleToHip, arm, knee, stance, trunk, upperArm } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const sidePlank = defineOneSidedPose({
   id: 'side-plank',

@@ -1,5 +1,5 @@
-import { ankleToHip, elbowsAhead, knee, trunk, upperArm } from '../angles';
-import { definePose, rule } from '../definePose';
+import { ankleToHip, elbowsAhead, knee, trunk, upperArm } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const staff = definePose({
   id: 'staff',

@@ -1,5 +1,5 @@
-import { ankleToHip, knee, stance, trunk } from '../angles';
-import { definePose, rule } from '../definePose';
+import { ankleToHip, knee, stance, trunk } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const standingForwardFold = definePose({
   id: 'standing-forward-fold',

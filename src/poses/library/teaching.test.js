@@ -1,5 +1,5 @@
 import { bodyFrame, changedBody, faultyBody } from '../../../dev/body';
-import { judgePose } from '../judgePose';
+import { judgePose } from '../judging/judgePose';
 import { findPose } from '.';
 
 const SIZE = { width: 640, height: 480 };

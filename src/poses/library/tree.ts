@@ -1,5 +1,5 @@
-import { ankleToHip, knee, kneeToHip, trunk } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { ankleToHip, knee, kneeToHip, trunk } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const tree = defineOneSidedPose({
   id: 'tree',

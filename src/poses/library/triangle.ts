@@ -1,5 +1,5 @@
-import { ankleToAnkle, arm, knee, stance, trunk } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { ankleToAnkle, arm, knee, stance, trunk } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const triangle = defineOneSidedPose({
   id: 'triangle',

@@ -1,5 +1,5 @@
-import { ankleToHip, elbow, knee, kneeToHip, trunk, upperArm } from '../angles';
-import { definePose, rule } from '../definePose';
+import { ankleToHip, elbow, knee, kneeToHip, trunk, upperArm } from '../authoring/angles';
+import { definePose, rule } from '../authoring/definePose';
 
 export const upwardSalute = definePose({
   id: 'upward-salute',

@@ -1,5 +1,12 @@
-import { knee, kneeToAnkle, kneeToHip, shinToFloor, trunk, upperArm } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import {
+  knee,
+  kneeToAnkle,
+  kneeToHip,
+  shinToFloor,
+  trunk,
+  upperArm,
+} from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const warrior1 = defineOneSidedPose({
   id: 'warrior-1',

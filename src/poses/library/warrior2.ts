@@ -1,5 +1,5 @@
-import { arm, elbow, knee, shinToFloor, trunk } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { arm, elbow, knee, shinToFloor, trunk } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const warrior2 = defineOneSidedPose({
   id: 'warrior-2',

@@ -1,5 +1,5 @@
-import { ankleToHip, forearm, knee, trunk } from '../angles';
-import { defineOneSidedPose, rule } from '../definePose';
+import { ankleToHip, forearm, knee, trunk } from '../authoring/angles';
+import { defineOneSidedPose, rule } from '../authoring/definePose';
 
 export const warrior3 = defineOneSidedPose({
   id: 'warrior-3',

@@ -7,7 +7,7 @@ import { Row } from '../../components/ui/Row';
 import { PoseTile } from '../../components/ui/Tile';
 import { Title } from '../../components/ui/Title';
 import type { LibraryEntry } from '../../poses/definition';
-import { searchPoses } from '../../poses/searchPoses';
+import { searchPoses } from '../../poses/search/searchPoses';
 import { PoseFacts } from './PoseFacts';
 import { SearchField } from './SearchField';
 

@@ -1,5 +1,5 @@
-import type { PoseFrame } from '../vision/poseFrame';
-import type { Halves, PoseDefinition } from './definition';
+import type { PoseFrame } from '../../vision/poseFrame';
+import type { Halves, PoseDefinition } from '../definition';
 import { fitRules, type Fit } from './fitRules';
 import type { Reading } from './judgement';
 

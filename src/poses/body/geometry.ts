@@ -1,5 +1,5 @@
-import { KEYPOINT_INDEX, type KeypointName, type Point } from '../vision/poseFrame';
-import type { Angle } from './definition';
+import { KEYPOINT_INDEX, type KeypointName, type Point } from '../../vision/poseFrame';
+import type { Angle } from '../definition';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 

@@ -1,12 +1,16 @@
-import { SEEN_CONFIDENCE, type KeypointName, type PoseFrame } from '../vision/poseFrame';
+import {
+  SEEN_CONFIDENCE,
+  type KeypointName,
+  type PoseFrame,
+} from '../../vision/poseFrame';
 import { chooseCorrection } from './chooseCorrection';
 import { chooseFit } from './chooseFit';
-import type { PoseDefinition } from './definition';
+import type { PoseDefinition } from '../definition';
 import { failures } from './fitRules';
-import { pointOf } from './geometry';
+import { pointOf } from '../body/geometry';
 import type { Judgement } from './judgement';
-import { TWIN } from './mirror';
-import { viewOf } from './viewOf';
+import { TWIN } from '../body/mirror';
+import { viewOf } from '../body/viewOf';
 
 function isBehindTwin(frame: PoseFrame, name: KeypointName): boolean {
   const { x, y } = pointOf(frame.keypoints, name);

@@ -1,5 +1,9 @@
-import { SEEN_CONFIDENCE, type KeypointName, type PoseFrame } from '../vision/poseFrame';
-import { pointOf } from './geometry';
+import {
+  SEEN_CONFIDENCE,
+  type KeypointName,
+  type PoseFrame,
+} from '../../vision/poseFrame';
+import { pointOf } from '../body/geometry';
 
 const PART_FOR_WORD = new Map(
   Object.entries({

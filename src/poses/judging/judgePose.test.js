@@ -5,10 +5,10 @@ import {
   faultyBody,
   poseBody,
   standingBody,
-} from '../../dev/body';
-import { KEYPOINT_NAMES } from '../vision/poseFrame';
+} from '../../../dev/body';
+import { KEYPOINT_NAMES } from '../../vision/poseFrame';
 import { judgePose } from './judgePose';
-import { findPose, POSES } from './library';
+import { findPose, POSES } from '../library';
 
 const SIZE = { width: 640, height: 480 };
 const FAR_LIMBS = /right_(elbow|wrist|knee|ankle)/;

@@ -1,5 +1,5 @@
-import type { Angle, Side } from './definition';
-import { TWIN } from './mirror';
+import type { Angle, Side } from '../definition';
+import { TWIN } from '../body/mirror';
 
 type Part = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle';
 

@@ -1,8 +1,12 @@
-import { SEEN_CONFIDENCE, type KeypointName, type PoseFrame } from '../vision/poseFrame';
-import type { AngleRule, PoseDefinition } from './definition';
-import { measureAngle, pointOf } from './geometry';
+import {
+  SEEN_CONFIDENCE,
+  type KeypointName,
+  type PoseFrame,
+} from '../../vision/poseFrame';
+import type { AngleRule, PoseDefinition } from '../definition';
+import { measureAngle, pointOf } from '../body/geometry';
 import type { Reading } from './judgement';
-import { readBody } from './readBody';
+import { readBody } from '../body/readBody';
 
 export interface RuleCheck {
   rule: AngleRule;

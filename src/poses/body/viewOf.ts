@@ -1,5 +1,5 @@
-import { SEEN_CONFIDENCE, type PoseFrame } from '../vision/poseFrame';
-import type { PoseView } from './definition';
+import { SEEN_CONFIDENCE, type PoseFrame } from '../../vision/poseFrame';
+import type { PoseView } from '../definition';
 import { distance, pointOf } from './geometry';
 import { readBody } from './readBody';
 

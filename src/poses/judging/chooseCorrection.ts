@@ -1,10 +1,10 @@
-import type { PoseFrame } from '../vision/poseFrame';
-import type { PoseDefinition, PoseView } from './definition';
+import type { PoseFrame } from '../../vision/poseFrame';
+import type { PoseDefinition, PoseView } from '../definition';
 import { fitRules, type RuleCheck } from './fitRules';
 import { jointNamedIn } from './jointNamedIn';
 import type { Correction } from './judgement';
-import { mirrorWords } from './mirror';
-import { viewOf } from './viewOf';
+import { mirrorWords } from '../body/mirror';
+import { viewOf } from '../body/viewOf';
 
 const TURN: Record<PoseView, string> = { front: 'Face the phone', side: 'Turn side-on' };
 const ONE_LIMB = /your (?:left|right) (arm|leg)/;

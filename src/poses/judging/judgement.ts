@@ -1,4 +1,4 @@
-import type { KeypointName } from '../vision/poseFrame';
+import type { KeypointName } from '../../vision/poseFrame';
 
 export interface Correction {
   text: string;

@@ -3,9 +3,9 @@ import {
   type Keypoint,
   type KeypointName,
   type PoseFrame,
-} from '../vision/poseFrame';
+} from '../../vision/poseFrame';
 import { pointOf } from './geometry';
-import type { Reading } from './judgement';
+import type { Reading } from '../judging/judgement';
 import { TWIN } from './mirror';
 
 const exchanging = (parts: RegExp): KeypointName[] =>

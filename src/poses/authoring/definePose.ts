@@ -1,7 +1,7 @@
-import { KEYPOINT_NAMES } from '../vision/poseFrame';
-import { buildOutline } from './buildOutline';
-import type { Angle, AngleRule, LibraryEntry, PoseDefinition, Side } from './definition';
-import { mirrorWords, TWIN } from './mirror';
+import { KEYPOINT_NAMES } from '../../vision/poseFrame';
+import { buildOutline } from '../drawing/buildOutline';
+import type { Angle, AngleRule, LibraryEntry, PoseDefinition, Side } from '../definition';
+import { mirrorWords, TWIN } from '../body/mirror';
 
 /** What to say when the angle is under the target, or over it. */
 type Advice = { under: string; over?: string } | { under?: undefined; over: string };

@@ -1,5 +1,5 @@
-import type { LibraryEntry } from './definition';
-import { LIBRARY } from './library';
+import type { LibraryEntry } from '../definition';
+import { LIBRARY } from '../library';
 
 const NUMERALS = new Map([
   ['i', '1'],

@@ -1,4 +1,4 @@
-import { KEYPOINT_NAMES, type KeypointName } from '../vision/poseFrame';
+import { KEYPOINT_NAMES, type KeypointName } from '../../vision/poseFrame';
 
 const OPPOSITE: Record<string, string> = {
   left: 'right',
