@@ -1,7 +1,7 @@
 import type { AngleRule, Figure, Limb, PoseDefinition } from '../../src/poses/definition';
 import { cueIdFor } from '../../src/poses/judging/fitRules';
 import { measureAngle } from '../../src/poses/body/geometry';
-import type { Body, FrameSize } from './body';
+import type { Posture, FrameSize } from './posture';
 import { changedBody } from './changedBody';
 
 type LimbName = 'leftArm' | 'rightArm' | 'leftLeg' | 'rightLeg';
@@ -56,14 +56,14 @@ export function bendRule(
   rule: AngleRule,
   deltaDeg: number,
   frameSize: FrameSize,
-): Body {
+): Posture {
   const wantedDeg = Math.min(180, Math.max(0, rule.targetDeg + deltaDeg));
   const moved = (move: Move, turnDeg: number) =>
     changedBody(pose, move(pose.figure, turnDeg), frameSize);
-  const missDeg = (body: Body) => Math.abs(measureAngle(body, rule) - wantedDeg);
+  const missDeg = (body: Posture) => Math.abs(measureAngle(body, rule) - wantedDeg);
   const hasEffect = (move: Move) =>
     Math.abs(missDeg(moved(move, PROBE_DEG)) - missDeg(moved(move, 0))) > 1e-6;
-  const sweep = (move: Move, sign: number): Body[] => {
+  const sweep = (move: Move, sign: number): Posture[] => {
     for (let turnDeg = 0; turnDeg <= MAX_TURN_DEG; turnDeg += TURN_STEP_DEG) {
       const body = moved(move, sign * turnDeg);
       if (missDeg(body) <= CLOSE_ENOUGH_DEG) {
@@ -72,7 +72,7 @@ export function bendRule(
     }
     return [];
   };
-  const strain = (body: Body) =>
+  const strain = (body: Posture) =>
     Math.max(
       ...[...pose.rules, ...pose.rulesIfSeen].map((other) => {
         const errorDeg = measureAngle(body, other) - other.targetDeg;

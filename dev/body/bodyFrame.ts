@@ -1,10 +1,10 @@
 import { pointOf } from '../../src/poses/body/geometry';
 import { KEYPOINT_NAMES, type PoseFrame } from '../../src/vision/poseFrame';
-import type { Body, FrameSize } from './body';
+import type { Posture, FrameSize } from './posture';
 
 /** What the detector would report of a body: no confidence in points beyond the frame. */
 export function bodyFrame(
-  body: Body,
+  body: Posture,
   { width, height }: FrameSize,
   timestampMs: number,
   confidence = 0.95,

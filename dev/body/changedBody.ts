@@ -1,7 +1,7 @@
 import { buildOutline } from '../../src/poses/drawing/buildOutline';
 import type { Figure, PoseDefinition } from '../../src/poses/definition';
 import { pointOf } from '../../src/poses/body/geometry';
-import type { Body, FrameSize } from './body';
+import type { Posture, FrameSize } from './posture';
 import { poseBody } from './poseBody';
 
 /** The pose with some bones pointing elsewhere, and its leading foot where it was. */
@@ -9,7 +9,7 @@ export function changedBody(
   pose: PoseDefinition,
   changes: Partial<Figure>,
   frameSize: FrameSize,
-): Body {
+): Posture {
   const changed = buildOutline({ ...pose, figure: { ...pose.figure, ...changes } });
   const foot = `${pose.side ?? 'left'}_ankle` as const;
   const shift = pointOf(pose.outline, foot).x - pointOf(changed, foot).x;

@@ -1,5 +1,5 @@
 import type { Figure, PoseDefinition } from '../../src/poses/definition';
-import type { Body, FrameSize } from './body';
+import type { Posture, FrameSize } from './posture';
 import { changedBody } from './changedBody';
 
 /** Whatever bears weight stays on the floor, since people watch these in the demo. */
@@ -56,7 +56,7 @@ const MISTAKES: Record<string, Partial<Figure>> = {
 };
 
 /** The pose with one common mistake, which stops the timer and earns a correction. */
-export function faultyBody(pose: PoseDefinition, frameSize: FrameSize): Body {
+export function faultyBody(pose: PoseDefinition, frameSize: FrameSize): Posture {
   const mistake = MISTAKES[pose.id.replace(/-(left|right)$/, '')];
   if (!mistake) {
     throw new Error(`Add a mistake for ${pose.name} to dev/body/faultyBody.ts`);

@@ -1,5 +1,5 @@
 export { bendRule } from './bendRule';
-export type { Body, FrameSize } from './body';
+export type { Posture, FrameSize } from './posture';
 export { bodyFrame } from './bodyFrame';
 export { changedBody } from './changedBody';
 export { faultyBody } from './faultyBody';

@@ -1,5 +1,5 @@
 import type { PoseDefinition } from '../../src/poses/definition';
-import type { Body, FrameSize } from './body';
+import type { Posture, FrameSize } from './posture';
 
 const FLOOR_SHARE_OF_HEIGHT = 0.9;
 const OUTLINE_SHARE_OF_FRAME = 0.8;
@@ -8,7 +8,7 @@ const OUTLINE_SHARE_OF_FRAME = 0.8;
 export function poseBody(
   { outline }: Pick<PoseDefinition, 'outline'>,
   { width, height }: FrameSize,
-): Body {
+): Posture {
   const scale = OUTLINE_SHARE_OF_FRAME * Math.min(width, height);
   return outline.map(({ x, y }) => ({
     x: width / 2 + (x - 0.5) * scale,

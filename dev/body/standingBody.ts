@@ -1,5 +1,5 @@
 import { buildOutline } from '../../src/poses/drawing/buildOutline';
-import type { Body, FrameSize } from './body';
+import type { Posture, FrameSize } from './posture';
 import { poseBody } from './poseBody';
 
 const outline = buildOutline({
@@ -16,5 +16,5 @@ const outline = buildOutline({
 });
 
 /** Someone standing at ease, facing the phone. */
-export const standingBody = (frameSize: FrameSize): Body =>
+export const standingBody = (frameSize: FrameSize): Posture =>
   poseBody({ outline }, frameSize);

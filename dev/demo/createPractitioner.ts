@@ -1,6 +1,12 @@
 import type { PoseDefinition } from '../../src/poses/definition';
 import { KEYPOINT_NAMES } from '../../src/vision/poseFrame';
-import { faultyBody, poseBody, standingBody, type Body, type FrameSize } from '../body';
+import {
+  faultyBody,
+  poseBody,
+  standingBody,
+  type Posture,
+  type FrameSize,
+} from '../body';
 
 const WALK_MS = 1800;
 const MOVE_MS = 1200;
@@ -18,19 +24,19 @@ export interface PhoneScreen {
   cue: string | null;
 }
 
-type Shape = (size: FrameSize) => Body;
+type Shape = (size: FrameSize) => Posture;
 
 const ease = (share: number) =>
   (1 - Math.cos(Math.PI * Math.min(1, Math.max(0, share)))) / 2;
 
-function blend(from: Body, to: Body, share: number): Body {
+function blend(from: Posture, to: Posture, share: number): Posture {
   return to.map((end, index) => {
     const { x, y } = from[index] ?? end;
     return { x: x + (end.x - x) * share, y: y + (end.y - y) * share };
   });
 }
 
-function walkingIn(size: FrameSize, share: number): Body {
+function walkingIn(size: FrameSize, share: number): Posture {
   const stride = Math.sin(share * STEPS * Math.PI);
   const lifted = stride > 0 ? /left_(knee|ankle)/ : /right_(knee|ankle)/;
   const lift = Math.abs(stride) * STEP_HEIGHT * size.height;
@@ -53,7 +59,7 @@ export function createPractitioner(arrivedAt: number) {
       standingBody(size),
     );
 
-  return (now: number, size: FrameSize, { turn, cue }: PhoneScreen): Body => {
+  return (now: number, size: FrameSize, { turn, cue }: PhoneScreen): Posture => {
     if (now - arrivedAt < WALK_MS) {
       return walkingIn(size, (now - arrivedAt) / WALK_MS);
     }

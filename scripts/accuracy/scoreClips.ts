@@ -51,7 +51,7 @@ function scoreSpan([fromSec, toSec]: Span, frames: PoseFrame[], sides: Practice[
 }
 
 function scoreClip({ file, entry, frames, ...labels }: SeenClip): SpanScore[] {
-  const sides = entry.variants.map((pose) => replay(pose, frames, beginPose));
+  const sides = entry.sides.map((pose) => replay(pose, frames, beginPose));
   const score = (kind: SpanScore['kind'], span: Span, fault?: string) => ({
     file,
     kind,

@@ -25,13 +25,13 @@ export interface PoseScore {
   confusedWith: string[];
 }
 
-const matches = ({ variants }: LibraryEntry, { frame }: SeenPhoto) =>
-  variants.some((pose) => judgePose(pose, frame, null).matched);
+const matches = ({ sides }: LibraryEntry, { frame }: SeenPhoto) =>
+  sides.some((pose) => judgePose(pose, frame, null).matched);
 
 /** The worst rule on the side that came closer. */
-function reasonForMiss({ variants }: LibraryEntry, { frame }: SeenPhoto): string {
+function reasonForMiss({ sides }: LibraryEntry, { frame }: SeenPhoto): string {
   const strain = (fit: Fit) => sum(fit.checks.map((check) => check.strain));
-  const closer = variants
+  const closer = sides
     .map((pose) => chooseFit(pose, frame))
     .reduce((a, b) => (strain(b) < strain(a) ? b : a));
   const rule = failures(closer)[0]?.rule;

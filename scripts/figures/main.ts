@@ -24,7 +24,7 @@ function figure(pose: PoseDefinition, x: number, y: number, size: number): strin
   </g>`;
 }
 
-const cells = LIBRARY.map(({ variants: [pose] }, index) => {
+const cells = LIBRARY.map(({ sides: [pose] }, index) => {
   const x = (index % COLUMNS) * CELL.width + 16;
   const y = Math.floor(index / COLUMNS) * CELL.height + 16;
   return `${figure(pose, x, y, LARGE_SIZE)}

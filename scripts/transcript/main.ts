@@ -48,7 +48,7 @@ async function main([folder]: string[]) {
   const models = await loadPoseModels();
   for (const { file, entry } of clips) {
     const frames = await watch(models, readClip(file));
-    const sideHeldLongest = entry.variants
+    const sideHeldLongest = entry.sides
       .map((pose) => coachClip(pose, frames))
       .reduce((a, b) => (b.msLeft < a.msLeft ? b : a));
     printTranscript(file, sideHeldLongest.lines, SETUP_MS);

@@ -81,5 +81,5 @@ export interface PoseDefinition {
 /** A pose as the library lists it: one definition, or a left and a right. */
 export interface LibraryEntry {
   id: string;
-  variants: [PoseDefinition] | [left: PoseDefinition, right: PoseDefinition];
+  sides: [PoseDefinition] | [left: PoseDefinition, right: PoseDefinition];
 }

@@ -3,7 +3,7 @@ import type { Pixels } from './pixels';
 import type { PoseFrame } from './poseFrame';
 import type { ModelInput, ModelName } from './poseModels';
 import { readFinder, type Sighting } from './readFinder';
-import { readLandmarks, type Body } from './readLandmarks';
+import { readLandmarks, type Landmarks } from './readLandmarks';
 import { sampleCrop } from './sampleCrop';
 
 /**
@@ -26,7 +26,7 @@ export interface Scene {
 
 export interface Reading {
   crop: BodyCrop;
-  body: Body;
+  body: Landmarks;
 }
 
 export function inferSighting(

@@ -32,7 +32,7 @@ export interface Joint extends Point {
   confidence: number;
 }
 
-export interface Body extends Placement, Grade {
+export interface Landmarks extends Placement, Grade {
   joints: Joint[];
   /** The model's own chance that the crop holds a person. Furniture can score 1. */
   presence: number;
@@ -67,7 +67,11 @@ function refine(heatmap: Float32Array, landmark: number, point: Point) {
 }
 
 /** The body that the landmark model saw in `crop`. It keeps nothing of `outputs`. */
-export function readLandmarks(outputs: Float32Array[], crop: Crop, picture: Size): Body {
+export function readLandmarks(
+  outputs: Float32Array[],
+  crop: Crop,
+  picture: Size,
+): Landmarks {
   'worklet';
   const values = pickOutput(outputs, LANDMARKS_OUTPUTS.values);
   const heatmap = pickOutput(outputs, LANDMARKS_OUTPUTS.heatmap);

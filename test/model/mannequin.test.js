@@ -71,7 +71,7 @@ test.each([
   expect(worstError(frame, points)).toBeLessThan(TOLERANCE_PX);
 });
 
-test.each(LIBRARY)('$id counts, from pixels to rules', async ({ variants: [pose] }) => {
+test.each(LIBRARY)('$id counts, from pixels to rules', async ({ sides: [pose] }) => {
   const pixels = await photograph(poseBody(pose, { width: WIDTH, height: HEIGHT }));
   expect(judgePose(pose, await afterOneSecond(pixels), null).matched).toBe(true);
 });

@@ -37,16 +37,16 @@ export const rule = (
 
 export const definePose = (pose: WrittenPose): LibraryEntry => ({
   id: pose.id,
-  variants: [variantOf(pose, null)],
+  sides: [defineSide(pose, null)],
 });
 
 /** Takes the pose as done on the left side, and mirrors it for the right. */
 export const defineOneSidedPose = (pose: WrittenPose): LibraryEntry => ({
   id: pose.id,
-  variants: [variantOf(pose, 'left'), variantOf(pose, 'right')],
+  sides: [defineSide(pose, 'left'), defineSide(pose, 'right')],
 });
 
-function variantOf(pose: WrittenPose, side: Side | null): PoseDefinition {
+function defineSide(pose: WrittenPose, side: Side | null): PoseDefinition {
   const mirrored = side === 'right';
   const worded = (text: string) => (mirrored ? mirrorWords(text) : text);
   const cues = new Map<string, string>();

@@ -5,13 +5,13 @@ import {
   type PoseFrame,
 } from '../../vision/poseFrame';
 import { pointOf } from './geometry';
-import type { Reading } from '../judging/judgement';
+import type { Casting } from '../judging/judgement';
 import { TWIN } from './mirror';
 
 const exchanging = (parts: RegExp): KeypointName[] =>
   KEYPOINT_NAMES.map((name) => (parts.test(name) ? TWIN[name] : name));
 
-const ORDER: Record<Reading, readonly KeypointName[]> = {
+const ORDER: Record<Casting, readonly KeypointName[]> = {
   asWritten: KEYPOINT_NAMES,
   mirrored: exchanging(/left|right/),
   armsMirrored: exchanging(/shoulder|elbow|wrist/),
@@ -19,8 +19,8 @@ const ORDER: Record<Reading, readonly KeypointName[]> = {
 };
 
 /** The keypoints in pixels, each in the place of the part that it plays in the rules. */
-export const readBody = (frame: PoseFrame, reading: Reading): Keypoint[] =>
-  ORDER[reading].map((name) => {
+export const readBody = (frame: PoseFrame, casting: Casting): Keypoint[] =>
+  ORDER[casting].map((name) => {
     const { x, y, confidence } = pointOf(frame.keypoints, name);
     return { name, x: x * frame.width, y: y * frame.height, confidence };
   });

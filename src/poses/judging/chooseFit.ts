@@ -1,29 +1,29 @@
 import type { PoseFrame } from '../../vision/poseFrame';
 import type { Halves, PoseDefinition } from '../definition';
 import { fitRules, type Fit } from './fitRules';
-import type { Reading } from './judgement';
+import type { Casting } from './judgement';
 
 interface Choice {
-  readings: Reading[];
+  castings: Casting[];
   merit: (fit: Fit) => number;
-  /** How much more merit a reading needs to take over from the last frame's. */
+  /** How much more merit a casting needs to take over from the last frame's. */
   margin: number;
 }
 
-/** Outweighs any strain, so a reading that matches always wins. */
+/** Outweighs any strain, so a casting that matches always wins. */
 const MATCH_MERIT = 1000;
 /** A joint that isn't seen counts like a rule missed by twice its tolerance. */
 const UNSEEN_STRAIN = 2;
 
 const CHOICES: Record<Halves, Choice> = {
-  named: { readings: ['asWritten'], merit: () => 0, margin: 0 },
+  named: { castings: ['asWritten'], merit: () => 0, margin: 0 },
   nearer: {
-    readings: ['asWritten', 'mirrored'],
+    castings: ['asWritten', 'mirrored'],
     merit: ({ confidence, unseen }) => confidence - unseen.length,
     margin: 0.1,
   },
   either: {
-    readings: ['asWritten', 'mirrored', 'armsMirrored', 'legsMirrored'],
+    castings: ['asWritten', 'mirrored', 'armsMirrored', 'legsMirrored'],
     merit: ({ matched, checks, unseen }) =>
       (matched ? MATCH_MERIT : 0) -
       unseen.length * UNSEEN_STRAIN -
@@ -32,11 +32,11 @@ const CHOICES: Record<Halves, Choice> = {
   },
 };
 
-/** The reading of the body that the pose is judged on. */
-export function chooseFit(pose: PoseDefinition, frame: PoseFrame, last?: Reading): Fit {
-  const { readings, merit, margin } = CHOICES[pose.halves];
-  const worth = (fit: Fit) => merit(fit) + (fit.reading === last ? margin : 0);
-  return readings
-    .map((reading) => fitRules(pose, frame, reading))
+/** The casting of the body that the pose is judged on. */
+export function chooseFit(pose: PoseDefinition, frame: PoseFrame, last?: Casting): Fit {
+  const { castings, merit, margin } = CHOICES[pose.halves];
+  const worth = (fit: Fit) => merit(fit) + (fit.casting === last ? margin : 0);
+  return castings
+    .map((casting) => fitRules(pose, frame, casting))
     .reduce((best, fit) => (worth(fit) > worth(best) ? fit : best));
 }

@@ -5,7 +5,7 @@ import {
 } from '../../vision/poseFrame';
 import type { AngleRule, PoseDefinition } from '../definition';
 import { measureAngle, pointOf } from '../body/geometry';
-import type { Reading } from './judgement';
+import type { Casting } from './judgement';
 import { readBody } from '../body/readBody';
 
 export interface RuleCheck {
@@ -18,7 +18,7 @@ export interface RuleCheck {
 }
 
 export interface Fit {
-  reading: Reading;
+  casting: Casting;
   matched: boolean;
   /** One for each rule whose keypoints are seen. */
   checks: RuleCheck[];
@@ -30,9 +30,9 @@ export interface Fit {
 export const cueIdFor = (rule: AngleRule, errorDeg: number): string =>
   (errorDeg > 0 && rule.overCueId) || rule.cueId;
 
-/** Holds one reading of the body against a pose's rules. */
-export function fitRules(pose: PoseDefinition, frame: PoseFrame, reading: Reading): Fit {
-  const body = readBody(frame, reading);
+/** Holds one casting of the body against a pose's rules. */
+export function fitRules(pose: PoseDefinition, frame: PoseFrame, casting: Casting): Fit {
+  const body = readBody(frame, casting);
   const isSeen = (name: KeypointName | 'plumb') =>
     name === 'plumb' || pointOf(body, name).confidence >= SEEN_CONFIDENCE;
 
@@ -53,7 +53,7 @@ export function fitRules(pose: PoseDefinition, frame: PoseFrame, reading: Readin
     .map(({ name }) => name);
 
   return {
-    reading,
+    casting,
     matched: unseen.length === 0 && checks.every(({ strain }) => strain <= 1),
     checks,
     unseen,

@@ -28,8 +28,8 @@ export function judgePose(
   frame: PoseFrame,
   previous: Judgement | null,
 ): Judgement {
-  const fit = chooseFit(pose, frame, previous?.reading);
-  const { reading, matched, checks, unseen } = fit;
+  const fit = chooseFit(pose, frame, previous?.casting);
+  const { casting, matched, checks, unseen } = fit;
   const failing = failures(fit);
   const outOfView = unseen.filter((name) => !isBehindTwin(frame, name));
   const correctable = failing.length > 0 || (!matched && outOfView.length === 0);
@@ -50,6 +50,6 @@ export function judgePose(
     precision: precise.length / Math.max(checks.length, pose.rules.length),
     correction,
     joints,
-    reading,
+    casting,
   };
 }

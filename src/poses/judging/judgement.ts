@@ -7,7 +7,7 @@ export interface Correction {
 }
 
 /** Which limbs were judged with left and right exchanged. */
-export type Reading = 'asWritten' | 'mirrored' | 'armsMirrored' | 'legsMirrored';
+export type Casting = 'asWritten' | 'mirrored' | 'armsMirrored' | 'legsMirrored';
 
 /** What one frame shows of one pose. */
 export interface Judgement {
@@ -21,6 +21,6 @@ export interface Judgement {
   correction: Correction | null;
   /** Joints that no rule judged in this frame are left out. */
   joints: Partial<Record<KeypointName, 'good' | 'off'>>;
-  /** The next frame keeps to this unless another reading is clearly better. */
-  reading: Reading;
+  /** The next frame keeps to this unless another casting is clearly better. */
+  casting: Casting;
 }

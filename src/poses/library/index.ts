@@ -52,7 +52,7 @@ export const LIBRARY: LibraryEntry[] = [
   child,
 ];
 
-export const POSES: PoseDefinition[] = LIBRARY.flatMap((entry) => entry.variants);
+export const POSES: PoseDefinition[] = LIBRARY.flatMap((entry) => entry.sides);
 
 const POSES_BY_ID = new Map(POSES.map((pose) => [pose.id, pose]));
 

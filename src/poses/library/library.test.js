@@ -17,7 +17,7 @@ const idsMatching = (body) =>
   POSES.filter((pose) => judge(pose, body).matched).map(({ id }) => id);
 const allRules = (pose) => [...pose.rules, ...pose.rulesIfSeen];
 const textsOf = (pose) => pose.cues.map(({ text }) => text);
-const oneSided = LIBRARY.filter(({ variants }) => variants.length === 2);
+const oneSided = LIBRARY.filter(({ sides }) => sides.length === 2);
 
 test('the library lists 24 poses, 11 of them with a left and a right side', () => {
   expect(LIBRARY).toHaveLength(24);
@@ -115,7 +115,7 @@ describe.each(POSES)('$id', (pose) => {
 
 test.each(oneSided)(
   '$id names the other side once mirrored',
-  ({ variants: [left, right] }) => {
+  ({ sides: [left, right] }) => {
     const words = (pose) =>
       [pose.wayIn, ...textsOf(pose)].join(' ').toLowerCase().split(' ');
     const swap = (word) => ({ left: 'right', right: 'left' })[word] ?? word;

@@ -34,7 +34,7 @@ export function searchPoses(query: string): LibraryEntry[] {
     // The list shouldn't empty while an optional word is being typed.
     (word, index) => index === 0 || !OPTIONAL_WORDS.some((each) => each.startsWith(word)),
   );
-  return LIBRARY.filter(({ variants: [pose] }) => {
+  return LIBRARY.filter(({ sides: [pose] }) => {
     const english = `${unspaced(pose.name)} ${unspaced(pose.spokenName)}`;
     const sanskrit = asWritten(unspaced(pose.sanskritName));
     return words.every(

@@ -40,8 +40,8 @@ export function PosePicker({ items, onChange, onDone }: Props) {
       onChange(grown);
     }
   };
-  const timesAdded = ({ variants }: LibraryEntry) =>
-    items.filter((item) => variants.some((pose) => pose.id === item.poseId)).length;
+  const timesAdded = ({ sides }: LibraryEntry) =>
+    items.filter((item) => sides.some((pose) => pose.id === item.poseId)).length;
 
   return (
     <>
@@ -67,7 +67,7 @@ export function PosePicker({ items, onChange, onDone }: Props) {
       {askingSideOf && (
         <ChoiceDialog
           visible
-          title={askingSideOf.variants[0].name}
+          title={askingSideOf.sides[0].name}
           body="Which side would you like to add?"
           onCancel={() => setAskingSideOf(null)}
         >

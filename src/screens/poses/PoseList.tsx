@@ -33,7 +33,7 @@ export function PoseList({ title, onChoose, renderTrailing, ...page }: Props) {
       }
       data={searchPoses(query)}
       renderRow={(entry) => {
-        const [pose] = entry.variants;
+        const [pose] = entry.sides;
         return (
           <Row
             title={pose.name}

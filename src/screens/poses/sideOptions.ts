@@ -8,7 +8,7 @@ export const SIDE_OPTIONS: { value: SideChoice; label: string }[] = [
   { value: 'both', label: 'Both' },
 ];
 
-export const isOneSided = (entry: LibraryEntry): boolean => entry.variants.length > 1;
+export const isOneSided = (entry: LibraryEntry): boolean => entry.sides.length > 1;
 
 export const posesFor = (entry: LibraryEntry, choice: SideChoice): PoseDefinition[] =>
-  entry.variants.filter((pose) => choice === 'both' || pose.side === choice);
+  entry.sides.filter((pose) => choice === 'both' || pose.side === choice);
