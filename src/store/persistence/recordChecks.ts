@@ -23,6 +23,10 @@ function orNull(check: Check): Check {
   return (value) => value === null || check(value);
 }
 
+function optional(check: Check): Check {
+  return (value) => value === undefined || check(value);
+}
+
 function listOf(check: Check): Check {
   return (value) => Array.isArray(value) && value.every(check);
 }
@@ -74,8 +78,13 @@ export const isRecord: { [K in Kind]: (value: unknown) => value is RecordOf[K] }
         heldSec: seconds,
         score: between(0, 100),
         status: oneOf('completed', 'skipped', 'stopped'),
+        gentle: optional(flag),
+        cueId: optional(text),
+        longestHoldSec: optional(seconds),
       }),
     ),
+    poseCount: optional(between(0, Number.MAX_SAFE_INTEGER)),
+    practisedSec: optional(seconds),
   }),
   setAside: shape<RecordOf['setAside']>({ id: text }),
 };

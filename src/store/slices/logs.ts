@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { PracticeLog } from '../../practice/practiceLog';
 
 /** Oldest first. */
@@ -8,8 +8,11 @@ export const logsSlice = createSlice({
   name: 'logs',
   initialState,
   reducers: {
-    practiceLogged(logs, { payload }: PayloadAction<PracticeLog>) {
-      logs.push(payload);
+    /** A practice is logged again as it goes on, under the same id. */
+    practiceLogged(draft, { payload }: PayloadAction<PracticeLog>) {
+      // Searching the draft itself would wrap every log in a proxy.
+      const index = current(draft).findIndex((log) => log.id === payload.id);
+      draft[index < 0 ? draft.length : index] = payload;
     },
     logDeleted: (logs, { payload }: PayloadAction<string>) =>
       logs.filter((log) => log.id !== payload),
