@@ -3,6 +3,7 @@ import type { LiteRtModels } from '../../dev/litert/startTracking';
 import { loadPoseModels } from '../media/loadPoseModels';
 import { readClip } from '../media/readClip';
 import { readPhoto } from '../media/readPhoto';
+import { runScript } from '../runScript';
 import { percent, share, type Share } from './counting';
 import { drawMisses } from './drawMisses';
 import { listSamples, type Photo } from './listSamples';
@@ -119,7 +120,4 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(main);

@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { runScript } from '../runScript';
 import { androidArtwork } from './androidArtwork';
 import { iosArtwork } from './iosArtwork';
 import { makeChime } from './makeChime';
@@ -19,4 +20,4 @@ async function main() {
   await write('assets', { 'chime.wav': makeChime() });
 }
 
-void main();
+runScript(main);

@@ -5,6 +5,7 @@ import { listSamples } from '../accuracy/listSamples';
 import { launchChromium } from '../browser/launchChromium';
 import { openApp } from '../browser/openApp';
 import { serveApp } from '../browser/serveApp';
+import { runScript } from '../runScript';
 import { judgeRehearsal } from './judgeRehearsal';
 import { practiseWarrior } from './practiseWarrior';
 
@@ -47,7 +48,4 @@ async function main([folder]: string[]) {
   }
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runScript(main);

@@ -10,6 +10,7 @@ import { listSamples } from '../accuracy/listSamples';
 import { watch } from '../accuracy/watch';
 import { loadPoseModels } from '../media/loadPoseModels';
 import { readClip } from '../media/readClip';
+import { runScript } from '../runScript';
 import { printTranscript } from './printTranscript';
 
 const DEMO_SESSION = [
@@ -55,7 +56,4 @@ async function main([folder]: string[]) {
   }
 }
 
-main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+runScript(main);
