@@ -1,6 +1,6 @@
 import { transfer, wrap } from 'comlink';
 import type { PoseDetector } from '../../src/services/camera';
-import { createSignal } from '../../src/services/createSignal';
+import { createSignal } from '../../src/createSignal';
 import type { PoseFrame } from '../../src/vision/poseFrame';
 import type { TrackingWorker } from './trackingWorker';
 

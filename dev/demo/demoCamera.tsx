@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react';
 import { POSES } from '../../src/poses/library';
 import { poseTitle } from '../../src/poses/poseTitle';
 import type { Camera, CameraViewProps } from '../../src/services/camera';
-import { createSignal } from '../../src/services/createSignal';
+import { createSignal } from '../../src/createSignal';
 import type { PoseFrame } from '../../src/vision/poseFrame';
 import { bodyFrame } from '../body';
 import { mannequinSvg } from '../mannequin';

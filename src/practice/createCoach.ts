@@ -1,4 +1,4 @@
-import { createSignal, type Signal } from '../services/createSignal';
+import { createSignal, type Signal } from '../createSignal';
 import type { Services } from '../services/services';
 import { advance } from './advance';
 import type { Plan } from './plan';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { PoseFrame } from '../vision/poseFrame';
-import type { Unsubscribe } from './createSignal';
+import type { Unsubscribe } from '../createSignal';
 
 export type CameraFacing = 'front' | 'back';
 

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { Camera } from './camera';
-import type { Unsubscribe } from './createSignal';
+import type { Unsubscribe } from '../createSignal';
 
 export interface Voice {
   /**

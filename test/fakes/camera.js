@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { createSignal } from '../../src/services/createSignal';
+import { createSignal } from '../../src/createSignal';
 
 /** `view` holds the props of the mounted camera view, and `show` plays it a frame. */
 export function createFakeCamera() {

@@ -1,4 +1,4 @@
-import { createSignal } from '../../src/services/createSignal';
+import { createSignal } from '../../src/createSignal';
 import { createFakeCamera } from './camera';
 import { createFakeStorage } from './storage';
 import { createFakeVoice } from './voice';

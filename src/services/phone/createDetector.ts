@@ -8,7 +8,7 @@ import { createWorkletRuntimeForThread } from 'react-native-vision-camera-workle
 import { createSynchronizable, scheduleOnRuntime } from 'react-native-worklets';
 import type { PoseFrame } from '../../vision/poseFrame';
 import type { PoseDetector } from '../camera';
-import { createSignal, type Unsubscribe } from '../createSignal';
+import { createSignal, type Unsubscribe } from '../../createSignal';
 import { createFrameCallback, type FrameSettings } from './createFrameCallback';
 
 export interface Detector extends PoseDetector {

@@ -1,5 +1,5 @@
 import { AppState, NativeEventEmitter, NativeModules, Platform } from 'react-native';
-import type { Unsubscribe } from '../createSignal';
+import type { Unsubscribe } from '../../createSignal';
 
 type Cause = 'background' | 'covered' | 'call';
 
