@@ -1,19 +1,30 @@
 import { advance } from '../src/practice/advance';
+import { beginPose, startCamera } from '../src/practice/moves';
 import type { Plan } from '../src/practice/plan';
-import { createPractice, type PracticeEvent } from '../src/practice/state';
+import { createPractice, currentStep, type PracticeEvent } from '../src/practice/state';
 import { speakingMs } from './speakingMs';
 
 export interface SpokenLine {
+  /** For a correction or a tip, the cue's id. */
+  id: string;
+  kind: 'correction' | 'tip' | 'other';
   text: string;
   at: number;
   until: number;
   cutOff: boolean;
 }
 
-/** A started practice on simulated time, whose voice takes `lineMs` over each line. */
+interface Options {
+  /** From 'seeking', there is no Camera setup and the first pose isn't announced. */
+  from?: 'framing' | 'seeking';
+  /** How long the voice takes over a line. */
+  lineMs?: (text: string) => number;
+}
+
+/** A practice that starts at 0 on simulated time. */
 export function simulatePractice(
   plan: Plan,
-  lineMs = (text: string) => speakingMs(text, 1),
+  { from = 'framing', lineMs = (text) => speakingMs(text, 1) }: Options = {},
 ) {
   let practice = createPractice(plan, 0);
   let speaking: { lineId: number; line: SpokenLine } | null = null;
@@ -28,9 +39,17 @@ export function simulatePractice(
       }
       if (effect.type === 'speak') {
         const { text, lineId } = effect;
+        const cue = currentStep(practice).pose.cues.find((each) => each.text === text);
         speaking = {
           lineId,
-          line: { text, at: now, until: now + lineMs(text), cutOff: false },
+          line: {
+            id: cue?.id ?? text,
+            kind: cue ? 'correction' : 'other',
+            text,
+            at: now,
+            until: now + lineMs(text),
+            cutOff: false,
+          },
         };
         lines.push(speaking.line);
       }
@@ -46,6 +65,6 @@ export function simulatePractice(
     apply(event, now);
   }
 
-  send({ type: 'start' }, 0);
+  (from === 'seeking' ? beginPose : startCamera)(practice);
   return { send, lines, current: () => practice };
 }

@@ -22,7 +22,7 @@ export const nobody = hiding(standing, /./);
 /** Drives the engine alone, from framing, on simulated time. */
 export function setUpPractice(poseIds, { seconds = 30, speed = 1, lineMs } = {}) {
   const items = poseIds.map((poseId) => ({ poseId, durationOverrideSec: seconds }));
-  const { send, current, lines } = simulatePractice(makePlan(items, speed), lineMs);
+  const { send, current, lines } = simulatePractice(makePlan(items, speed), { lineMs });
   const after = (ms, event) => send(event, current().now + ms);
   return {
     current,

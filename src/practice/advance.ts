@@ -127,6 +127,8 @@ export function advance(before: Practice, event: PracticeEvent, now: number): Pr
     }
   } else if (event.type === 'turned') {
     practice.sideways = event.sideways;
+  } else if (event.type === 'tilted') {
+    practice.tilt = event.tilt;
   } else if (event.type === 'lineEnded') {
     endLine(practice, event.lineId, event.aloud);
   } else if (event.type !== 'tick') {

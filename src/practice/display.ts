@@ -1,3 +1,4 @@
+import type { KeypointName } from '../vision/poseFrame';
 import { LINES } from './lines';
 import type { PlanStep } from './plan';
 import { isSkipOffered, lostLine, wantsLandscape } from './speakNext';
@@ -13,7 +14,7 @@ import {
 } from './state';
 import { COUNT_IN_MS } from './timing';
 
-const INFERENCES_PER_SEC = { judging: 15, betweenPoses: 6, emptyRoom: 5 };
+const INFERENCES_PER_SEC = { judging: 15, steadyHold: 10, betweenPoses: 6, emptyRoom: 5 };
 
 /**
  * All that the screen shows, bar the skeleton. The values are coarse on purpose: in a
@@ -28,11 +29,21 @@ export interface Display {
   secondsLeft: number;
   /** Seconds until the pose begins, during the count-in or a transition. */
   startsInSec: number | null;
+  /** The timer is running. */
+  counting: boolean;
+  /** It has run for long enough that the camera may look less hard. */
+  steadyHold: boolean;
+  /** The form that the target figure shows. */
+  form: 'full' | 'gentle';
   cue: string;
+  /** The cue is advice given while the timer runs on. */
+  cueIsTip: boolean;
+  /** Shown under the cue during Camera setup. */
+  setupHint: string | null;
   outOfView: boolean;
   skipOffered: boolean;
-  wantsLandscape: boolean;
-  cameraStalled: boolean;
+  /** Why the practice paused by itself. */
+  pauseReason: 'stalled' | 'empty' | null;
   /** Width over height; null before the first frame. */
   frameAspect: number | null;
   inferencesPerSec: number;
@@ -59,7 +70,20 @@ function startsInSec(practice: Practice): number | null {
   return Math.ceil((waitMs - msInState(practice)) / 1000);
 }
 
-function inferencesPerSec({ state, sight }: Practice): number {
+const isSteadyHold = (practice: Practice) =>
+  practice.state === 'holding' && msInState(practice) >= 1000;
+
+/** The joint that the cue on screen is about. */
+export const ringedJoint = ({ caption, sight }: Practice): KeypointName | null =>
+  caption?.joint && sight.judgement?.joints[caption.joint] === 'off'
+    ? caption.joint
+    : null;
+
+function inferencesPerSec(practice: Practice): number {
+  const { state, sight } = practice;
+  if (isSteadyHold(practice)) {
+    return INFERENCES_PER_SEC.steadyHold;
+  }
   if (state === 'transition') {
     return INFERENCES_PER_SEC.betweenPoses;
   }
@@ -77,11 +101,18 @@ export function displayOf(practice: Practice): Display {
     poseCount: plan.steps.length,
     secondsLeft: Math.ceil(msLeftToHold(practice) / 1000),
     startsInSec: startsInSec(practice),
+    counting: state === 'holding',
+    steadyHold: isSteadyHold(practice),
+    form: 'full',
     cue: cueOf(practice),
+    cueIsTip: false,
+    setupHint:
+      wantsLandscape(practice) && cueOf(practice) !== LINES.landscape
+        ? LINES.landscape
+        : null,
     outOfView: state === 'seeking' && sight.lostAt !== null,
     skipOffered: isSkipOffered(practice),
-    wantsLandscape: wantsLandscape(practice),
-    cameraStalled: practice.cameraStalled,
+    pauseReason: practice.cameraStalled ? 'stalled' : null,
     frameAspect: lastFrame && lastFrame.width / lastFrame.height,
     inferencesPerSec: inferencesPerSec(practice),
   };

@@ -72,7 +72,7 @@ test.each([
   const run = setUpPractice(poseIds);
   run.show(hiding(frameOf(standingBody, size), /ankle|knee/), 8000);
 
-  expect(run.display().wantsLandscape).toBe(suggested);
+  expect(run.display().setupHint === LINES.landscape).toBe(suggested);
   expect(run.lines.some(({ text, cutOff }) => text === LINES.landscape && !cutOff)).toBe(
     suggested,
   );

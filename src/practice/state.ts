@@ -16,10 +16,17 @@ export type PracticeState =
 
 export type Control = 'start' | 'pause' | 'resume' | 'skip' | 'previous' | 'stop';
 
+/** How far the phone is from upright and from level. Neither has a sign. */
+export interface Tilt {
+  leanDeg: number;
+  rollDeg: number;
+}
+
 export type PracticeEvent =
   | { type: Control | 'tick' }
   | { type: 'frame'; frame: PoseFrame }
   | { type: 'turned'; sideways: boolean }
+  | { type: 'tilted'; tilt: Tilt | null }
   /** `aloud` is false when the line could only be shown. */
   | { type: 'lineEnded'; lineId: number; aloud: boolean };
 
@@ -52,6 +59,7 @@ export interface Practice {
   cameraStalled: boolean;
   /** The phone lies on its side with rotation locked, so a plank would look upright. */
   sideways: boolean;
+  tilt: Readonly<Tilt> | null;
   sight: Readonly<Sight>;
 
   line: Readonly<{ id: number; text: string; since: number; until: number }>;
@@ -77,6 +85,7 @@ export function createPractice(plan: Plan, now: number): Practice {
     lastFrame: null,
     cameraStalled: false,
     sideways: false,
+    tilt: null,
     sight: freshSight(now),
     line: { id: 0, text: '', since: now, until: now },
     script: [],

@@ -81,7 +81,7 @@ test('when frames stop, the hold ends, and after 3 s the practice pauses and say
   expect(run.current().state).toBe('seeking');
 
   run.after(100, { type: 'tick' });
-  expect(run.display()).toMatchObject({ state: 'paused', cameraStalled: true });
+  expect(run.display()).toMatchObject({ state: 'paused', pauseReason: 'stalled' });
   expect(run.heard(now)).toEqual(['The camera stopped']);
 });
 
@@ -125,7 +125,7 @@ test('the score is the mean share of rules within half their tolerance', () => {
 
 test('the model runs less often between poses and in an empty room', () => {
   const run = holding([POSE, POSE]);
-  expect(run.display().inferencesPerSec).toBe(15);
+  expect(run.display().inferencesPerSec).toBe(10);
   run.show(nobody, 3000);
   expect(run.display().inferencesPerSec).toBe(5);
   run.show(standing, 100);

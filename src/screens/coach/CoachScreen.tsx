@@ -54,7 +54,7 @@ export function CoachScreen(props: StackProps<'Coach'>) {
       return <Interlude reason={problem} onAction={mend} {...stopping} />;
     }
     if (state === 'paused') {
-      const reason = display.cameraStalled ? 'stalled' : 'paused';
+      const reason = display.pauseReason ?? 'paused';
       return <Interlude reason={reason} onAction={() => press('resume')} {...stopping} />;
     }
     return (

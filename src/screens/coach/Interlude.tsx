@@ -29,6 +29,12 @@ const INTERLUDES = {
     body: 'Your practice is paused, and the time you have held is kept.',
     action: 'Resume',
   },
+  empty: {
+    icon: 'pause',
+    title: 'Paused',
+    body: 'Nobody was in view for three minutes, so the camera is off. The time you have held is kept.',
+    action: 'Resume',
+  },
   paused: {
     icon: 'pause',
     title: 'Paused',

@@ -1,7 +1,6 @@
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import type { Display } from '../../practice/display';
-import { LINES } from '../../practice/lines';
 import { CueText } from './CueText';
 import { PoseHeading } from './PoseHeading';
 
@@ -15,9 +14,9 @@ export function SetupPanel({ display, stopLabel, onStop }: Props) {
   return (
     <>
       <CueText cue={display.cue} />
-      {display.wantsLandscape && display.cue !== LINES.landscape && (
+      {display.setupHint && (
         <AppText variant="caption" tone="softInk">
-          {LINES.landscape}
+          {display.setupHint}
         </AppText>
       )}
       <PoseHeading display={display} />
