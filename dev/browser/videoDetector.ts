@@ -16,8 +16,14 @@ export const videoDetector: PoseDetector = {
   onFrame: frames.subscribe,
 };
 
+/** Forgets whoever was being followed. */
+export const restartTracking = (): void => void worker.restart();
+
 /** Runs the model on the video's picture, unless it is frozen on the one before. */
-export async function detectIn(video: HTMLVideoElement): Promise<void> {
+export async function detectIn(
+  video: HTMLVideoElement,
+  steadyHold: boolean,
+): Promise<void> {
   if (video.currentTime === lastVideoTime) {
     return;
   }
@@ -25,6 +31,8 @@ export async function detectIn(video: HTMLVideoElement): Promise<void> {
   // A starting camera has no picture yet, even once it calls itself ready.
   const picture = await createImageBitmap(video).catch(() => null);
   if (picture) {
-    frames.emit(await worker.track(transfer(picture, [picture]), performance.now()));
+    frames.emit(
+      await worker.track(transfer(picture, [picture]), performance.now(), steadyHold),
+    );
   }
 }

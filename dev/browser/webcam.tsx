@@ -2,12 +2,18 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Camera, CameraViewProps } from '../../src/services/camera';
 import { pictureStyle } from '../pictureStyle';
 import { useFrameLoop } from '../useFrameLoop';
-import { detectIn, videoDetector } from './videoDetector';
+import { detectIn, restartTracking, videoDetector } from './videoDetector';
 
 const stopStream = (stream: MediaStream) =>
   stream.getTracks().forEach((track) => track.stop());
 
-function WebcamView({ active, facing, maxInferencesPerSec, onFault }: CameraViewProps) {
+function WebcamView({
+  active,
+  facing,
+  maxInferencesPerSec,
+  steadyHold,
+  onFault,
+}: CameraViewProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
   const report = useEffectEvent(onFault);
 
@@ -16,6 +22,7 @@ function WebcamView({ active, facing, maxInferencesPerSec, onFault }: CameraView
     if (!active || !video) {
       return;
     }
+    restartTracking();
     const facingMode = facing === 'front' ? 'user' : 'environment';
     const opening = navigator.mediaDevices.getUserMedia({ video: { facingMode } }).then(
       (stream) => {
@@ -30,7 +37,7 @@ function WebcamView({ active, facing, maxInferencesPerSec, onFault }: CameraView
 
   useFrameLoop(active, maxInferencesPerSec, async () => {
     if (videoRef.current) {
-      await detectIn(videoRef.current).catch(() => onFault('detection'));
+      await detectIn(videoRef.current, steadyHold).catch(() => onFault('detection'));
     }
   });
 

@@ -7,13 +7,17 @@ import type { RunModelAsync } from './compileModel';
 export type LiteRtModels = Record<ModelName, RunModelAsync>;
 
 /** Takes one camera's pictures in order. Await each call before making the next. */
-export type TrackPose = (pixels: Pixels, timestampMs: number) => Promise<PoseFrame>;
+export type TrackPose = (
+  pixels: Pixels,
+  timestampMs: number,
+  steadyHold?: boolean,
+) => Promise<PoseFrame>;
 
 /** A fresh tracker on LiteRT.js, which runs models only asynchronously. */
 export function startTracking(models: LiteRtModels): TrackPose {
   const tracker = createTracker();
-  return async (pixels, timestampMs) => {
-    let step = beginFrame(tracker, pixels, timestampMs);
+  return async (pixels, timestampMs, steadyHold = false) => {
+    let step = beginFrame(tracker, pixels, timestampMs, steadyHold);
     while ('resume' in step) {
       step = step.resume(await models[step.model](step.input));
     }

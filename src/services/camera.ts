@@ -13,11 +13,13 @@ export type CameraFault =
   | 'detection';
 
 export interface CameraViewProps {
-  /** While false, the camera is off and nothing is inferred. */
+  /** While false, the camera is off. Each time it comes on, the user is chosen afresh. */
   active: boolean;
   facing: CameraFacing;
   /** Pictures beyond this rate are dropped. Changing it doesn't restart the camera. */
   maxInferencesPerSec: number;
+  /** True while a hold is going well, when the tracker seldom looks for anyone else. */
+  steadyHold: boolean;
   onFault: (fault: CameraFault) => void;
   /** True while the phone lies on its side with rotation locked. */
   onSidewaysChange: (sideways: boolean) => void;

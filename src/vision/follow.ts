@@ -12,13 +12,13 @@ export interface Track extends Reading {
 
 function nextCrop(track: Track): BodyCrop {
   'worklet';
-  const { body, crop } = track;
+  const { landmarks, crop } = track;
   // A crop that wobbles shakes the joints, so it stays put until the body really moves.
-  if (areAlike(crop, cropAround(body, crop))) {
+  if (areAlike(crop, cropAround(landmarks, crop))) {
     return crop;
   }
   const margin = reaches(track, CLARITY.easy) ? MARGIN.usual : crop.margin;
-  return cropAround(body, { margin, flipped: crop.flipped });
+  return cropAround(landmarks, { margin, flipped: crop.flipped });
 }
 
 /** Reads the person where they last were. `then` gets null if they are lost. */

@@ -26,7 +26,7 @@ export interface Scene {
 
 export interface Reading {
   crop: BodyCrop;
-  body: Landmarks;
+  landmarks: Landmarks;
 }
 
 export function inferSighting(
@@ -53,6 +53,6 @@ export function inferBody(
     model: 'landmarks',
     // The margin round the body's circle is half the crop, and only background.
     input: sampleCrop(pixels, crop, inputs.landmarks, 0.5 / crop.margin),
-    resume: (outputs) => then({ crop, body: readLandmarks(outputs, crop, pixels) }),
+    resume: (outputs) => then({ crop, landmarks: readLandmarks(outputs, crop, pixels) }),
   };
 }

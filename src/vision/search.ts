@@ -41,7 +41,7 @@ export function search(
     }
     const needed = Math.max(
       CLARITY.newPerson - CLARITY_PER_FINDER_SCORE * sighting.score,
-      current ? current.body.clarity + MIN_CLARITY_GAIN : 0,
+      current ? current.landmarks.clarity + MIN_CLARITY_GAIN : 0,
     );
     const settle = (reading: Reading) => then(reaches(reading, needed) ? reading : null);
 
@@ -50,7 +50,7 @@ export function search(
       const isFaint =
         reaches(reading, CLARITY.perhapsAPerson) && !reaches(reading, needed);
       return isFaint && !current
-        ? inferBody(scene, cropAround(reading.body, framing), settle)
+        ? inferBody(scene, cropAround(reading.landmarks, framing), settle)
         : settle(reading);
     });
   });

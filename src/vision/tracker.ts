@@ -60,7 +60,7 @@ function finishFrame(
   // A doubtful body is followed in case it clears, but not shown: it may be furniture.
   const joints =
     track && isSurelyAPerson(track)
-      ? smoothJoints(smoothed.joints, track.body.joints, elapsedMs, track.crop.side)
+      ? smoothJoints(smoothed.joints, track.landmarks.joints, elapsedMs, track.crop.side)
       : [];
   tracker.smoothed = { joints, atMs: nowMs };
 
@@ -72,13 +72,18 @@ function finishFrame(
 }
 
 /** `trackPose` one model run at a time, for a runtime that is asynchronous. */
-export function beginFrame(tracker: Tracker, pixels: Pixels, nowMs: number): Step {
+export function beginFrame(
+  tracker: Tracker,
+  pixels: Pixels,
+  nowMs: number,
+  steadyHold: boolean,
+): Step {
   'worklet';
   const scene = { pixels, inputs: tracker.inputs };
 
   const improve = (track: Track | null): Step => {
     tracker.track = track;
-    if (track && (isWellRead(track) || !takeSecondTry(tracker, nowMs))) {
+    if (track && (steadyHold || isWellRead(track) || !takeSecondTry(tracker, nowMs))) {
       return finishFrame(tracker, pixels, nowMs);
     }
     return search(scene, searchPlan(tracker.failedSearches, pixels), track, (found) => {
@@ -100,9 +105,10 @@ export function trackPose(
   models: PoseModels,
   pixels: Pixels,
   timestampMs: number,
+  steadyHold = false,
 ): PoseFrame {
   'worklet';
-  let step = beginFrame(tracker, pixels, timestampMs);
+  let step = beginFrame(tracker, pixels, timestampMs, steadyHold);
   while ('resume' in step) {
     step = step.resume(models[step.model](step.input));
   }

@@ -15,9 +15,9 @@ export const CLARITY = {
   perhapsAPerson: 0.3,
 };
 
-export function reaches({ body }: Reading, clarity: number): boolean {
+export function reaches({ landmarks }: Reading, clarity: number): boolean {
   'worklet';
-  return body.presence >= MIN_PRESENCE && body.clarity >= clarity;
+  return landmarks.presence >= MIN_PRESENCE && landmarks.clarity >= clarity;
 }
 
 export function isSurelyAPerson(reading: Reading): boolean {
@@ -27,5 +27,5 @@ export function isSurelyAPerson(reading: Reading): boolean {
 
 export function isWellRead(reading: Reading): boolean {
   'worklet';
-  return reaches(reading, CLARITY.wellRead) && reading.body.flaws === 0;
+  return reaches(reading, CLARITY.wellRead) && reading.landmarks.flaws === 0;
 }

@@ -59,9 +59,20 @@ test('the tracker keeps the person between frames and across a change of rate', 
   const { runs, makeFrame, update } = await watchMannequin('android');
   roll(makeFrame, 20);
   runs.length = 0;
-  await update({ maxInferencesPerSec: 10 });
+  await update({ maxInferencesPerSec: 10, steadyHold: true });
   roll(makeFrame, 10);
   expect(new Set(runs)).toEqual(new Set(['landmarks']));
+});
+
+test('the tracker starts afresh when the camera comes back on', async () => {
+  const { runs, makeFrame, update } = await watchMannequin('android');
+  roll(makeFrame, 20);
+  await update({ active: false });
+  await update({ active: true });
+  runs.length = 0;
+  roll(makeFrame, 3);
+  expect(runs.indexOf('finder')).toBeGreaterThanOrEqual(0);
+  expect(runs.indexOf('finder')).toBeLessThan(runs.indexOf('landmarks'));
 });
 
 test.each([

@@ -24,6 +24,7 @@ export async function showCamera(firstProps, { View, detector } = createCamera()
       active
       facing="front"
       maxInferencesPerSec={15}
+      steadyHold={false}
       onFault={(fault) => reported.faults.push(fault)}
       onSidewaysChange={(sideways) => reported.sideways.push(sideways)}
       {...firstProps}

@@ -39,6 +39,7 @@ export function Picture({ coach, display, onFault }: Props) {
           active={watching}
           facing={cameraFacing}
           maxInferencesPerSec={display.inferencesPerSec}
+          steadyHold={display.state === 'holding'}
           onFault={onFault}
           onSidewaysChange={onSidewaysChange}
         />

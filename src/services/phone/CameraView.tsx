@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Camera, type MirrorMode } from 'react-native-vision-camera';
 import type { CameraFacing, CameraViewProps } from '../camera';
 import type { Detector } from './createDetector';
+import { now } from './now';
 import { useSideways } from './useSideways';
 
 /** Under 'auto' Android mirrors the front preview alone; iOS doesn't say what it does. */
@@ -18,17 +19,24 @@ export function CameraView({
   active,
   facing,
   maxInferencesPerSec,
+  steadyHold,
   onFault,
   onSidewaysChange,
 }: CameraViewProps & { detector: Detector }) {
+  const switchedOnAtMs = useRef(0);
+  useEffect(() => {
+    switchedOnAtMs.current = now();
+  }, [active, facing]);
+
   const mirrorMode = chooseMirrorMode(facing);
   useEffect(() => {
     if (active) {
-      detector.configure({ maxInferencesPerSec, mirrorMode });
+      const settings = { mirrorMode, steadyHold, switchedOnAtMs: switchedOnAtMs.current };
+      detector.configure({ ...settings, maxInferencesPerSec });
       // The camera takes a few frames to stop.
-      return () => detector.configure({ maxInferencesPerSec: 0, mirrorMode });
+      return () => detector.configure({ ...settings, maxInferencesPerSec: 0 });
     }
-  }, [detector, active, maxInferencesPerSec, mirrorMode]);
+  }, [detector, active, facing, maxInferencesPerSec, mirrorMode, steadyHold]);
 
   useEffect(() => detector.onFault(() => onFault('detection')), [detector, onFault]);
 

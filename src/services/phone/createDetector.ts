@@ -45,6 +45,8 @@ export function createDetector(): Detector {
   const settings = createSynchronizable<FrameSettings>({
     maxInferencesPerSec: 0,
     mirrorMode: 'auto',
+    steadyHold: false,
+    switchedOnAtMs: 0,
   });
   const poses = createSignal<PoseFrame>();
   const faults = createSignal();

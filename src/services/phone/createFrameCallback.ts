@@ -15,6 +15,9 @@ const FAILURES_IN_A_FAULT = 5;
 export interface FrameSettings {
   maxInferencesPerSec: number;
   mirrorMode: MirrorMode;
+  steadyHold: boolean;
+  /** A new value starts a new tracker, which remembers nobody. */
+  switchedOnAtMs: number;
 }
 
 interface FrameCallbackOptions {
@@ -35,17 +38,23 @@ export function createFrameCallback(options: FrameCallbackOptions) {
     finder: toRunModel(options.models.finder),
     landmarks: toRunModel(options.models.landmarks),
   };
-  const tracker = createTracker();
+  let tracker = createTracker();
+  let trackingSinceMs = 0;
   const isDue = createRateCap();
   let failures = 0;
 
   return (frame: Frame) => {
     try {
-      const { maxInferencesPerSec, mirrorMode } = settings.getBlocking();
+      const { maxInferencesPerSec, mirrorMode, steadyHold, switchedOnAtMs } =
+        settings.getBlocking();
+      if (switchedOnAtMs !== trackingSinceMs) {
+        tracker = createTracker();
+        trackingSinceMs = switchedOnAtMs;
+      }
       const nowMs = now();
       if (isDue(nowMs, maxInferencesPerSec)) {
         const pixels = readPixels(frame, mirrorMode);
-        scheduleOnRN(onPose, trackPose(tracker, models, pixels, nowMs));
+        scheduleOnRN(onPose, trackPose(tracker, models, pixels, nowMs, steadyHold));
         failures = 0;
       }
     } catch {
