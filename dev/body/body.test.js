@@ -1,3 +1,4 @@
+import { measureBody } from '../../src/poses/body/measureBody';
 import { judgePose } from '../../src/poses/judging/judgePose';
 import { POSES } from '../../src/poses/library';
 import { bodyFrame, faultyBody, poseBody } from '.';
@@ -16,9 +17,9 @@ describe.each([
         ({ confidence }) => confidence === 0,
       );
       expect(outside).toEqual([]);
-      expect(judgePose(pose, good, null).matched).toBe(true);
+      expect(judgePose(pose, measureBody(good), null).matched).toBe(true);
       expect(pose.cues.map(({ text }) => text)).toContain(
-        judgePose(pose, faulty, null).correction.text,
+        judgePose(pose, measureBody(faulty), null).correction.text,
       );
     },
   );

@@ -1,7 +1,7 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { figurePaths } from '../../src/components/figure/figurePaths';
-import { readBody } from '../../src/poses/body/readBody';
+import { measureBody } from '../../src/poses/body/measureBody';
 import { stage } from '../../src/theme/palettes';
 import { SEEN_CONFIDENCE } from '../../src/vision/poseFrame';
 import { readPhoto } from '../media/readPhoto';
@@ -11,7 +11,7 @@ import { imageOf } from './variations';
 const FOLDER = path.join(__dirname, '../../out/misses');
 
 function overlay({ frame, reason }: Miss): string {
-  const points = readBody(frame, 'asWritten').map((point) =>
+  const points = measureBody(frame).points.map((point) =>
     point.confidence >= SEEN_CONFIDENCE ? point : null,
   );
   const { near, far, head } = figurePaths(points, 'right');

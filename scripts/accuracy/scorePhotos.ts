@@ -1,6 +1,7 @@
 import { chooseFit } from '../../src/poses/judging/chooseFit';
 import type { LibraryEntry } from '../../src/poses/definition';
 import { failures, type Fit } from '../../src/poses/judging/fitRules';
+import { measureBody } from '../../src/poses/body/measureBody';
 import { judgePose } from '../../src/poses/judging/judgePose';
 import { LIBRARY } from '../../src/poses/library';
 import type { PoseFrame } from '../../src/vision/poseFrame';
@@ -26,13 +27,13 @@ export interface PoseScore {
 }
 
 const matches = ({ sides }: LibraryEntry, { frame }: SeenPhoto) =>
-  sides.some((pose) => judgePose(pose, frame, null).matched);
+  sides.some((pose) => judgePose(pose, measureBody(frame), null).matched);
 
 /** The worst rule on the side that came closer. */
 function reasonForMiss({ sides }: LibraryEntry, { frame }: SeenPhoto): string {
   const strain = (fit: Fit) => sum(fit.checks.map((check) => check.strain));
   const closer = sides
-    .map((pose) => chooseFit(pose, frame))
+    .map((pose) => chooseFit(pose, measureBody(frame)))
     .reduce((a, b) => (strain(b) < strain(a) ? b : a));
   const rule = failures(closer)[0]?.rule;
   if (rule) {

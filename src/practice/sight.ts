@@ -1,5 +1,6 @@
 import type { PoseDefinition } from '../poses/definition';
 import type { Correction, Judgement } from '../poses/judging/judgement';
+import { measureBody } from '../poses/body/measureBody';
 import { judgePose } from '../poses/judging/judgePose';
 import type { PoseFrame } from '../vision/poseFrame';
 import { MAX_FRAME_GAP_MS, OUT_OF_VIEW_MS, STEADY_MS } from './timing';
@@ -50,7 +51,7 @@ export function freshSight(now: number): Sight {
 
 export function observe(sight: Sight, pose: PoseDefinition, frame: PoseFrame): Sight {
   const now = frame.timestampMs;
-  const judgement = judgePose(pose, frame, sight.judgement);
+  const judgement = judgePose(pose, measureBody(frame), sight.judgement);
   const confidence =
     frame.keypoints.reduce((sum, point) => sum + point.confidence, 0) /
     frame.keypoints.length;

@@ -7,19 +7,20 @@ import {
   standing,
   withFault,
 } from '../../test/practise';
+import { measureBody } from '../poses/body/measureBody';
 import { judgePose } from '../poses/judging/judgePose';
 import { findPose } from '../poses/library';
 import { LINES } from './lines';
 
 const POSE = 'warrior-2-left';
 const pose = findPose(POSE);
-const cueFor = (frame) => judgePose(pose, frame, null).correction.text;
+const cueFor = (frame) => judgePose(pose, measureBody(frame), null).correction.text;
 const good = inPose(POSE);
 const bad = withFault(POSE);
 const otherBad = pose.rules
   .map((rule) => frameOf((size) => bendRule(pose, rule, -rule.toleranceDeg - 10, size)))
   .find(
-    (frame) => !judgePose(pose, frame, null).matched && cueFor(frame) !== cueFor(bad),
+    (frame) => !judgePose(pose, measureBody(frame), null).matched && cueFor(frame) !== cueFor(bad),
   );
 
 const timesOf = (run, text) =>

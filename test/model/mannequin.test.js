@@ -6,6 +6,7 @@ import { startTracking } from '../../dev/litert/startTracking';
 import { mannequinSvg } from '../../dev/mannequin';
 import { loadPoseModels } from '../../scripts/media/loadPoseModels';
 import { toPixels } from '../../scripts/media/readPhoto';
+import { measureBody } from '../../src/poses/body/measureBody';
 import { judgePose } from '../../src/poses/judging/judgePose';
 import { LIBRARY } from '../../src/poses/library';
 import { KEYPOINT_INDEX, KEYPOINT_NAMES } from '../../src/vision/poseFrame';
@@ -73,7 +74,7 @@ test.each([
 
 test.each(LIBRARY)('$id counts, from pixels to rules', async ({ sides: [pose] }) => {
   const pixels = await photograph(poseBody(pose, { width: WIDTH, height: HEIGHT }));
-  expect(judgePose(pose, await afterOneSecond(pixels), null).matched).toBe(true);
+  expect(judgePose(pose, measureBody(await afterOneSecond(pixels)), null).matched).toBe(true);
 });
 
 test.each([

@@ -1,10 +1,9 @@
-import type { PoseFrame } from '../../vision/poseFrame';
+import type { Body } from '../body/body';
 import type { PoseDefinition, PoseView } from '../definition';
 import { fitRules, type RuleCheck } from './fitRules';
 import { jointNamedIn } from './jointNamedIn';
 import type { Correction } from './judgement';
 import { mirrorWords } from '../body/mirror';
-import { viewOf } from '../body/viewOf';
 
 const TURN: Record<PoseView, string> = { front: 'Face the phone', side: 'Turn side-on' };
 const ONE_LIMB = /your (?:left|right) (arm|leg)/;
@@ -12,13 +11,13 @@ const ONE_LIMB = /your (?:left|right) (arm|leg)/;
 /** The one thing to say about a frame that doesn't match. `failing` comes worst first. */
 export function chooseCorrection(
   pose: PoseDefinition,
-  frame: PoseFrame,
+  body: Body,
   failing: RuleCheck[],
 ): Correction | null {
-  if (pose.side && pose.halves === 'named' && fitRules(pose, frame, 'mirrored').matched) {
+  if (pose.side && pose.halves === 'named' && fitRules(pose, body, 'mirrored').matched) {
     return { text: 'Switch sides', joint: null };
   }
-  const view = viewOf(frame);
+  const view = body.view;
   if (view && view !== pose.view) {
     return { text: TURN[pose.view], joint: null };
   }
@@ -33,6 +32,6 @@ export function chooseCorrection(
   const onBothSides = otherTexts.includes(mirrorWords(text));
   return {
     text: onBothSides ? text.replace(ONE_LIMB, 'both $1s') : text,
-    joint: jointNamedIn(text, worst.joint, frame),
+    joint: jointNamedIn(text, worst.joint, body),
   };
 }

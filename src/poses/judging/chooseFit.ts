@@ -1,4 +1,4 @@
-import type { PoseFrame } from '../../vision/poseFrame';
+import type { Body } from '../body/body';
 import type { Halves, PoseDefinition } from '../definition';
 import { fitRules, type Fit } from './fitRules';
 import type { Casting } from './judgement';
@@ -33,10 +33,10 @@ const CHOICES: Record<Halves, Choice> = {
 };
 
 /** The casting of the body that the pose is judged on. */
-export function chooseFit(pose: PoseDefinition, frame: PoseFrame, last?: Casting): Fit {
+export function chooseFit(pose: PoseDefinition, body: Body, last?: Casting): Fit {
   const { castings, merit, margin } = CHOICES[pose.halves];
   const worth = (fit: Fit) => merit(fit) + (fit.casting === last ? margin : 0);
   return castings
-    .map((casting) => fitRules(pose, frame, casting))
+    .map((casting) => fitRules(pose, body, casting))
     .reduce((best, fit) => (worth(fit) > worth(best) ? fit : best));
 }

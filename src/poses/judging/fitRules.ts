@@ -1,12 +1,9 @@
-import {
-  SEEN_CONFIDENCE,
-  type KeypointName,
-  type PoseFrame,
-} from '../../vision/poseFrame';
+import type { KeypointName } from '../../vision/poseFrame';
+import type { Body } from '../body/body';
 import type { AngleRule, PoseDefinition } from '../definition';
 import { measureAngle, pointOf } from '../body/geometry';
 import type { Casting } from './judgement';
-import { readBody } from '../body/readBody';
+import { castPoints } from './casting';
 
 export interface RuleCheck {
   rule: AngleRule;
@@ -31,25 +28,25 @@ export const cueIdFor = (rule: AngleRule, errorDeg: number): string =>
   (errorDeg > 0 && rule.overCueId) || rule.cueId;
 
 /** Holds one casting of the body against a pose's rules. */
-export function fitRules(pose: PoseDefinition, frame: PoseFrame, casting: Casting): Fit {
-  const body = readBody(frame, casting);
+export function fitRules(pose: PoseDefinition, body: Body, casting: Casting): Fit {
+  const points = castPoints(body, casting);
   const isSeen = (name: KeypointName | 'plumb') =>
-    name === 'plumb' || pointOf(body, name).confidence >= SEEN_CONFIDENCE;
+    name === 'plumb' || pointOf(points, name).sight === 'seen';
 
   const checks = [...pose.rules, ...pose.rulesIfSeen]
     .filter(({ from, joint, to }) => isSeen(from) && isSeen(joint) && isSeen(to))
     .map((rule) => {
-      const errorDeg = measureAngle(body, rule) - rule.targetDeg;
+      const errorDeg = measureAngle(points, rule) - rule.targetDeg;
       return {
         rule,
-        joint: pointOf(body, rule.joint).name,
+        joint: pointOf(points, rule.joint).name,
         strain: Math.abs(errorDeg) / rule.toleranceDeg,
         cueId: cueIdFor(rule, errorDeg),
       };
     });
-  const required = pose.requiredKeypoints.map((name) => pointOf(body, name));
+  const required = pose.requiredKeypoints.map((name) => pointOf(points, name));
   const unseen = required
-    .filter(({ confidence }) => confidence < SEEN_CONFIDENCE)
+    .filter(({ sight }) => sight !== 'seen')
     .map(({ name }) => name);
 
   return {

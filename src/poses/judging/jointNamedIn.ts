@@ -1,8 +1,5 @@
-import {
-  SEEN_CONFIDENCE,
-  type KeypointName,
-  type PoseFrame,
-} from '../../vision/poseFrame';
+import type { KeypointName } from '../../vision/poseFrame';
+import type { Body } from '../body/body';
 import { pointOf } from '../body/geometry';
 
 const PART_FOR_WORD = new Map(
@@ -25,10 +22,10 @@ const BODY_WORD = new RegExp([...PART_FOR_WORD.keys()].join('|'));
 export function jointNamedIn(
   cue: string,
   ruleJoint: KeypointName,
-  frame: PoseFrame,
+  body: Body,
 ): KeypointName {
   const part = PART_FOR_WORD.get(BODY_WORD.exec(cue.toLowerCase())?.[0] ?? '');
   const side = ruleJoint.startsWith('left') ? 'left' : 'right';
-  const named = part && pointOf(frame.keypoints, `${side}_${part}`);
-  return named && named.confidence >= SEEN_CONFIDENCE ? named.name : ruleJoint;
+  const named = part && pointOf(body.points, `${side}_${part}`);
+  return named && named.sight === 'seen' ? named.name : ruleJoint;
 }

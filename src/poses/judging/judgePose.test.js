@@ -7,6 +7,7 @@ import {
   standingBody,
 } from '../../../dev/body';
 import { KEYPOINT_NAMES } from '../../vision/poseFrame';
+import { measureBody } from '../body/measureBody';
 import { judgePose } from './judgePose';
 import { findPose, POSES } from '../library';
 
@@ -43,7 +44,7 @@ describe('matching', () => {
       { width: 1600, height: 400 },
     ]) {
       const frame = bodyFrame(poseBody(warrior, size), size, 0);
-      expect(judgePose(warrior, frame, null)).toMatchObject({
+      expect(judgePose(warrior, measureBody(frame), null)).toMatchObject({
         matched: true,
         precision: 1,
       });
@@ -52,14 +53,14 @@ describe('matching', () => {
 
   test('a keypoint counts from a confidence of 0.5', () => {
     const at = (confidence) =>
-      judgePose(warrior, withConfidence(doing(warrior), /left_wrist/, confidence), null);
+      judgePose(warrior, measureBody(withConfidence(doing(warrior), /left_wrist/, confidence)), null);
     expect(at(0.5)).toMatchObject({ matched: true, unseen: [] });
     expect(at(0.49)).toMatchObject({ matched: false, unseen: ['left_wrist'] });
   });
 
   test('a rule past half its tolerance still passes, but lowers the precision', () => {
     expect(
-      judgePose(warrior, doing(warrior, { rightArm: [104, 104] }), null),
+      judgePose(warrior, measureBody(doing(warrior, { rightArm: [104, 104] })), null),
     ).toMatchObject({
       matched: true,
       precision: (warrior.rules.length - 1) / warrior.rules.length,
@@ -69,14 +70,14 @@ describe('matching', () => {
   test('Tree counts with the lifted foot hidden', () => {
     const tree = findPose('tree-left');
     const frame = withConfidence(doing(tree), /right_ankle/, 0.2);
-    expect(judgePose(tree, frame, null)).toMatchObject({ matched: true, unseen: [] });
+    expect(judgePose(tree, measureBody(frame), null)).toMatchObject({ matched: true, unseen: [] });
   });
 });
 
 describe('corrections', () => {
   test('the worst rule is the largest error for its tolerance, not in degrees', () => {
     const frame = doing(warrior, { trunk: -27, rightArm: [120, 120] });
-    expect(judgePose(warrior, frame, null)).toMatchObject({
+    expect(judgePose(warrior, measureBody(frame), null)).toMatchObject({
       correction: { text: 'Bring your chest upright' },
       joints: { left_hip: 'off', right_shoulder: 'off', right_knee: 'good' },
     });
@@ -84,7 +85,7 @@ describe('corrections', () => {
 
   test('a correction points at the part that it names', () => {
     const frame = doing(warrior, { leftLeg: [-115, 155] });
-    expect(judgePose(warrior, frame, null)).toMatchObject({
+    expect(judgePose(warrior, measureBody(frame), null)).toMatchObject({
       correction: { text: expect.stringContaining('left knee'), joint: 'left_knee' },
       joints: { left_knee: 'off' },
     });
@@ -92,23 +93,23 @@ describe('corrections', () => {
 
   test('unseen ankles are reported as unseen, and never earn a knee cue', () => {
     const frame = withConfidence(doing(warrior, { leftLeg: [-135, -135] }), /ankle/, 0);
-    const { unseen, correction, joints } = judgePose(warrior, frame, null);
+    const { unseen, correction, joints } = judgePose(warrior, measureBody(frame), null);
     expect(unseen).toEqual(['left_ankle', 'right_ankle']);
     expect(correction).toBeNull();
     expect(joints).not.toHaveProperty('left_knee');
   });
 
   test('someone turned the wrong way hears that before any angle', () => {
-    expect(judgePose(warrior, standingSideOn, null).correction.text).toBe(
+    expect(judgePose(warrior, measureBody(standingSideOn), null).correction.text).toBe(
       'Face the phone',
     );
-    expect(judgePose(plank, frameOf(standingBody(SIZE)), null).correction.text).toBe(
+    expect(judgePose(plank, measureBody(frameOf(standingBody(SIZE))), null).correction.text).toBe(
       'Turn side-on',
     );
   });
 
   test('the rules alone decide a match, so Mountain counts side-on', () => {
-    expect(judgePose(findPose('mountain'), standingSideOn, null)).toMatchObject({
+    expect(judgePose(findPose('mountain'), measureBody(standingSideOn), null)).toMatchObject({
       matched: true,
       correction: null,
     });
@@ -118,7 +119,7 @@ describe('corrections', () => {
     '$id done well on the other side gets "Switch sides"',
     (pose) => {
       const other = POSES.find(({ name, id }) => name === pose.name && id !== pose.id);
-      expect(judgePose(pose, doing(other), null).correction).toEqual({
+      expect(judgePose(pose, measureBody(doing(other)), null).correction).toEqual({
         text: 'Switch sides',
         joint: null,
       });
@@ -130,7 +131,7 @@ describe('side-on', () => {
   test('the better-seen half is judged, facing either way', () => {
     const turned = edit(frameOf(faultyBody(plank, SIZE)), /./, ({ x }) => ({ x: 1 - x }));
     const frame = withConfidence(turned, /left_(elbow|wrist|knee|ankle)/, 0.2);
-    expect(judgePose(plank, frame, null)).toMatchObject({
+    expect(judgePose(plank, measureBody(frame), null)).toMatchObject({
       unseen: [],
       correction: { text: 'Lower your hips into line', joint: 'right_hip' },
     });
@@ -144,7 +145,7 @@ describe('side-on', () => {
         /left/,
         leftConfidence,
       );
-      judgement = judgePose(plank, frame, judgement);
+      judgement = judgePose(plank, measureBody(frame), judgement);
       return judgement.joints.left_hip ? 'left' : 'right';
     });
     expect(halves).toEqual(['left', 'left', 'left', 'left', 'right', 'right']);
@@ -154,7 +155,7 @@ describe('side-on', () => {
     'Warrior I counts with %s hidden',
     (arm) => {
       const pose = findPose('warrior-1-left');
-      expect(judgePose(pose, withConfidence(doing(pose), arm, 0.1), null).matched).toBe(
+      expect(judgePose(pose, measureBody(withConfidence(doing(pose), arm, 0.1)), null).matched).toBe(
         true,
       );
     },
@@ -165,14 +166,14 @@ describe('framing', () => {
   test.each(POSES)(
     'someone just standing, either way round, is in view for $id',
     (pose) => {
-      expect(judgePose(pose, frameOf(standingBody(SIZE)), null).unseen).toEqual([]);
-      expect(judgePose(pose, standingSideOn, null).unseen).toEqual([]);
+      expect(judgePose(pose, measureBody(frameOf(standingBody(SIZE))), null).unseen).toEqual([]);
+      expect(judgePose(pose, measureBody(standingSideOn), null).unseen).toEqual([]);
     },
   );
 
   test('a foot beyond the picture is missed, though the other one is seen', () => {
     const frame = edit(standingSideOn, /right_ankle/, () => ({ x: 1.1, confidence: 0 }));
-    expect(judgePose(findPose('warrior-1-left'), frame, null).unseen).toEqual([
+    expect(judgePose(findPose('warrior-1-left'), measureBody(frame), null).unseen).toEqual([
       'right_ankle',
     ]);
   });
@@ -190,7 +191,7 @@ test('any frame is either a match, or has something to say about why not', () =>
         const { dx, confidence } = changes[KEYPOINT_NAMES.indexOf(name)];
         return { x: x + dx, confidence };
       });
-      const { matched, unseen, correction, precision } = judgePose(pose, frame, null);
+      const { matched, unseen, correction, precision } = judgePose(pose, measureBody(frame), null);
       expect(matched).toBe(unseen.length === 0 && correction === null);
       expect(precision >= 0 && precision <= 1).toBe(true);
     }),

@@ -1,8 +1,5 @@
-import {
-  SEEN_CONFIDENCE,
-  type KeypointName,
-  type PoseFrame,
-} from '../../vision/poseFrame';
+import type { KeypointName } from '../../vision/poseFrame';
+import type { Body } from '../body/body';
 import { chooseCorrection } from './chooseCorrection';
 import { chooseFit } from './chooseFit';
 import type { PoseDefinition } from '../definition';
@@ -10,30 +7,27 @@ import { failures } from './fitRules';
 import { pointOf } from '../body/geometry';
 import type { Judgement } from './judgement';
 import { TWIN } from '../body/mirror';
-import { viewOf } from '../body/viewOf';
 
-function isBehindTwin(frame: PoseFrame, name: KeypointName): boolean {
-  const { x, y } = pointOf(frame.keypoints, name);
+function isBehindTwin(body: Body, name: KeypointName): boolean {
   return (
-    Math.min(x, y) > 0 &&
-    Math.max(x, y) < 1 &&
-    pointOf(frame.keypoints, TWIN[name]).confidence >= SEEN_CONFIDENCE &&
-    viewOf(frame) !== 'front'
+    pointOf(body.points, name).sight === 'hidden' &&
+    pointOf(body.points, TWIN[name]).sight === 'seen' &&
+    body.view !== 'front'
   );
 }
 
 /** `previous` is the last frame's judgement of the same pose, and keeps this one steady. */
 export function judgePose(
   pose: PoseDefinition,
-  frame: PoseFrame,
+  body: Body,
   previous: Judgement | null,
 ): Judgement {
-  const fit = chooseFit(pose, frame, previous?.casting);
+  const fit = chooseFit(pose, body, previous?.casting);
   const { casting, matched, checks, unseen } = fit;
   const failing = failures(fit);
-  const outOfView = unseen.filter((name) => !isBehindTwin(frame, name));
+  const outOfView = unseen.filter((name) => !isBehindTwin(body, name));
   const correctable = failing.length > 0 || (!matched && outOfView.length === 0);
-  const correction = correctable ? chooseCorrection(pose, frame, failing) : null;
+  const correction = correctable ? chooseCorrection(pose, body, failing) : null;
   const precise = checks.filter(({ strain }) => strain <= 0.5);
 
   const joints: Judgement['joints'] = {};

@@ -6,13 +6,14 @@ import {
   standingBody,
 } from '../../../dev/body';
 import { KEYPOINT_INDEX } from '../../vision/poseFrame';
+import { measureBody } from '../body/measureBody';
 import { judgePose } from '../judging/judgePose';
 import { findPose, LIBRARY, POSES } from '.';
 
 const SIZE = { width: 640, height: 480 };
 const PAST_TOLERANCE_DEG = 5;
 
-const judge = (pose, body) => judgePose(pose, bodyFrame(body, SIZE, 0), null);
+const judge = (pose, body) => judgePose(pose, measureBody(bodyFrame(body, SIZE, 0)), null);
 const idsMatching = (body) =>
   POSES.filter((pose) => judge(pose, body).matched).map(({ id }) => id);
 const allRules = (pose) => [...pose.rules, ...pose.rulesIfSeen];
