@@ -16,6 +16,10 @@ export type Halves = 'named' | 'nearer' | 'either';
 export interface Cue {
   id: string;
   text: string;
+  /** The joint to ring. */
+  joint: KeypointName;
+  /** Said instead when the other limb has the same fault. */
+  both?: Omit<Cue, 'joint'>;
 }
 
 export interface Angle {
@@ -26,6 +30,7 @@ export interface Angle {
 }
 
 export interface AngleRule extends Angle {
+  name: string;
   targetDeg: number;
   toleranceDeg: number;
   cueId: string;

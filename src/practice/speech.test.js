@@ -20,7 +20,8 @@ const bad = withFault(POSE);
 const otherBad = pose.rules
   .map((rule) => frameOf((size) => bendRule(pose, rule, -rule.toleranceDeg - 10, size)))
   .find(
-    (frame) => !judgePose(pose, measureBody(frame), null).matched && cueFor(frame) !== cueFor(bad),
+    (frame) =>
+      !judgePose(pose, measureBody(frame), null).matched && cueFor(frame) !== cueFor(bad),
   );
 
 const timesOf = (run, text) =>

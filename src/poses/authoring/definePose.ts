@@ -1,10 +1,16 @@
 import { KEYPOINT_NAMES } from '../../vision/poseFrame';
 import { buildOutline } from '../drawing/buildOutline';
-import type { Angle, AngleRule, LibraryEntry, PoseDefinition, Side } from '../definition';
-import { mirrorWords, TWIN } from '../body/mirror';
+import type {
+  Angle,
+  AngleRule,
+  Cue,
+  LibraryEntry,
+  PoseDefinition,
+  Side,
+} from '../definition';
 
 /** What to say when the angle is under the target, or over it. */
-type Advice = { under: string; over?: string } | { under?: undefined; over: string };
+type Advice = { under: Cue; over?: Cue } | { under?: undefined; over: Cue };
 
 interface WrittenRule {
   angle: Angle;
@@ -24,8 +30,8 @@ type Derived =
 
 interface WrittenPose extends Omit<PoseDefinition, Derived> {
   spokenName?: string;
-  rules: WrittenRule[];
-  rulesIfSeen?: WrittenRule[];
+  rules: Record<string, WrittenRule>;
+  rulesIfSeen?: Record<string, WrittenRule>;
 }
 
 export const rule = (
@@ -40,50 +46,48 @@ export const definePose = (pose: WrittenPose): LibraryEntry => ({
   sides: [defineSide(pose, null)],
 });
 
-/** Takes the pose as done on the left side, and mirrors it for the right. */
-export const defineOneSidedPose = (pose: WrittenPose): LibraryEntry => ({
-  id: pose.id,
-  sides: [defineSide(pose, 'left'), defineSide(pose, 'right')],
+/** `lead` is the side whose leg is in front or standing. */
+export const defineOneSidedPose = (
+  write: (lead: Side, other: Side) => WrittenPose,
+): LibraryEntry => ({
+  id: write('left', 'right').id,
+  sides: [
+    defineSide(write('left', 'right'), 'left'),
+    defineSide(write('right', 'left'), 'right'),
+  ],
 });
 
 function defineSide(pose: WrittenPose, side: Side | null): PoseDefinition {
-  const mirrored = side === 'right';
-  const worded = (text: string) => (mirrored ? mirrorWords(text) : text);
-  const cues = new Map<string, string>();
-  const addCue = (written: string) => {
-    const text = worded(written);
-    const id = text.toLowerCase().replace(/\W+/g, '-');
-    cues.set(id, text);
-    return id;
+  const cues = new Map<string, Cue>();
+  const addCue = (cue: Cue) => {
+    cues.set(cue.id, cue);
+    return cue.id;
   };
 
-  const toRule = ({ angle, advice, ...range }: WrittenRule): AngleRule => ({
-    ...(mirrored ? mirrorAngle(angle) : angle),
+  const toRule = ([name, { angle, advice, ...range }]: [
+    string,
+    WrittenRule,
+  ]): AngleRule => ({
+    name,
+    ...angle,
     ...range,
     cueId: addCue(advice.under ?? advice.over),
     ...(advice.under && advice.over && { overCueId: addCue(advice.over) }),
   });
-  const rules = pose.rules.map(toRule);
-  const rulesIfSeen = pose.rulesIfSeen?.map(toRule) ?? [];
+  const rules = Object.entries(pose.rules).map(toRule);
+  const rulesIfSeen = Object.entries(pose.rulesIfSeen ?? {}).map(toRule);
 
   return {
     ...pose,
     id: side ? `${pose.id}-${side}` : pose.id,
     spokenName: pose.spokenName ?? pose.name,
     side,
-    wayIn: worded(pose.wayIn),
     requiredKeypoints: KEYPOINT_NAMES.filter((name) =>
       rules.some(({ from, joint, to }) => [from, joint, to].includes(name)),
     ),
     rules,
     rulesIfSeen,
-    cues: Array.from(cues, ([id, text]) => ({ id, text })),
+    cues: [...cues.values()],
     outline: buildOutline({ ...pose, side }),
   };
 }
-
-const mirrorAngle = ({ from, joint, to }: Angle): Angle => ({
-  from: from === 'plumb' ? from : TWIN[from],
-  joint: TWIN[joint],
-  to: TWIN[to],
-});

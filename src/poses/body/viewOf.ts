@@ -14,16 +14,17 @@ export function viewOf(points: BodyPoint[]): PoseView | null {
   const right = pointOf(points, 'right_shoulder');
   const leftHip = pointOf(points, 'left_hip');
   const rightHip = pointOf(points, 'right_hip');
-  if (
-    [left, right, leftHip, rightHip].some(({ sight }) => sight !== 'seen')
-  ) {
+  if ([left, right, leftHip, rightHip].some(({ sight }) => sight !== 'seen')) {
     return null;
   }
   const trunkLength = (distance(left, leftHip) + distance(right, rightHip)) / 2;
   const breadth = (distance(left, right) + distance(leftHip, rightHip)) / trunkLength;
   if (breadth < SIDE_ON_BELOW) {
     // Feet wide across the picture are already placed right for a pose that faces it.
-    const stride = distance(pointOf(points, 'left_ankle'), pointOf(points, 'right_ankle'));
+    const stride = distance(
+      pointOf(points, 'left_ankle'),
+      pointOf(points, 'right_ankle'),
+    );
     return stride < trunkLength ? 'side' : null;
   }
   const lean = Math.abs(left.x + right.x - leftHip.x - rightHip.x) / 2 / trunkLength;

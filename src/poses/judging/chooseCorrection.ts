@@ -1,17 +1,17 @@
 import type { Body } from '../body/body';
 import type { PoseDefinition, PoseView } from '../definition';
 import { fitRules, type RuleCheck } from './fitRules';
-import { jointNamedIn } from './jointNamedIn';
-import type { Correction } from './judgement';
-import { mirrorWords } from '../body/mirror';
+import { castPoints } from './casting';
+import type { Casting, Correction } from './judgement';
+import { pointOf } from '../body/geometry';
 
 const TURN: Record<PoseView, string> = { front: 'Face the phone', side: 'Turn side-on' };
-const ONE_LIMB = /your (?:left|right) (arm|leg)/;
 
 /** The one thing to say about a frame that doesn't match. `failing` comes worst first. */
 export function chooseCorrection(
   pose: PoseDefinition,
   body: Body,
+  casting: Casting,
   failing: RuleCheck[],
 ): Correction | null {
   if (pose.side && pose.halves === 'named' && fitRules(pose, body, 'mirrored').matched) {
@@ -22,16 +22,14 @@ export function chooseCorrection(
     return { text: TURN[pose.view], joint: null };
   }
 
-  const [worst] = failing;
-  const [text, ...otherTexts] = failing.map(
-    ({ cueId }) => pose.cues.find(({ id }) => id === cueId)?.text,
+  const [cue, ...others] = failing.map(({ cueId }) =>
+    pose.cues.find(({ id }) => id === cueId),
   );
-  if (!worst || !text) {
+  if (!cue) {
     return null;
   }
-  const onBothSides = otherTexts.includes(mirrorWords(text));
-  return {
-    text: onBothSides ? text.replace(ONE_LIMB, 'both $1s') : text,
-    joint: jointNamedIn(text, worst.joint, body),
-  };
+  const { both } = cue;
+  const { text } =
+    both && others.some((other) => other?.both?.id === both.id) ? both : cue;
+  return { text, joint: pointOf(castPoints(body, casting), cue.joint).name };
 }

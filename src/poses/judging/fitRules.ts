@@ -45,9 +45,7 @@ export function fitRules(pose: PoseDefinition, body: Body, casting: Casting): Fi
       };
     });
   const required = pose.requiredKeypoints.map((name) => pointOf(points, name));
-  const unseen = required
-    .filter(({ sight }) => sight !== 'seen')
-    .map(({ name }) => name);
+  const unseen = required.filter(({ sight }) => sight !== 'seen').map(({ name }) => name);
 
   return {
     casting,

@@ -53,7 +53,11 @@ describe('matching', () => {
 
   test('a keypoint counts from a confidence of 0.5', () => {
     const at = (confidence) =>
-      judgePose(warrior, measureBody(withConfidence(doing(warrior), /left_wrist/, confidence)), null);
+      judgePose(
+        warrior,
+        measureBody(withConfidence(doing(warrior), /left_wrist/, confidence)),
+        null,
+      );
     expect(at(0.5)).toMatchObject({ matched: true, unseen: [] });
     expect(at(0.49)).toMatchObject({ matched: false, unseen: ['left_wrist'] });
   });
@@ -70,7 +74,10 @@ describe('matching', () => {
   test('Tree counts with the lifted foot hidden', () => {
     const tree = findPose('tree-left');
     const frame = withConfidence(doing(tree), /right_ankle/, 0.2);
-    expect(judgePose(tree, measureBody(frame), null)).toMatchObject({ matched: true, unseen: [] });
+    expect(judgePose(tree, measureBody(frame), null)).toMatchObject({
+      matched: true,
+      unseen: [],
+    });
   });
 });
 
@@ -103,13 +110,15 @@ describe('corrections', () => {
     expect(judgePose(warrior, measureBody(standingSideOn), null).correction.text).toBe(
       'Face the phone',
     );
-    expect(judgePose(plank, measureBody(frameOf(standingBody(SIZE))), null).correction.text).toBe(
-      'Turn side-on',
-    );
+    expect(
+      judgePose(plank, measureBody(frameOf(standingBody(SIZE))), null).correction.text,
+    ).toBe('Turn side-on');
   });
 
   test('the rules alone decide a match, so Mountain counts side-on', () => {
-    expect(judgePose(findPose('mountain'), measureBody(standingSideOn), null)).toMatchObject({
+    expect(
+      judgePose(findPose('mountain'), measureBody(standingSideOn), null),
+    ).toMatchObject({
       matched: true,
       correction: null,
     });
@@ -155,9 +164,9 @@ describe('side-on', () => {
     'Warrior I counts with %s hidden',
     (arm) => {
       const pose = findPose('warrior-1-left');
-      expect(judgePose(pose, measureBody(withConfidence(doing(pose), arm, 0.1)), null).matched).toBe(
-        true,
-      );
+      expect(
+        judgePose(pose, measureBody(withConfidence(doing(pose), arm, 0.1)), null).matched,
+      ).toBe(true);
     },
   );
 });
@@ -166,16 +175,18 @@ describe('framing', () => {
   test.each(POSES)(
     'someone just standing, either way round, is in view for $id',
     (pose) => {
-      expect(judgePose(pose, measureBody(frameOf(standingBody(SIZE))), null).unseen).toEqual([]);
+      expect(
+        judgePose(pose, measureBody(frameOf(standingBody(SIZE))), null).unseen,
+      ).toEqual([]);
       expect(judgePose(pose, measureBody(standingSideOn), null).unseen).toEqual([]);
     },
   );
 
   test('a foot beyond the picture is missed, though the other one is seen', () => {
     const frame = edit(standingSideOn, /right_ankle/, () => ({ x: 1.1, confidence: 0 }));
-    expect(judgePose(findPose('warrior-1-left'), measureBody(frame), null).unseen).toEqual([
-      'right_ankle',
-    ]);
+    expect(
+      judgePose(findPose('warrior-1-left'), measureBody(frame), null).unseen,
+    ).toEqual(['right_ankle']);
   });
 });
 
@@ -191,7 +202,11 @@ test('any frame is either a match, or has something to say about why not', () =>
         const { dx, confidence } = changes[KEYPOINT_NAMES.indexOf(name)];
         return { x: x + dx, confidence };
       });
-      const { matched, unseen, correction, precision } = judgePose(pose, measureBody(frame), null);
+      const { matched, unseen, correction, precision } = judgePose(
+        pose,
+        measureBody(frame),
+        null,
+      );
       expect(matched).toBe(unseen.length === 0 && correction === null);
       expect(precision >= 0 && precision <= 1).toBe(true);
     }),

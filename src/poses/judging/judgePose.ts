@@ -27,7 +27,7 @@ export function judgePose(
   const failing = failures(fit);
   const outOfView = unseen.filter((name) => !isBehindTwin(body, name));
   const correctable = failing.length > 0 || (!matched && outOfView.length === 0);
-  const correction = correctable ? chooseCorrection(pose, body, failing) : null;
+  const correction = correctable ? chooseCorrection(pose, body, casting, failing) : null;
   const precise = checks.filter(({ strain }) => strain <= 0.5);
 
   const joints: Judgement['joints'] = {};

@@ -1,5 +1,6 @@
 import { ankleToHip, kneeToHip, trunk } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const boat = definePose({
   id: 'boat',
@@ -11,17 +12,20 @@ export const boat = definePose({
   difficulty: 2,
   idealDurationSec: 20,
   wayIn: 'Sit, lean back and lift your feet. Bent knees are fine.',
-  rules: [
-    rule(trunk('left'), 39, 26, { under: 'Lean back a little', over: 'Lift your chest' }),
-    rule(kneeToHip('left'), 140, 30, {
-      under: 'Lift your knees higher',
-      over: 'Ease your knees away',
+  rules: {
+    trunk: rule(trunk('left'), 39, 26, {
+      under: cues.leanBackLittle('left'),
+      over: cues.liftChest('left'),
     }),
-    rule(ankleToHip('left'), 126, 28, {
-      under: 'Lift your feet higher',
-      over: 'Lower your feet a little',
+    kneeToHip: rule(kneeToHip('left'), 140, 30, {
+      under: cues.liftKneesHigher('left'),
+      over: cues.easeKneesAway('left'),
     }),
-  ],
+    ankleToHip: rule(ankleToHip('left'), 126, 28, {
+      under: cues.liftFeetHigher('left'),
+      over: cues.lowerFeetLittle('left'),
+    }),
+  },
   figure: {
     trunk: -38,
     bend: -10,

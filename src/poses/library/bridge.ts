@@ -1,5 +1,6 @@
 import { knee, kneeToAnkle, trunk } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const bridge = definePose({
   id: 'bridge',
@@ -11,18 +12,20 @@ export const bridge = definePose({
   difficulty: 1,
   idealDurationSec: 30,
   wayIn: 'Lie on your back, knees bent, feet flat. Press down and lift your hips.',
-  rules: [
+  rules: {
     // A low bridge counts, so only someone lying flat is asked to lift.
-    rule(trunk('left'), 124, 23, {
-      under: 'Ease your hips off the mat',
-      over: 'Lower your hips a little',
+    trunk: rule(trunk('left'), 124, 23, {
+      under: cues.easeHipsOffMat('left'),
+      over: cues.lowerHipsLittle('left'),
     }),
-    rule(knee('left'), 78, 30, {
-      under: 'Walk your feet out a little',
-      over: 'Walk your feet closer in',
+    knee: rule(knee('left'), 78, 30, {
+      under: cues.walkFeetOutLittle('left'),
+      over: cues.walkFeetCloserIn('left'),
     }),
-    rule(kneeToAnkle('left'), 174, 26, { under: 'Bring your heels under your knees' }),
-  ],
+    kneeToAnkle: rule(kneeToAnkle('left'), 174, 26, {
+      under: cues.bringHeelsUnderKnees('left'),
+    }),
+  },
   figure: {
     trunk: -126,
     bend: -30,

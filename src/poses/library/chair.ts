@@ -1,5 +1,6 @@
 import { handOffTrunk, kneeToAnkle, kneeToHip, stance, trunk } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const chair = definePose({
   id: 'chair',
@@ -11,17 +12,23 @@ export const chair = definePose({
   difficulty: 1,
   idealDurationSec: 30,
   wayIn: 'Bend your knees and sit your hips back. Reach your arms up.',
-  rules: [
-    rule(kneeToHip('left'), 57, 30, {
-      under: 'Bend your knees and sit back',
-      over: 'Lift your hips a little',
+  rules: {
+    kneeToHip: rule(kneeToHip('left'), 57, 30, {
+      under: cues.bendKneesAndSitBack('left'),
+      over: cues.liftHipsLittle('left'),
     }),
-    rule(kneeToAnkle('left'), 158, 26, { under: 'Shift your weight into your heels' }),
-    rule(trunk('left'), 28, 28, { over: 'Lift your chest' }),
+    kneeToAnkle: rule(kneeToAnkle('left'), 158, 26, {
+      under: cues.shiftWeightIntoHeels('left'),
+    }),
+    trunk: rule(trunk('left'), 28, 28, { over: cues.liftChest('left') }),
     // Hands straight ahead or at the heart count too.
-    rule(handOffTrunk('left'), 15, 30, { over: 'Reach your arms higher' }),
-  ],
-  rulesIfSeen: [rule(stance('left'), 5, 30, { over: 'Bring your feet side by side' })],
+    handOffTrunk: rule(handOffTrunk('left'), 15, 30, {
+      over: cues.reachArmsHigher('left'),
+    }),
+  },
+  rulesIfSeen: {
+    stance: rule(stance('left'), 5, 30, { over: cues.bringFeetSideBySide('left') }),
+  },
   figure: {
     trunk: 30,
     bend: -16,

@@ -1,5 +1,6 @@
 import { hip, kneeToHip, trunk } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const child = definePose({
   id: 'child',
@@ -11,17 +12,17 @@ export const child = definePose({
   difficulty: 1,
   idealDurationSec: 45,
   wayIn: 'Kneel and sit back on your heels. Fold forward and rest your forehead down.',
-  rules: [
-    rule(kneeToHip('left'), 59, 30, {
-      under: 'Sink your hips towards your heels',
-      over: 'Kneel and sit on your heels',
+  rules: {
+    kneeToHip: rule(kneeToHip('left'), 59, 30, {
+      under: cues.sinkHipsTowardsHeels('left'),
+      over: cues.kneelAndSitOnHeels('left'),
     }),
-    rule(trunk('left'), 101, 25, {
-      under: 'Fold down over your knees',
-      over: 'Sink your hips towards your heels',
+    trunk: rule(trunk('left'), 101, 25, {
+      under: cues.foldDownOverKnees('left'),
+      over: cues.sinkHipsTowardsHeels('left'),
     }),
-    rule(hip('left'), 24, 27, { over: 'Fold down over your knees' }),
-  ],
+    hip: rule(hip('left'), 24, 27, { over: cues.foldDownOverKnees('left') }),
+  },
   figure: {
     trunk: 106,
     bend: 76,

@@ -1,5 +1,6 @@
 import { ankleToHip, arm, elbowsAhead, knee, kneeToShoulder } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const cobra = definePose({
   id: 'cobra',
@@ -11,20 +12,22 @@ export const cobra = definePose({
   difficulty: 1,
   idealDurationSec: 20,
   wayIn: 'Lie on your front, hands under your shoulders. Gently lift your chest.',
-  rules: [
+  rules: {
     // A low cobra counts, so only someone lying flat is asked to lift.
-    rule(kneeToShoulder('left'), 53, 26, {
-      under: 'Walk your hands forward a little',
-      over: 'Ease your chest off the mat',
+    kneeToShoulder: rule(kneeToShoulder('left'), 53, 26, {
+      under: cues.walkHandsForwardLittle('left'),
+      over: cues.easeChestOffMat('left'),
     }),
-    rule(ankleToHip('left'), 92, 16, {
-      under: 'Rest your hips on the floor',
-      over: 'Rest your feet on the floor',
+    ankleToHip: rule(ankleToHip('left'), 92, 16, {
+      under: cues.restHipsOnFloor('left'),
+      over: cues.restFeetOnFloor('left'),
     }),
-    rule(knee('left'), 163, 30, { under: 'Stretch your legs out long' }),
-    rule(elbowsAhead('left'), 163, 30, { under: 'Walk your hands forward a little' }),
-    rule(arm('left'), 165, 30, { under: 'Bring your hands under your shoulders' }),
-  ],
+    knee: rule(knee('left'), 163, 30, { under: cues.stretchLegsOutLong('left') }),
+    elbowsAhead: rule(elbowsAhead('left'), 163, 30, {
+      under: cues.walkHandsForwardLittle('left'),
+    }),
+    arm: rule(arm('left'), 165, 30, { under: cues.bringHandsUnderShoulders('left') }),
+  },
   figure: {
     trunk: 42,
     bend: -60,

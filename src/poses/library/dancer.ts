@@ -7,8 +7,9 @@ import {
   trunk,
 } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const dancer = defineOneSidedPose({
+export const dancer = defineOneSidedPose((lead, other) => ({
   id: 'dancer',
   name: 'Dancer',
   sanskritName: 'Natarajasana',
@@ -17,19 +18,19 @@ export const dancer = defineOneSidedPose({
   onFloor: false,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn: 'Stand on your left leg. Hold your right foot behind you and reach forward.',
-  rules: [
-    rule(knee('left'), 173, 25, { under: 'Lengthen your standing leg' }),
-    rule(ankleToHip('left'), 3, 17, { over: 'Bring your hips over your foot' }),
+  wayIn: `Stand on your ${lead} leg. Hold your ${other} foot behind you and reach forward.`,
+  rules: {
+    knee: rule(knee(lead), 173, 25, { under: cues.lengthenStandingLeg(lead) }),
+    ankleToHip: rule(ankleToHip(lead), 3, 17, { over: cues.bringHipsOverFoot(lead) }),
     // How high the leg goes is left free: asking for more would deepen the backbend.
-    rule(kneeToAnkle('right'), 21, 30, { over: 'Bend your back knee' }),
-    rule(handToFoot('right'), 7, 28, { over: 'Hold your back foot' }),
-    rule(trunk('left'), 48, 30, {
-      under: 'Tip your chest forward',
-      over: 'Come up a little',
+    kneeToAnkle: rule(kneeToAnkle(other), 21, 30, { over: cues.bendBackKnee(other) }),
+    handToFoot: rule(handToFoot(other), 7, 28, { over: cues.holdBackFoot(other) }),
+    trunk: rule(trunk(lead), 48, 30, {
+      under: cues.tipChestForward(lead),
+      over: cues.comeUpLittle(lead),
     }),
-    rule(reach('left'), 17, 30, { over: 'Lift your front arm' }),
-  ],
+    reach: rule(reach(lead), 17, 30, { over: cues.liftFrontArm(lead) }),
+  },
   figure: {
     trunk: 46,
     bend: -50,
@@ -39,4 +40,4 @@ export const dancer = defineOneSidedPose({
     leftLeg: [180, 180],
     rightLeg: [-70, 28],
   },
-});
+}));

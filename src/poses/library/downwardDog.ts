@@ -1,5 +1,6 @@
 import { ankleToHip, elbow, knee, shoulder, trunk } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const downwardDog = definePose({
   id: 'downward-dog',
@@ -11,20 +12,20 @@ export const downwardDog = definePose({
   difficulty: 1,
   idealDurationSec: 30,
   wayIn: 'From hands and knees, tuck your toes. Lift your hips up and back.',
-  rules: [
-    rule(trunk('left'), 139, 23, {
-      under: 'Lift your hips up and back',
-      over: 'Walk your hands forward',
+  rules: {
+    trunk: rule(trunk('left'), 139, 23, {
+      under: cues.liftHipsUpAndBack('left'),
+      over: cues.walkHandsForward('left'),
     }),
-    rule(ankleToHip('left'), 33, 22, {
-      under: 'Walk your feet back',
-      over: 'Lift your hips up and back',
+    ankleToHip: rule(ankleToHip('left'), 33, 22, {
+      under: cues.walkFeetBack('left'),
+      over: cues.liftHipsUpAndBack('left'),
     }),
-    rule(shoulder('left'), 169, 30, { under: 'Press your chest back' }),
-    rule(elbow('left'), 170, 28, { under: 'Straighten your arms' }),
+    shoulder: rule(shoulder('left'), 169, 30, { under: cues.pressChestBack('left') }),
+    elbow: rule(elbow('left'), 170, 28, { under: cues.straightenArms('left') }),
     // Soft knees are good form.
-    rule(knee('left'), 167, 30, { under: 'Lift your hips and lengthen your legs' }),
-  ],
+    knee: rule(knee('left'), 167, 30, { under: cues.liftHipsAndLengthenLegs('left') }),
+  },
   figure: {
     trunk: 133,
     bend: -6,

@@ -1,7 +1,8 @@
 import { knee, reach, shinToFloor, trunk } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const extendedSideAngle = defineOneSidedPose({
+export const extendedSideAngle = defineOneSidedPose((lead, other) => ({
   id: 'extended-side-angle',
   name: 'Extended Side Angle',
   sanskritName: 'Utthita Parsvakonasana',
@@ -10,25 +11,24 @@ export const extendedSideAngle = defineOneSidedPose({
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn:
-    'Step wide, left foot out, and bend that knee. Lean over it, right arm overhead.',
-  rules: [
-    rule(knee('left'), 108, 30, {
-      under: 'Ease your left knee back over the ankle',
-      over: 'Bend your left knee more',
+  wayIn: `Step wide, ${lead} foot out, and bend that knee. Lean over it, ${other} arm overhead.`,
+  rules: {
+    knee: rule(knee(lead), 108, 30, {
+      under: cues.easeKneeBackOverAnkle(lead),
+      over: cues.bendKneeMore(lead),
     }),
-    rule(shinToFloor('left'), 84, 23, {
-      under: 'Bend your left knee more',
-      over: 'Ease your left knee back over the ankle',
+    shinToFloor: rule(shinToFloor(lead), 84, 23, {
+      under: cues.bendKneeMore(lead),
+      over: cues.easeKneeBackOverAnkle(lead),
     }),
-    rule(knee('right'), 176, 20, { under: 'Straighten your right leg' }),
-    rule(trunk('left'), 63, 30, {
-      under: 'Lean out over your left leg',
-      over: 'Lift your chest a little',
+    kneeRight: rule(knee(other), 176, 20, { under: cues.straightenLeg(other) }),
+    trunk: rule(trunk(lead), 63, 30, {
+      under: cues.leanOutOverLeg(lead),
+      over: cues.liftChestLittle(lead),
     }),
     // An arm straight up counts too.
-    rule(reach('right'), 14, 30, { over: 'Reach your right arm overhead' }),
-  ],
+    reach: rule(reach(other), 14, 30, { over: cues.reachArmOverhead(other) }),
+  },
   figure: {
     trunk: -62,
     bend: -20,
@@ -38,4 +38,4 @@ export const extendedSideAngle = defineOneSidedPose({
     leftLeg: [-98, 180],
     rightLeg: [135, 135],
   },
-});
+}));

@@ -1,5 +1,6 @@
 import { elbow, hipHeight, knee, trunk, upperArm } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const forearmPlank = definePose({
   id: 'forearm-plank',
@@ -11,23 +12,25 @@ export const forearmPlank = definePose({
   difficulty: 2,
   idealDurationSec: 30,
   wayIn: 'Come down onto your forearms. Walk your feet back into one long line.',
-  rules: [
+  rules: {
     // Sagging and piking close the hip alike, but tip the trunk opposite ways.
-    rule(trunk('left'), 89, 13, {
-      under: 'Lift your hips into line',
-      over: 'Lower your hips into line',
+    trunk: rule(trunk('left'), 89, 13, {
+      under: cues.liftHipsIntoLine('left'),
+      over: cues.lowerHipsIntoLine('left'),
     }),
-    rule(hipHeight('left'), 15, 9, {
-      under: 'Lift your hips into line',
-      over: 'Lower your hips into line',
+    hipHeight: rule(hipHeight('left'), 15, 9, {
+      under: cues.liftHipsIntoLine('left'),
+      over: cues.lowerHipsIntoLine('left'),
     }),
-    rule(knee('left'), 174, 22, { under: 'Straighten your legs' }),
-    rule(upperArm('left'), 171, 30, { under: 'Bring your elbows under your shoulders' }),
-    rule(elbow('left'), 91, 30, {
-      under: 'Bring your elbows under your shoulders',
-      over: 'Rest on your forearms',
+    knee: rule(knee('left'), 174, 22, { under: cues.straightenLegs('left') }),
+    upperArm: rule(upperArm('left'), 171, 30, {
+      under: cues.bringElbowsUnderShoulders('left'),
     }),
-  ],
+    elbow: rule(elbow('left'), 91, 30, {
+      under: cues.bringElbowsUnderShoulders('left'),
+      over: cues.restOnForearms('left'),
+    }),
+  },
   figure: {
     trunk: 84,
     head: 72,

@@ -1,5 +1,6 @@
 import { kneeToHip, shinToFloor, trunk } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const goddess = definePose({
   id: 'goddess',
@@ -11,26 +12,26 @@ export const goddess = definePose({
   difficulty: 1,
   idealDurationSec: 30,
   wayIn: 'Step wide and turn your toes out. Bend your knees over your ankles.',
-  rules: [
-    rule(kneeToHip('left'), 71, 29, {
-      under: 'Bend both knees more',
-      over: 'Lift your hips a little',
+  rules: {
+    kneeToHip: rule(kneeToHip('left'), 71, 29, {
+      under: cues.bendBothKneesMore('left'),
+      over: cues.liftHipsLittle('left'),
     }),
-    rule(kneeToHip('right'), 71, 29, {
-      under: 'Bend both knees more',
-      over: 'Lift your hips a little',
+    kneeToHipRight: rule(kneeToHip('right'), 71, 29, {
+      under: cues.bendBothKneesMore('right'),
+      over: cues.liftHipsLittle('right'),
     }),
-    rule(shinToFloor('left'), 92, 25, {
-      under: 'Press your left knee out',
-      over: 'Step your feet wider',
+    shinToFloor: rule(shinToFloor('left'), 92, 25, {
+      under: cues.pressKneeOut('left'),
+      over: cues.stepFeetWider('left'),
     }),
-    rule(shinToFloor('right'), 92, 25, {
-      under: 'Press your right knee out',
-      over: 'Step your feet wider',
+    shinToFloorRight: rule(shinToFloor('right'), 92, 25, {
+      under: cues.pressKneeOut('right'),
+      over: cues.stepFeetWider('right'),
     }),
-    rule(trunk('left'), 7, 15, { over: 'Bring your chest upright' }),
-    rule(trunk('right'), 7, 15, { over: 'Bring your chest upright' }),
-  ],
+    trunk: rule(trunk('left'), 7, 15, { over: cues.bringChestUpright('left') }),
+    trunkRight: rule(trunk('right'), 7, 15, { over: cues.bringChestUpright('right') }),
+  },
   figure: {
     trunk: 0,
     head: 0,

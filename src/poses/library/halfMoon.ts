@@ -1,7 +1,8 @@
 import { ankleToHip, arm, knee, trunk } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const halfMoon = defineOneSidedPose({
+export const halfMoon = defineOneSidedPose((lead, other) => ({
   id: 'half-moon',
   name: 'Half Moon',
   sanskritName: 'Ardha Chandrasana',
@@ -10,21 +11,21 @@ export const halfMoon = defineOneSidedPose({
   onFloor: false,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn: 'Stand on your left leg, left hand down. Lift your right leg and right arm.',
-  rules: [
-    rule(knee('left'), 174, 27, { under: 'Lengthen your standing leg' }),
-    rule(ankleToHip('left'), 3, 17, { over: 'Bring your hips over your foot' }),
-    rule(ankleToHip('right'), 104, 30, {
-      under: 'Lift your back leg higher',
-      over: 'Lower your back leg a little',
+  wayIn: `Stand on your ${lead} leg, ${lead} hand down. Lift your ${other} leg and ${other} arm.`,
+  rules: {
+    knee: rule(knee(lead), 174, 27, { under: cues.lengthenStandingLeg(lead) }),
+    ankleToHip: rule(ankleToHip(lead), 3, 17, { over: cues.bringHipsOverFoot(lead) }),
+    ankleToHipRight: rule(ankleToHip(other), 104, 30, {
+      under: cues.liftBackLegHigher(other),
+      over: cues.lowerBackLegLittle(other),
     }),
-    rule(knee('right'), 176, 24, { under: 'Straighten your back leg' }),
-    rule(trunk('left'), 109, 30, {
-      under: 'Reach your bottom hand to the floor',
-      over: 'Lift your chest a little',
+    kneeRight: rule(knee(other), 176, 24, { under: cues.straightenBackLeg(other) }),
+    trunk: rule(trunk(lead), 109, 30, {
+      under: cues.reachBottomHandToFloor(lead),
+      over: cues.liftChestLittle(lead),
     }),
-    rule(arm('right'), 5, 25, { over: 'Reach your top arm up' }),
-  ],
+    arm: rule(arm(other), 5, 25, { over: cues.reachTopArmUp(other) }),
+  },
   figure: {
     trunk: -116,
     bend: -24,
@@ -34,4 +35,4 @@ export const halfMoon = defineOneSidedPose({
     leftLeg: [180, 180],
     rightLeg: [82, 82],
   },
-});
+}));

@@ -13,7 +13,8 @@ import { findPose, LIBRARY, POSES } from '.';
 const SIZE = { width: 640, height: 480 };
 const PAST_TOLERANCE_DEG = 5;
 
-const judge = (pose, body) => judgePose(pose, measureBody(bodyFrame(body, SIZE, 0)), null);
+const judge = (pose, body) =>
+  judgePose(pose, measureBody(bodyFrame(body, SIZE, 0)), null);
 const idsMatching = (body) =>
   POSES.filter((pose) => judge(pose, body).matched).map(({ id }) => id);
 const allRules = (pose) => [...pose.rules, ...pose.rulesIfSeen];
@@ -109,7 +110,9 @@ describe.each(POSES)('$id', (pose) => {
       const { matched, correction } = judge(pose, bendRule(pose, rule, deltaDeg, SIZE));
 
       expect(matched).toBe(false);
-      expect(pose.cues).toContainEqual({ id: cueId, text: correction.text });
+      expect(pose.cues).toContainEqual(
+        expect.objectContaining({ id: cueId, text: correction.text }),
+      );
     },
   );
 });

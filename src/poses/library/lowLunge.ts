@@ -1,7 +1,8 @@
 import { kneeToAnkle, kneeToHip, trunk } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const lowLunge = defineOneSidedPose({
+export const lowLunge = defineOneSidedPose((lead, other) => ({
   id: 'low-lunge',
   name: 'Low Lunge',
   sanskritName: 'Anjaneyasana',
@@ -10,19 +11,21 @@ export const lowLunge = defineOneSidedPose({
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Step your left foot forward. Lower your back knee and lift your arms.',
-  rules: [
-    rule(kneeToHip('left'), 102, 30, {
-      under: 'Bend your front knee more',
-      over: 'Lift your hips a little',
+  wayIn: `Step your ${lead} foot forward. Lower your back knee and lift your arms.`,
+  rules: {
+    kneeToHip: rule(kneeToHip(lead), 102, 30, {
+      under: cues.bendFrontKneeMore(lead),
+      over: cues.liftHipsLittle(lead),
     }),
-    rule(kneeToAnkle('left'), 171, 30, { under: 'Bring your front knee over the ankle' }),
-    rule(kneeToAnkle('right'), 89, 14, {
-      under: 'Rest your back foot down',
-      over: 'Lower your back knee',
+    kneeToAnkle: rule(kneeToAnkle(lead), 171, 30, {
+      under: cues.bringFrontKneeOverAnkle(lead),
     }),
-    rule(trunk('left'), 12, 25, { over: 'Bring your chest upright' }),
-  ],
+    kneeToAnkleRight: rule(kneeToAnkle(other), 89, 14, {
+      under: cues.restBackFootDown(other),
+      over: cues.lowerBackKnee(other),
+    }),
+    trunk: rule(trunk(lead), 12, 25, { over: cues.bringChestUpright(lead) }),
+  },
   figure: {
     trunk: -4,
     bend: -36,
@@ -32,4 +35,4 @@ export const lowLunge = defineOneSidedPose({
     leftLeg: [80, 180],
     rightLeg: [-146, -90],
   },
-});
+}));

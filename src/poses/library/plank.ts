@@ -1,5 +1,6 @@
 import { arm, elbow, hipHeight, knee, trunk, upperArm } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const plank = definePose({
   id: 'plank',
@@ -11,23 +12,25 @@ export const plank = definePose({
   difficulty: 2,
   idealDurationSec: 30,
   wayIn: 'Place your hands under your shoulders. Walk your feet back into one long line.',
-  rules: [
+  rules: {
     // Sagging and piking close the hip alike, but tip the trunk opposite ways.
-    rule(trunk('left'), 79, 16, {
-      under: 'Lift your hips into line',
-      over: 'Lower your hips into line',
+    trunk: rule(trunk('left'), 79, 16, {
+      under: cues.liftHipsIntoLine('left'),
+      over: cues.lowerHipsIntoLine('left'),
     }),
-    rule(hipHeight('left'), 32, 15, {
-      under: 'Lift your hips into line',
-      over: 'Lower your hips into line',
+    hipHeight: rule(hipHeight('left'), 32, 15, {
+      under: cues.liftHipsIntoLine('left'),
+      over: cues.lowerHipsIntoLine('left'),
     }),
-    rule(knee('left'), 175, 20, { under: 'Straighten your legs' }),
-    rule(arm('left'), 176, 20, { under: 'Bring your hands under your shoulders' }),
-    rule(elbow('left'), 172, 26, { under: 'Straighten your arms' }),
-  ],
-  rulesIfSeen: [
-    rule(upperArm('right'), 172, 30, { under: 'Bring your hands under your shoulders' }),
-  ],
+    knee: rule(knee('left'), 175, 20, { under: cues.straightenLegs('left') }),
+    arm: rule(arm('left'), 176, 20, { under: cues.bringHandsUnderShoulders('left') }),
+    elbow: rule(elbow('left'), 172, 26, { under: cues.straightenArms('left') }),
+  },
+  rulesIfSeen: {
+    upperArm: rule(upperArm('right'), 172, 30, {
+      under: cues.bringHandsUnderShoulders('right'),
+    }),
+  },
   figure: {
     trunk: 72,
     head: 70,

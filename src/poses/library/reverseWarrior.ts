@@ -1,7 +1,8 @@
 import { hip, knee, shoulder, shoulderToShoulder, upperArm } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const reverseWarrior = defineOneSidedPose({
+export const reverseWarrior = defineOneSidedPose((lead, other) => ({
   id: 'reverse-warrior',
   name: 'Reverse Warrior',
   sanskritName: 'Viparita Virabhadrasana',
@@ -10,22 +11,24 @@ export const reverseWarrior = defineOneSidedPose({
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 20,
-  wayIn: 'Step wide, left foot out, and bend that knee. Sweep your left arm up and over.',
-  rules: [
-    rule(knee('left'), 116, 30, {
-      under: 'Bring your front knee over the ankle',
-      over: 'Bend your front knee more',
+  wayIn: `Step wide, ${lead} foot out, and bend that knee. Sweep your ${lead} arm up and over.`,
+  rules: {
+    knee: rule(knee(lead), 116, 30, {
+      under: cues.bringFrontKneeOverAnkle(lead),
+      over: cues.bendFrontKneeMore(lead),
     }),
-    rule(knee('right'), 173, 28, { under: 'Straighten your back leg' }),
+    kneeRight: rule(knee(other), 173, 28, { under: cues.straightenBackLeg(other) }),
     // The side bend lifts the front shoulder, and closes the back hip.
-    rule(shoulderToShoulder('left'), 150, 30, { under: 'Lean towards your back leg' }),
-    rule(hip('right'), 102, 30, {
-      under: 'Ease your chest up a little',
-      over: 'Lean towards your back leg',
+    shoulderToShoulder: rule(shoulderToShoulder(lead), 150, 30, {
+      under: cues.leanTowardsBackLeg(lead),
     }),
-    rule(shoulder('left'), 170, 30, { under: 'Reach your front arm overhead' }),
-    rule(upperArm('right'), 163, 30, { under: 'Rest your back hand on your leg' }),
-  ],
+    hip: rule(hip(other), 102, 30, {
+      under: cues.easeChestUpLittle(other),
+      over: cues.leanTowardsBackLeg(other),
+    }),
+    shoulder: rule(shoulder(lead), 170, 30, { under: cues.reachFrontArmOverhead(lead) }),
+    upperArm: rule(upperArm(other), 163, 30, { under: cues.restBackHandOnLeg(other) }),
+  },
   figure: {
     trunk: 24,
     bend: 48,
@@ -35,4 +38,4 @@ export const reverseWarrior = defineOneSidedPose({
     leftLeg: [-108, 180],
     rightLeg: [131, 131],
   },
-});
+}));

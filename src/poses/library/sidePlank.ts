@@ -1,7 +1,8 @@
 import { ankleToHip, arm, knee, stance, trunk, upperArm } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const sidePlank = defineOneSidedPose({
+export const sidePlank = defineOneSidedPose((lead, other) => ({
   id: 'side-plank',
   name: 'Side Plank',
   sanskritName: 'Vasisthasana',
@@ -10,21 +11,21 @@ export const sidePlank = defineOneSidedPose({
   onFloor: true,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn: 'From plank, roll onto your left hand. Reach your right arm up.',
-  rules: [
-    rule(trunk('left'), 76, 17, {
-      under: 'Lift your hips into line',
-      over: 'Lower your hips into line',
+  wayIn: `From plank, roll onto your ${lead} hand. Reach your ${other} arm up.`,
+  rules: {
+    trunk: rule(trunk(lead), 76, 17, {
+      under: cues.liftHipsIntoLine(lead),
+      over: cues.lowerHipsIntoLine(lead),
     }),
-    rule(ankleToHip('right'), 54, 16, {
-      under: 'Lower your hips into line',
-      over: 'Lift your hips into line',
+    ankleToHip: rule(ankleToHip(other), 54, 16, {
+      under: cues.lowerHipsIntoLine(other),
+      over: cues.liftHipsIntoLine(other),
     }),
-    rule(knee('right'), 176, 22, { under: 'Straighten your legs' }),
-    rule(stance('left'), 6, 26, { over: 'Bring your feet together' }),
-    rule(upperArm('left'), 174, 22, { under: 'Bring your left hand under the shoulder' }),
-    rule(arm('right'), 5, 25, { over: 'Reach your right arm up' }),
-  ],
+    knee: rule(knee(other), 176, 22, { under: cues.straightenLegs(other) }),
+    stance: rule(stance(lead), 6, 26, { over: cues.bringFeetTogether(lead) }),
+    upperArm: rule(upperArm(lead), 174, 22, { under: cues.bringHandUnderShoulder(lead) }),
+    arm: rule(arm(other), 5, 25, { over: cues.reachArmUp(other) }),
+  },
   figure: {
     trunk: -66,
     head: -66,
@@ -33,4 +34,4 @@ export const sidePlank = defineOneSidedPose({
     leftLeg: [118, 118],
     rightLeg: [125, 125],
   },
-});
+}));

@@ -1,5 +1,6 @@
 import { ankleToHip, elbowsAhead, knee, trunk, upperArm } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const staff = definePose({
   id: 'staff',
@@ -11,19 +12,21 @@ export const staff = definePose({
   difficulty: 1,
   idealDurationSec: 30,
   wayIn: 'Sit tall with your legs straight out. Rest your hands beside your hips.',
-  rules: [
-    rule(trunk('left'), 6, 16, { over: 'Sit up tall' }),
-    rule(ankleToHip('left'), 86, 18, {
-      under: 'Sit with your legs out long',
-      over: 'Rest your legs on the floor',
+  rules: {
+    trunk: rule(trunk('left'), 6, 16, { over: cues.sitUpTall('left') }),
+    ankleToHip: rule(ankleToHip('left'), 86, 18, {
+      under: cues.sitWithLegsOutLong('left'),
+      over: cues.restLegsOnFloor('left'),
     }),
-    rule(knee('left'), 175, 22, { under: 'Straighten your legs' }),
-    rule(upperArm('left'), 170, 28, { under: 'Rest your hands beside your hips' }),
-    rule(elbowsAhead('left'), 114, 30, {
-      under: 'Rest your hands beside your hips',
-      over: 'Rest your hands beside your hips',
+    knee: rule(knee('left'), 175, 22, { under: cues.straightenLegs('left') }),
+    upperArm: rule(upperArm('left'), 170, 28, {
+      under: cues.restHandsBesideHips('left'),
     }),
-  ],
+    elbowsAhead: rule(elbowsAhead('left'), 114, 30, {
+      under: cues.restHandsBesideHips('left'),
+      over: cues.restHandsBesideHips('left'),
+    }),
+  },
   figure: {
     trunk: 0,
     bend: -8,

@@ -1,5 +1,6 @@
 import { ankleToHip, knee, stance, trunk } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const standingForwardFold = definePose({
   id: 'standing-forward-fold',
@@ -11,13 +12,17 @@ export const standingForwardFold = definePose({
   difficulty: 1,
   idealDurationSec: 30,
   wayIn: 'Soften your knees and fold from your hips. Let your head hang.',
-  rules: [
-    rule(trunk('left'), 150, 30, { under: 'Fold forward from your hips' }),
+  rules: {
+    trunk: rule(trunk('left'), 150, 30, { under: cues.foldForwardFromHips('left') }),
     // Soft knees are good form.
-    rule(knee('left'), 166, 30, { under: 'Lengthen your legs a little' }),
-    rule(ankleToHip('left'), 4, 14, { over: 'Bring your hips over your heels' }),
-  ],
-  rulesIfSeen: [rule(stance('left'), 4, 30, { over: 'Bring your feet side by side' })],
+    knee: rule(knee('left'), 166, 30, { under: cues.lengthenLegsLittle('left') }),
+    ankleToHip: rule(ankleToHip('left'), 4, 14, {
+      over: cues.bringHipsOverHeels('left'),
+    }),
+  },
+  rulesIfSeen: {
+    stance: rule(stance('left'), 4, 30, { over: cues.bringFeetSideBySide('left') }),
+  },
   figure: {
     trunk: 141,
     bend: 76,

@@ -5,7 +5,8 @@ import { findPose } from '.';
 
 const SIZE = { width: 640, height: 480 };
 
-const judge = (id, body) => judgePose(findPose(id), measureBody(bodyFrame(body, SIZE, 0)), null);
+const judge = (id, body) =>
+  judgePose(findPose(id), measureBody(bodyFrame(body, SIZE, 0)), null);
 const judgeWith = (id, changes) => judge(id, changedBody(findPose(id), changes, SIZE));
 const arms = (...limb) => ({ leftArm: limb, rightArm: limb });
 const legs = (...limb) => ({ leftLeg: limb, rightLeg: limb });

@@ -1,7 +1,8 @@
 import { ankleToHip, knee, kneeToHip, trunk } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const tree = defineOneSidedPose({
+export const tree = defineOneSidedPose((lead, other) => ({
   id: 'tree',
   name: 'Tree',
   sanskritName: 'Vrksasana',
@@ -10,22 +11,24 @@ export const tree = defineOneSidedPose({
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Stand on your left leg. Rest your right foot on your calf or thigh.',
-  rules: [
-    rule(knee('left'), 176, 20, { under: 'Straighten your left leg' }),
-    rule(ankleToHip('left'), 6, 14, { over: 'Balance over your left foot' }),
+  wayIn: `Stand on your ${lead} leg. Rest your ${other} foot on your calf or thigh.`,
+  rules: {
+    knee: rule(knee(lead), 176, 20, { under: cues.straightenLeg(lead) }),
+    ankleToHip: rule(ankleToHip(lead), 6, 14, { over: cues.balanceOverFoot(lead) }),
     // Wide enough for a foot at the ankle, on the calf or on the thigh.
-    rule(kneeToHip('right'), 54, 30, {
-      under: 'Lift your right foot and open the knee',
-      over: 'Let your right knee drop',
+    kneeToHip: rule(kneeToHip(other), 54, 30, {
+      under: cues.liftFootAndOpenKnee(other),
+      over: cues.letKneeDrop(other),
     }),
-    rule(trunk('left'), 8, 14, { over: 'Stand tall' }),
-    rule(trunk('right'), 4, 14, { over: 'Stand tall' }),
-  ],
-  rulesIfSeen: [
+    trunk: rule(trunk(lead), 8, 14, { over: cues.standTall(lead) }),
+    trunkRight: rule(trunk(other), 4, 14, { over: cues.standTall(other) }),
+  },
+  rulesIfSeen: {
     // The lifted foot is often lost against the standing leg.
-    rule(ankleToHip('right'), 6, 22, { over: 'Rest your foot on your calf or thigh' }),
-  ],
+    ankleToHipRight: rule(ankleToHip(other), 6, 22, {
+      over: cues.restFootOnCalfOrThigh(other),
+    }),
+  },
   figure: {
     trunk: 0,
     head: 0,
@@ -34,4 +37,4 @@ export const tree = defineOneSidedPose({
     leftLeg: [175, 176],
     rightLeg: [117, -88],
   },
-});
+}));

@@ -1,7 +1,8 @@
 import { ankleToAnkle, arm, knee, stance, trunk } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const triangle = defineOneSidedPose({
+export const triangle = defineOneSidedPose((lead, other) => ({
   id: 'triangle',
   name: 'Triangle',
   sanskritName: 'Utthita Trikonasana',
@@ -10,24 +11,24 @@ export const triangle = defineOneSidedPose({
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Step wide, left foot out, legs straight. Left hand to your shin, right arm up.',
-  rules: [
-    rule(knee('left'), 175, 22, { under: 'Straighten your left leg' }),
-    rule(knee('right'), 175, 22, { under: 'Straighten your right leg' }),
-    rule(stance('left'), 80, 30, {
-      under: 'Step your feet wider',
-      over: 'Step your feet in a little',
+  wayIn: `Step wide, ${lead} foot out, legs straight. ${lead === 'left' ? 'Left' : 'Right'} hand to your shin, ${other} arm up.`,
+  rules: {
+    knee: rule(knee(lead), 175, 22, { under: cues.straightenLeg(lead) }),
+    kneeRight: rule(knee(other), 175, 22, { under: cues.straightenLeg(other) }),
+    stance: rule(stance(lead), 80, 30, {
+      under: cues.stepFeetWider(lead),
+      over: cues.stepFeetInLittle(lead),
     }),
-    rule(ankleToAnkle('left'), 90, 25, {
-      under: 'Keep both feet on the floor',
-      over: 'Keep both feet on the floor',
+    ankleToAnkle: rule(ankleToAnkle(lead), 90, 25, {
+      under: cues.keepBothFeetOnFloor(lead),
+      over: cues.keepBothFeetOnFloor(lead),
     }),
-    rule(trunk('left'), 81, 30, {
-      under: 'Lean out over your left leg',
-      over: 'Lift your chest a little',
+    trunk: rule(trunk(lead), 81, 30, {
+      under: cues.leanOutOverLeg(lead),
+      over: cues.liftChestLittle(lead),
     }),
-    rule(arm('right'), 5, 25, { over: 'Reach your right arm up' }),
-  ],
+    arm: rule(arm(other), 5, 25, { over: cues.reachArmUp(other) }),
+  },
   figure: {
     trunk: -72,
     bend: -36,
@@ -37,4 +38,4 @@ export const triangle = defineOneSidedPose({
     leftLeg: [-141, -141],
     rightLeg: [156, 156],
   },
-});
+}));

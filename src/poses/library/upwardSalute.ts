@@ -1,5 +1,6 @@
 import { ankleToHip, elbow, knee, kneeToHip, trunk, upperArm } from '../authoring/angles';
 import { definePose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
 export const upwardSalute = definePose({
   id: 'upward-salute',
@@ -11,22 +12,26 @@ export const upwardSalute = definePose({
   difficulty: 1,
   idealDurationSec: 20,
   wayIn: 'Stand tall and sweep both arms up beside your ears.',
-  rules: [
-    rule(trunk('left'), 6, 18, { over: 'Stand tall' }),
-    rule(knee('left'), 176, 18, { under: 'Straighten your legs' }),
-    rule(ankleToHip('left'), 3, 15, { over: 'Bring your feet under you' }),
-    rule(upperArm('left'), 9, 27, { over: 'Reach your arms overhead' }),
-  ],
-  rulesIfSeen: [
-    rule(trunk('right'), 6, 18, { over: 'Stand tall' }),
-    rule(knee('right'), 176, 18, { under: 'Straighten your legs' }),
-    rule(ankleToHip('right'), 3, 15, { over: 'Bring your feet under you' }),
-    rule(kneeToHip('right'), 3, 18, { over: 'Straighten your legs' }),
-    rule(upperArm('right'), 9, 27, { over: 'Reach your arms overhead' }),
+  rules: {
+    trunk: rule(trunk('left'), 6, 18, { over: cues.standTall('left') }),
+    knee: rule(knee('left'), 176, 18, { under: cues.straightenLegs('left') }),
+    ankleToHip: rule(ankleToHip('left'), 3, 15, { over: cues.bringFeetUnderYou('left') }),
+    upperArm: rule(upperArm('left'), 9, 27, { over: cues.reachArmsOverhead('left') }),
+  },
+  rulesIfSeen: {
+    trunkRight: rule(trunk('right'), 6, 18, { over: cues.standTall('right') }),
+    kneeRight: rule(knee('right'), 176, 18, { under: cues.straightenLegs('right') }),
+    ankleToHipRight: rule(ankleToHip('right'), 3, 15, {
+      over: cues.bringFeetUnderYou('right'),
+    }),
+    kneeToHip: rule(kneeToHip('right'), 3, 18, { over: cues.straightenLegs('right') }),
+    upperArmRight: rule(upperArm('right'), 9, 27, {
+      over: cues.reachArmsOverhead('right'),
+    }),
     // In a small room, raised hands are often above the picture.
-    rule(elbow('left'), 167, 30, { under: 'Straighten your arms' }),
-    rule(elbow('right'), 167, 30, { under: 'Straighten your arms' }),
-  ],
+    elbow: rule(elbow('left'), 167, 30, { under: cues.straightenArms('left') }),
+    elbowRight: rule(elbow('right'), 167, 30, { under: cues.straightenArms('right') }),
+  },
   figure: {
     trunk: 0,
     head: 0,

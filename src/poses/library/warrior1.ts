@@ -7,8 +7,9 @@ import {
   upperArm,
 } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const warrior1 = defineOneSidedPose({
+export const warrior1 = defineOneSidedPose((lead, other) => ({
   id: 'warrior-1',
   name: 'Warrior I',
   spokenName: 'Warrior One',
@@ -18,25 +19,27 @@ export const warrior1 = defineOneSidedPose({
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Step your left foot forward and bend that knee. Reach both arms up.',
-  rules: [
-    rule(kneeToHip('left'), 71, 30, {
-      under: 'Bend your front knee more',
-      over: 'Lift your hips a little',
+  wayIn: `Step your ${lead} foot forward and bend that knee. Reach both arms up.`,
+  rules: {
+    kneeToHip: rule(kneeToHip(lead), 71, 30, {
+      under: cues.bendFrontKneeMore(lead),
+      over: cues.liftHipsLittle(lead),
     }),
-    rule(shinToFloor('left'), 86, 29, {
-      under: 'Bend your front knee more',
-      over: 'Bring your front knee over the ankle',
+    shinToFloor: rule(shinToFloor(lead), 86, 29, {
+      under: cues.bendFrontKneeMore(lead),
+      over: cues.bringFrontKneeOverAnkle(lead),
     }),
-    rule(knee('right'), 171, 28, { under: 'Straighten your back leg' }),
-    rule(kneeToAnkle('right'), 126, 27, {
-      under: 'Lift your back knee',
-      over: 'Take a longer step',
+    knee: rule(knee(other), 171, 28, { under: cues.straightenBackLeg(other) }),
+    kneeToAnkle: rule(kneeToAnkle(other), 126, 27, {
+      under: cues.liftBackKnee(other),
+      over: cues.takeLongerStep(other),
     }),
-    rule(trunk('left'), 7, 20, { over: 'Bring your chest upright' }),
-    rule(upperArm('left'), 15, 30, { over: 'Reach your arms overhead' }),
-  ],
-  rulesIfSeen: [rule(upperArm('right'), 15, 30, { over: 'Reach your arms overhead' })],
+    trunk: rule(trunk(lead), 7, 20, { over: cues.bringChestUpright(lead) }),
+    upperArm: rule(upperArm(lead), 15, 30, { over: cues.reachArmsOverhead(lead) }),
+  },
+  rulesIfSeen: {
+    upperArmRight: rule(upperArm(other), 15, 30, { over: cues.reachArmsOverhead(other) }),
+  },
   figure: {
     trunk: 0,
     bend: -22,
@@ -46,4 +49,4 @@ export const warrior1 = defineOneSidedPose({
     leftLeg: [110, 180],
     rightLeg: [-133, -131],
   },
-});
+}));

@@ -1,7 +1,8 @@
 import { arm, elbow, knee, shinToFloor, trunk } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const warrior2 = defineOneSidedPose({
+export const warrior2 = defineOneSidedPose((lead, other) => ({
   id: 'warrior-2',
   name: 'Warrior II',
   spokenName: 'Warrior Two',
@@ -11,32 +12,31 @@ export const warrior2 = defineOneSidedPose({
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn:
-    'Step wide and turn your left foot out. Bend that knee and reach your arms wide.',
-  rules: [
-    rule(knee('left'), 114, 30, {
-      under: 'Ease your left knee back over the ankle',
-      over: 'Bend your left knee more',
+  wayIn: `Step wide and turn your ${lead} foot out. Bend that knee and reach your arms wide.`,
+  rules: {
+    knee: rule(knee(lead), 114, 30, {
+      under: cues.easeKneeBackOverAnkle(lead),
+      over: cues.bendKneeMore(lead),
     }),
-    rule(shinToFloor('left'), 84, 23, {
-      under: 'Bend your left knee more',
-      over: 'Ease your left knee back over the ankle',
+    shinToFloor: rule(shinToFloor(lead), 84, 23, {
+      under: cues.bendKneeMore(lead),
+      over: cues.easeKneeBackOverAnkle(lead),
     }),
-    rule(knee('right'), 175, 18, { under: 'Straighten your right leg' }),
+    kneeRight: rule(knee(other), 175, 18, { under: cues.straightenLeg(other) }),
     // Shoulders are wider than hips, so each flank of an upright trunk leans out a little.
-    rule(trunk('left'), 7, 14, { over: 'Bring your chest upright' }),
-    rule(trunk('right'), 7, 14, { over: 'Bring your chest upright' }),
-    rule(arm('left'), 88, 19, {
-      under: 'Lower your left arm a little',
-      over: 'Lift your left arm to shoulder height',
+    trunk: rule(trunk(lead), 7, 14, { over: cues.bringChestUpright(lead) }),
+    trunkRight: rule(trunk(other), 7, 14, { over: cues.bringChestUpright(other) }),
+    arm: rule(arm(lead), 88, 19, {
+      under: cues.lowerArmLittle(lead),
+      over: cues.liftArmToShoulderHeight(lead),
     }),
-    rule(arm('right'), 89, 20, {
-      under: 'Lower your right arm a little',
-      over: 'Lift your right arm to shoulder height',
+    armRight: rule(arm(other), 89, 20, {
+      under: cues.lowerArmLittle(other),
+      over: cues.liftArmToShoulderHeight(other),
     }),
-    rule(elbow('left'), 174, 30, { under: 'Reach your left arm out' }),
-    rule(elbow('right'), 174, 30, { under: 'Reach your right arm out' }),
-  ],
+    elbow: rule(elbow(lead), 174, 30, { under: cues.reachArmOut(lead) }),
+    elbowRight: rule(elbow(other), 174, 30, { under: cues.reachArmOut(other) }),
+  },
   figure: {
     trunk: 0,
     head: 0,
@@ -45,4 +45,4 @@ export const warrior2 = defineOneSidedPose({
     leftLeg: [-110, 180],
     rightLeg: [132, 132],
   },
-});
+}));

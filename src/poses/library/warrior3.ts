@@ -1,7 +1,8 @@
 import { ankleToHip, forearm, knee, trunk } from '../authoring/angles';
 import { defineOneSidedPose, rule } from '../authoring/definePose';
+import * as cues from '../cues';
 
-export const warrior3 = defineOneSidedPose({
+export const warrior3 = defineOneSidedPose((lead, other) => ({
   id: 'warrior-3',
   name: 'Warrior III',
   spokenName: 'Warrior Three',
@@ -11,31 +12,31 @@ export const warrior3 = defineOneSidedPose({
   onFloor: false,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn: 'Stand on your left leg and reach forward. Lift your right leg behind you.',
-  rules: [
-    rule(knee('left'), 173, 30, { under: 'Lengthen your standing leg' }),
-    rule(ankleToHip('left'), 4, 18, { over: 'Bring your hips over your foot' }),
-    rule(ankleToHip('right'), 93, 25, {
-      under: 'Lift your back leg higher',
-      over: 'Lower your back leg a little',
+  wayIn: `Stand on your ${lead} leg and reach forward. Lift your ${other} leg behind you.`,
+  rules: {
+    knee: rule(knee(lead), 173, 30, { under: cues.lengthenStandingLeg(lead) }),
+    ankleToHip: rule(ankleToHip(lead), 4, 18, { over: cues.bringHipsOverFoot(lead) }),
+    ankleToHipRight: rule(ankleToHip(other), 93, 25, {
+      under: cues.liftBackLegHigher(other),
+      over: cues.lowerBackLegLittle(other),
     }),
-    rule(knee('right'), 173, 26, { under: 'Straighten your back leg' }),
-    rule(trunk('left'), 80, 26, {
-      under: 'Tip your chest forward',
-      over: 'Lift your chest a little',
+    kneeRight: rule(knee(other), 173, 26, { under: cues.straightenBackLeg(other) }),
+    trunk: rule(trunk(lead), 80, 26, {
+      under: cues.tipChestForward(lead),
+      over: cues.liftChestLittle(lead),
     }),
     // Hands at the heart or swept back count too.
-    rule(forearm('left'), 86, 30, {
-      under: 'Reach your arms forward',
-      over: 'Reach your arms forward',
+    forearm: rule(forearm(lead), 86, 30, {
+      under: cues.reachArmsForward(lead),
+      over: cues.reachArmsForward(lead),
     }),
-  ],
-  rulesIfSeen: [
-    rule(forearm('right'), 86, 30, {
-      under: 'Reach your arms forward',
-      over: 'Reach your arms forward',
+  },
+  rulesIfSeen: {
+    forearmRight: rule(forearm(other), 86, 30, {
+      under: cues.reachArmsForward(other),
+      over: cues.reachArmsForward(other),
     }),
-  ],
+  },
   figure: {
     trunk: 86,
     bend: -8,
@@ -45,4 +46,4 @@ export const warrior3 = defineOneSidedPose({
     leftLeg: [180, 180],
     rightLeg: [-88, -88],
   },
-});
+}));
