@@ -1,40 +1,36 @@
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { array, number, object, string, tuple, type InferType } from 'yup';
-import type { LibraryEntry } from '../../src/poses/definition';
+import { array, type Schema } from 'yup';
+import type { PoseDefinition } from '../../src/poses/definition';
 import { LIBRARY } from '../../src/poses/library';
-import { readPhoto } from '../media/readPhoto';
+import { readJson } from '../media/readJson';
+import {
+  clipLabel,
+  traceLabel,
+  type ClipLabel,
+  type Label,
+  type TraceLabel,
+} from './labels';
 
 const PICTURE_NAME = /^[^.].*\.(jpe?g|png|webp)$/i;
 
-const span = tuple([number().required(), number().required()])
-  .required()
-  .test('order', '${path} ends before it starts', ([from, to]) => from <= to);
+/** `sides` has those that may count: only one, where the label names it. */
+type Labelled<Kind extends Label> = Kind & { sides: PoseDefinition[] };
 
-const clipLabels = object({
-  file: string().required(),
-  pose: string().required(),
-  in: array(span).default([]),
-  out: array(span).default([]),
-  faults: array(object({ span, fault: string().required() })).default([]),
-});
-
-export type Span = [fromSec: number, toSec: number];
-
-export interface Clip extends InferType<typeof clipLabels> {
-  entry: LibraryEntry;
-}
+export type Clip = Labelled<ClipLabel>;
+export type Trace = Labelled<TraceLabel>;
 
 export interface Photo {
   file: string;
-  /** A library entry's id, or 'other'. */
+  /** A library entry's id, 'other' or 'empty'. */
   label: string;
 }
 
 export interface Samples {
   people: Photo[];
-  emptyRooms: string[];
+  emptyRooms: Photo[];
   clips: Clip[];
+  traces: Trace[];
   /** What was left out, and why. */
   notes: string[];
 }
@@ -43,67 +39,63 @@ const isFolder = (file: string) => existsSync(file) && statSync(file).isDirector
 const namesIn = (folder: string) => (isFolder(folder) ? readdirSync(folder).sort() : []);
 const findEntry = (id: string) => LIBRARY.find((entry) => entry.id === id);
 
-async function picturesIn(folder: string, notes: string[]): Promise<string[]> {
-  const files: string[] = [];
-  for (const name of namesIn(folder).filter((each) => PICTURE_NAME.test(each))) {
-    const file = path.join(folder, name);
-    await readPhoto(file).then(
-      () => files.push(file),
-      () => notes.push(`Left out ${file}: it can't be read as a picture`),
+function listPhotos(folder: string, notes: string[]): Photo[] {
+  return namesIn(folder).flatMap((label) => {
+    const photos = namesIn(path.join(folder, label))
+      .filter((name) => PICTURE_NAME.test(name))
+      .map((name) => ({ file: path.join(folder, label, name), label }));
+    if (photos.length === 0 || ['other', 'empty'].includes(label) || findEntry(label)) {
+      return photos;
+    }
+    notes.push(`Left out photos/${label}: the library has no such pose`);
+    return [];
+  });
+}
+
+function listLabelled<Kind extends Label>(
+  folder: string,
+  schema: Schema<Kind>,
+  notes: string[],
+): Labelled<Kind>[] {
+  const index = path.join(folder, 'labels.json');
+  const labels = existsSync(index) ? readJson(index, array(schema).required()) : [];
+  return labels.flatMap((label) => {
+    const file = path.join(folder, label.file);
+    const sides = findEntry(label.pose)?.sides.filter(
+      ({ side }) => !side || !label.side || side === label.side,
     );
-  }
-  return files;
+    if (sides && existsSync(file)) {
+      return { ...label, file, sides };
+    }
+    const reason = sides ? 'the file is missing' : `the library has no ${label.pose}`;
+    notes.push(`Left out ${path.basename(folder)}/${label.file}: ${reason}`);
+    return [];
+  });
 }
 
-function readLabels(file: string) {
-  try {
-    const labels: unknown = existsSync(file)
-      ? JSON.parse(readFileSync(file, 'utf8'))
-      : [];
-    return array(clipLabels).required().validateSync(labels);
-  } catch (error) {
-    throw new Error(`Can't use ${file}: ${(error as Error).message}`);
-  }
-}
-
-/** Finds photos/<pose>/, photos/other/, photos/empty/ and clips/. Any may be absent. */
-export async function listSamples(typedPath: string): Promise<Samples> {
+/** Finds photos/, clips/ and traces/. Any may be absent. */
+export function listSamples(typedPath: string): Samples {
   // npm runs a script in the project's root, wherever the command was typed.
   const folder = path.resolve(process.env.INIT_CWD ?? '.', typedPath);
   if (!isFolder(folder)) {
     throw new Error(`There is no folder at ${folder}`);
   }
-  const samples: Samples = { people: [], emptyRooms: [], clips: [], notes: [] };
+  const notes: string[] = [];
+  const photos = listPhotos(path.join(folder, 'photos'), notes);
+  const clips = listLabelled(path.join(folder, 'clips'), clipLabel, notes);
+  const traces = listLabelled(path.join(folder, 'traces'), traceLabel, notes);
 
-  for (const label of namesIn(path.join(folder, 'photos'))) {
-    const files = await picturesIn(path.join(folder, 'photos', label), samples.notes);
-    if (label === 'empty') {
-      samples.emptyRooms = files;
-    } else if (label === 'other' || findEntry(label)) {
-      samples.people.push(...files.map((file) => ({ file, label })));
-    } else if (files.length > 0) {
-      samples.notes.push(`Left out photos/${label}: the library has no such pose`);
-    }
-  }
-
-  for (const labels of readLabels(path.join(folder, 'clips', 'labels.json'))) {
-    const file = path.join(folder, 'clips', labels.file);
-    const entry = findEntry(labels.pose);
-    if (entry && existsSync(file)) {
-      samples.clips.push({ ...labels, file, entry });
-    } else {
-      const reason = entry ? 'the file is missing' : `the library has no ${labels.pose}`;
-      samples.notes.push(`Left out clips/${labels.file}: ${reason}`);
-    }
-  }
-
-  if (samples.people.length + samples.emptyRooms.length + samples.clips.length === 0) {
+  if (photos.length + clips.length + traces.length === 0) {
+    const needs = 'photos/<pose>/, clips/labels.json or traces/labels.json';
     throw new Error(
-      [
-        ...samples.notes,
-        `Found no samples in ${folder}. It needs photos/<pose>/ or clips/labels.json.`,
-      ].join('\n'),
+      [...notes, `Found no samples in ${folder}. It needs ${needs}.`].join('\n'),
     );
   }
-  return samples;
+  return {
+    people: photos.filter(({ label }) => label !== 'empty'),
+    emptyRooms: photos.filter(({ label }) => label === 'empty'),
+    clips,
+    traces,
+    notes,
+  };
 }

@@ -17,7 +17,7 @@ async function main([folder]: string[]) {
   if (!folder) {
     throw new Error('Usage: npm run rehearse -- SAMPLES_DIR');
   }
-  const clip = (await listSamples(folder)).clips.find(({ file }) => file.endsWith(CLIP));
+  const clip = listSamples(folder).clips.find(({ file }) => file.endsWith(CLIP));
   if (!clip) {
     throw new Error(`${folder} has no labelled clips/${CLIP}`);
   }

@@ -6,10 +6,8 @@ import { makePlan } from '../../src/practice/plan';
 import { msLeftToHold } from '../../src/practice/state';
 import { COUNT_IN_MS, FRAMED_MS } from '../../src/practice/timing';
 import type { PoseFrame } from '../../src/vision/poseFrame';
+import { trackClip } from '../accuracy/keypoints/track';
 import { listSamples } from '../accuracy/listSamples';
-import { watch } from '../accuracy/watch';
-import { loadPoseModels } from '../media/loadPoseModels';
-import { readClip } from '../media/readClip';
 import { runScript } from '../runScript';
 import { printTranscript } from './printTranscript';
 
@@ -38,7 +36,7 @@ function coachClip(pose: PoseDefinition, frames: PoseFrame[]) {
 }
 
 async function main([folder]: string[]) {
-  const clips = folder ? (await listSamples(folder)).clips : [];
+  const clips = folder ? listSamples(folder).clips : [];
 
   for (const speed of SPEEDS) {
     const items = DEMO_SESSION.map((poseId) => ({ poseId, durationOverrideSec: null }));
@@ -46,10 +44,10 @@ async function main([folder]: string[]) {
     printTranscript(`Demo practitioner at ${speed}×`, lines, 0);
   }
 
-  const models = await loadPoseModels();
-  for (const { file, entry } of clips) {
-    const frames = await watch(models, readClip(file));
-    const sideHeldLongest = entry.sides
+  for (const { file, sides } of clips) {
+    const frames: PoseFrame[] = [];
+    await trackClip(file, { ask: () => 'track', see: (frame) => frames.push(frame) });
+    const sideHeldLongest = sides
       .map((pose) => coachClip(pose, frames))
       .reduce((a, b) => (b.msLeft < a.msLeft ? b : a));
     printTranscript(file, sideHeldLongest.lines, SETUP_MS);

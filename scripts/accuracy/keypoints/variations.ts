@@ -1,19 +1,18 @@
 import sharp, { type Sharp } from 'sharp';
-import type { Pixels } from '../../src/vision/pixels';
-import { toPixels } from '../media/readPhoto';
+import type { Pixels } from '../../../src/vision/pixels';
+import { toPixels } from '../../media/readPhoto';
 
 const TILT_DEG = 5;
 const WALL = '#808080';
 
-/** `index` is the photo's place in the run, so that half tilt each way. */
-export type Variation = (photo: Pixels, index: number) => Promise<Pixels>;
+type Variation = (photo: Pixels, clockwise: boolean) => Promise<Pixels>;
 
 export const imageOf = ({ data, width, height }: Pixels): Sharp =>
   sharp(data, { raw: { width, height, channels: 4 } });
 
-async function tilted(photo: Pixels, index: number): Promise<Pixels> {
+async function tilted(photo: Pixels, clockwise: boolean): Promise<Pixels> {
   const { width, height } = photo;
-  const turnDeg = index % 2 === 0 ? TILT_DEG : -TILT_DEG;
+  const turnDeg = clockwise ? TILT_DEG : -TILT_DEG;
   const turned = await toPixels(imageOf(photo).rotate(turnDeg, { background: WALL }));
   return toPixels(imageOf(turned).resize(width, height, { withoutReduction: true }));
 }
@@ -29,9 +28,11 @@ function halfSize(photo: Pixels): Promise<Pixels> {
 }
 
 /** Ways in which a living room differs from a studio. */
-export const VARIATIONS: Record<string, Variation> = {
+export const VARIATIONS = {
   mirrored: (photo) => toPixels(imageOf(photo).flop()),
   tilted,
   halfBrightness: (photo) => toPixels(imageOf(photo).linear(0.5)),
   halfSize,
-};
+} satisfies Record<string, Variation>;
+
+export type VariationName = keyof typeof VARIATIONS;

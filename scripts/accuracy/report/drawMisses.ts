@@ -1,18 +1,17 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
-import { figurePaths } from '../../src/components/figure/figurePaths';
-import { measureBody } from '../../src/poses/body/measureBody';
-import { stage } from '../../src/theme/palettes';
-import { SEEN_CONFIDENCE } from '../../src/vision/poseFrame';
-import { readPhoto } from '../media/readPhoto';
-import type { Miss } from './scorePhotos';
-import { imageOf } from './variations';
+import { figurePaths } from '../../../src/components/figure/figurePaths';
+import { measureBody } from '../../../src/poses/body/measureBody';
+import { stage } from '../../../src/theme/palettes';
+import { readPhoto } from '../../media/readPhoto';
+import { imageOf } from '../keypoints/variations';
+import type { JudgedPhoto } from '../scoring/scorePhotos';
 
-const FOLDER = path.join(__dirname, '../../out/misses');
+const FOLDER = path.join(__dirname, '../../../out/misses');
 
-function overlay({ frame, reason }: Miss): string {
+function overlay({ frame, reason }: JudgedPhoto): string {
   const points = measureBody(frame).points.map((point) =>
-    point.confidence >= SEEN_CONFIDENCE ? point : null,
+    point.sight === 'seen' ? point : null,
   );
   const { near, far, head } = figurePaths(points, 'right');
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${frame.width}" height="${frame.height}">
@@ -27,7 +26,7 @@ function overlay({ frame, reason }: Miss): string {
 }
 
 /** Writes each missed photo with the body that the model saw, right limbs in orange. */
-export async function drawMisses(misses: Miss[]): Promise<void> {
+export async function drawMisses(misses: JudgedPhoto[]): Promise<void> {
   rmSync(FOLDER, { recursive: true, force: true });
   mkdirSync(FOLDER, { recursive: true });
   for (const miss of misses) {
