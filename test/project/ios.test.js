@@ -14,9 +14,21 @@ const sceneDelegate = read(`${APP}/SceneDelegate.swift`);
 test('asks for the camera alone, and never runs in the background', () => {
   expect(Object.keys(info).filter((key) => key.endsWith('UsageDescription'))).toEqual([
     'NSCameraUsageDescription',
+    'NSMicrophoneUsageDescription',
   ]);
   expect(info.NSCameraUsageDescription).toContain('never leave your phone');
+  expect(info.NSMicrophoneUsageDescription).toContain('never uses the microphone');
   expect(info.UIBackgroundModes).toBeUndefined();
+});
+
+test("doesn't ask for 120 Hz", () => {
+  expect(info.CADisableMinimumFrameDurationOnPhone).toBeUndefined();
+});
+
+test('raises every target of the Pods project, resource bundles included', () => {
+  expect(read('ios/Podfile')).toMatch(
+    /pods_project\.targets.*'IPHONEOS_DEPLOYMENT_TARGET'\] = min_ios_version_supported/s,
+  );
 });
 
 test('declares no tracking and no collection', () => {
