@@ -26,10 +26,15 @@ describe.each(readdirSync('patches'))('%s', (patch) => {
   test('is applied', () => {
     const [, ...diffs] = read(`patches/${patch}`).split(/^\+\+\+ b\//m);
     for (const diff of diffs) {
-      const [file] = diff.split('\n');
-      const added = diff.match(/(?<=^\+).*/gm);
-      expect(read(file).split('\n')).toEqual(expect.arrayContaining(added));
+      const [file, ...hunks] = diff.split(/\n@@.*/);
+      for (const hunk of hunks) {
+        expect(read(file)).toContain(hunk.match(/(?<=^[ +]).*/gm).join('\n'));
+      }
     }
     expect.hasAssertions();
+  });
+
+  test('has its reason in the docs', () => {
+    expect(read('docs/phone.md')).toContain(`| \`${parts.join('/')}\``);
   });
 });
