@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AboveKeyboard } from './components/ui/AboveKeyboard';
+import { DoubleTapGuard } from './components/ui/DoubleTapGuard';
 import { AppStack } from './navigation/AppStack';
 import { StoreGate } from './screens/launch/StoreGate';
 import { ServicesContext, type Services } from './services/services';
@@ -11,15 +12,17 @@ export function App({ services }: { services: Services }) {
   return (
     <ServicesContext value={services}>
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-        <SafeAreaProvider>
-          <AppTheme>
-            <AboveKeyboard>
-              <StoreGate>
-                <AppStack />
-              </StoreGate>
-            </AboveKeyboard>
-          </AppTheme>
-        </SafeAreaProvider>
+        <DoubleTapGuard>
+          <SafeAreaProvider>
+            <AppTheme>
+              <AboveKeyboard>
+                <StoreGate>
+                  <AppStack />
+                </StoreGate>
+              </AboveKeyboard>
+            </AppTheme>
+          </SafeAreaProvider>
+        </DoubleTapGuard>
       </GestureHandlerRootView>
     </ServicesContext>
   );

@@ -2,7 +2,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { TapShield } from '../components/ui/TapShield';
 import { CoachScreen } from '../screens/coach/CoachScreen';
 import { SessionEditorScreen } from '../screens/editor/SessionEditorScreen';
 import { SummaryScreen } from '../screens/history/SummaryScreen';
@@ -23,7 +22,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function AppStack() {
   const palette = usePalette();
   const accepted = useAppSelector((state) => state.settings.safetyAcceptedAt !== null);
-  const [topRoute, setTopRoute] = useState<{ key: string; name: string }>();
+  const [topRoute, setTopRoute] = useState<string>();
   const colors = {
     ...DefaultTheme.colors,
     background: palette.page,
@@ -34,9 +33,9 @@ export function AppStack() {
     <NavigationContainer
       theme={{ ...DefaultTheme, colors }}
       documentTitle={{ enabled: false }}
-      onStateChange={(state) => setTopRoute(state?.routes.at(-1))}
+      onStateChange={(state) => setTopRoute(state?.routes.at(-1)?.name)}
     >
-      {topRoute?.name !== 'Coach' && <DataNotices />}
+      {topRoute !== 'Coach' && <DataNotices />}
       {/* Measures the insets afresh, since a notice takes up the top one. */}
       <SafeAreaProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -61,7 +60,6 @@ export function AppStack() {
             <Stack.Screen name="FirstLaunch" component={SafetyScreen} />
           )}
         </Stack.Navigator>
-        {topRoute && <TapShield key={topRoute.key} />}
       </SafeAreaProvider>
     </NavigationContainer>
   );

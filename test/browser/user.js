@@ -1,9 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import axe from 'axe-core';
 
 const MIN_TARGET = 48;
+const DOUBLE_TAP_GAP_MS = 120;
 
 /** Drives a page as a person would, waiting on what shows and never on the clock. */
-export function userOf(page) {
+export function userOf(page, { hasTouch = false } = {}) {
   page.setDefaultTimeout(60_000);
   const button = (name) => page.getByRole('button', { name, exact: true });
 
@@ -13,8 +15,21 @@ export function userOf(page) {
     return centreOf(target);
   }
 
+  /** Like a hand, it keeps its own time however busy the page is. */
+  async function tapInTurn(targets, gapMs) {
+    await targets[0].click({ trial: true });
+    const taps = [];
+    for (const { x, y } of await Promise.all(targets.map(centreOf))) {
+      taps.push(hasTouch ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
+      await sleep(gapMs);
+    }
+    await Promise.all(taps);
+  }
+
   return {
     button,
+    tapInTurn,
+    doubleTap: (target) => tapInTurn([target, target], DOUBLE_TAP_GAP_MS),
     tap: (name) => button(name).click(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
     see: (text) =>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { StyleSheet, type AccessibilityProps } from 'react-native';
 import { List } from 'react-native-paper';
 import { radius, size, space, usePalette } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { SwipedContext } from './SwipeToRemove';
 
 interface Props extends AccessibilityProps {
   title: string;
@@ -18,8 +19,18 @@ interface Props extends AccessibilityProps {
   children?: ReactNode;
 }
 
-export function Row({ title, large, leading, trailing, children, ...pressable }: Props) {
+export function Row({
+  title,
+  onPress,
+  large,
+  leading,
+  trailing,
+  children,
+  ...pressable
+}: Props) {
   const palette = usePalette();
+  // Letting go of a swipe isn't a press, and nor is the tap that closes the row.
+  const swiped = useContext(SwipedContext);
   const renderWords = () => (
     <>
       <AppText
@@ -41,6 +52,7 @@ export function Row({ title, large, leading, trailing, children, ...pressable }:
     <List.Item
       {...pressable}
       role="button"
+      onPress={() => swiped || onPress()}
       borderless
       title={renderWords}
       left={() => leading}

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { createContext, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { radius, space, usePalette } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -10,27 +12,42 @@ interface Props {
   /** What is removed, for screen readers. */
   name: string;
   onRemove: () => void;
-  onSwipedChange?: (swiped: boolean) => void;
   children: ReactNode;
 }
 
+/** True inside a row from the start of a swipe until the row has closed again. */
+export const SwipedContext = createContext(false);
+
+let lastOpened: RefObject<SwipeableMethods | null> | undefined;
+
 /** A swipe only uncovers the button, so a slip of the thumb removes nothing. */
-export function SwipeToRemove({ verb, name, onRemove, onSwipedChange, children }: Props) {
+export function SwipeToRemove({ verb, name, onRemove, children }: Props) {
   const palette = usePalette();
+  const row = useRef<SwipeableMethods>(null);
+  const [swiped, setSwiped] = useState(false);
+  const openAlone = () => {
+    if (lastOpened !== row) {
+      lastOpened?.current?.close();
+      lastOpened = row;
+    }
+    setSwiped(true);
+  };
   return (
     <Swipeable
+      ref={row}
       overshootFriction={8}
-      onSwipeableOpenStartDrag={() => onSwipedChange?.(true)}
-      onSwipeableClose={() => onSwipedChange?.(false)}
+      onSwipeableOpenStartDrag={openAlone}
+      onSwipeableWillOpen={openAlone}
+      onSwipeableClose={() => setSwiped(false)}
       containerStyle={styles.row}
-      renderRightActions={(_progress, _offset, row) => (
+      renderRightActions={() => (
         <Pressable
           role="button"
           aria-label={`${verb} ${name}`}
           onPress={onRemove}
           // A keyboard can't swipe.
-          onFocus={() => row.openRight()}
-          onBlur={() => row.close()}
+          onFocus={() => row.current?.openRight()}
+          onBlur={() => row.current?.close()}
           style={({ pressed }) => [
             styles.button,
             { backgroundColor: palette.danger },
@@ -44,7 +61,7 @@ export function SwipeToRemove({ verb, name, onRemove, onSwipedChange, children }
         </Pressable>
       )}
     >
-      {children}
+      <SwipedContext value={swiped}>{children}</SwipedContext>
     </Swipeable>
   );
 }

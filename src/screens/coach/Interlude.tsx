@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
-import { TapShield } from '../../components/ui/TapShield';
 
 const INTERLUDES = {
   permission: {
@@ -65,8 +64,6 @@ export function Interlude({ reason, stopLabel, onAction, onStop }: Props) {
       >
         <Message {...message} />
       </Screen>
-      {/* Stop appears where Pause was. */}
-      <TapShield />
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import uuid from 'react-native-uuid';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { IconButton } from '../../components/ui/IconButton';
-import { TapShield } from '../../components/ui/TapShield';
 import type { StackProps } from '../../navigation/routes';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { fromDraft, toDraftItem, type SessionDraft } from '../../store/sessionDraft';
@@ -15,7 +14,6 @@ export function SessionEditorScreen({ navigation, route }: StackProps<'SessionEd
   const { sessionId, poseIds = [] } = route.params;
   const dispatch = useAppDispatch();
   const sessions = useAppSelector((state) => state.sessions);
-  // Chosen once, so that a double tap on Save makes one session.
   const [id] = useState(() => sessionId ?? uuid.v4());
   const [original] = useState((): SessionDraft => {
     const { name = '', items = poseIds.map(newItem) } =
@@ -69,7 +67,6 @@ export function SessionEditorScreen({ navigation, route }: StackProps<'SessionEd
           )
         }
       />
-      <TapShield />
       <ConfirmDialog
         {...leaving}
         title="Discard changes?"

@@ -15,13 +15,10 @@ export function AddToSessionScreen({ navigation, route }: StackProps<'AddToSessi
   const sessions = useAppSelector((state) => state.sessions);
 
   const addTo = (session: Session) => {
-    // A second tap can arrive before the screen has gone.
-    if (navigation.isFocused()) {
-      dispatch(
-        sessionSaved({ ...session, items: [...session.items, ...poseIds.map(newItem)] }),
-      );
-      navigation.popTo('PoseDetail', { entryId, addedTo: session.name });
-    }
+    dispatch(
+      sessionSaved({ ...session, items: [...session.items, ...poseIds.map(newItem)] }),
+    );
+    navigation.popTo('PoseDetail', { entryId, addedTo: session.name });
   };
 
   return (

@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
-import { Row } from '../../components/ui/Row';
-import { PoseTile } from '../../components/ui/Tile';
 import { Toggle } from '../../components/ui/Toggle';
 import { findPose } from '../../poses/library';
 import { poseTitle } from '../../poses/poseTitle';
 import { targetSecFor } from '../../practice/plan';
 import type { SessionItem } from '../../store/slices/sessions';
 import { space } from '../../theme';
+import { PoseRow } from './PoseRow';
 
 interface Props {
   item: SessionItem;
@@ -33,27 +31,16 @@ export function SessionItemRow({
   if (!pose) {
     return null;
   }
-  const hold = `${targetSecFor(pose, item.durationOverrideSec, speed)} s`;
   return (
     <Card style={styles.card}>
       <View style={styles.line}>
-        <View style={styles.pose}>
-          <Row
-            title={poseTitle(pose)}
-            leading={
-              <View style={!item.enabled && styles.off}>
-                <PoseTile pose={pose} />
-              </View>
-            }
-            trailing={null}
-            aria-expanded={open}
-            onPress={onPress}
-          >
-            <AppText variant="caption" tone="softInk">
-              {item.enabled ? hold : `${hold} · Off`}
-            </AppText>
-          </Row>
-        </View>
+        <PoseRow
+          pose={pose}
+          enabled={item.enabled}
+          hold={`${targetSecFor(pose, item.durationOverrideSec, speed)} s`}
+          aria-expanded={open}
+          onPress={onPress}
+        />
         <Toggle
           label={`Include ${poseTitle(pose)}`}
           value={item.enabled}
@@ -77,7 +64,5 @@ export function SessionItemRow({
 const styles = StyleSheet.create({
   card: { padding: 0 },
   line: { flexDirection: 'row', alignItems: 'center', paddingRight: space.md },
-  pose: { flex: 1 },
-  off: { opacity: 0.45 },
   offer: { padding: space.inset, paddingTop: 0 },
 });
