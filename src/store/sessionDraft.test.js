@@ -24,7 +24,18 @@ describe('a session name', () => {
     ['Straße', 'STRASSE'],
     ['Yin', 'Ｙｉｎ'],
   ])('%j clashes with %j', (name, typed) => {
-    expect(nameError(typed, [{ name }])).toMatch(/already have/);
+    expect(nameError(typed, [{ id: 'a', name }])).toMatch(/already have/);
+  });
+
+  it('may be kept by each of two sessions that share it, and taken by no third', () => {
+    const sessions = [
+      { id: 'a', name: 'Morning' },
+      { id: 'b', name: 'morning' },
+      { id: 'c', name: 'Evening' },
+    ];
+    expect(nameError('Morning', sessions, 'a')).toBeNull();
+    expect(nameError('Morning', sessions, 'b')).toBeNull();
+    expect(nameError('Morning', sessions, 'c')).toMatch(/already have/);
   });
 
   it.each(['Cafe', '__proto__', '<b>${path}</b>', '007'])(

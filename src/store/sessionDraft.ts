@@ -77,9 +77,17 @@ function errorOf(schema: Schema, value: unknown): string | null {
   }
 }
 
-export function nameError(typed: string, otherSessions: Session[]): string | null {
-  const isUnique = (name: string) =>
-    !otherSessions.map((other) => folded(other.name)).includes(folded(name));
+/** A session may keep its own name even if one that storage has given back shares it. */
+export function nameError(
+  typed: string,
+  sessions: Session[],
+  ownId?: string,
+): string | null {
+  const isUnique = (name: string) => {
+    const wanted = folded(name);
+    const holders = sessions.filter((session) => folded(session.name) === wanted);
+    return holders.length === 0 || holders.some(({ id }) => id === ownId);
+  };
   return errorOf(
     nameSchema.test('unique', 'You already have a session with this name', isUnique),
     typed,

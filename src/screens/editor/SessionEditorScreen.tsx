@@ -52,7 +52,7 @@ export function SessionEditorScreen({ navigation, route }: StackProps<'SessionEd
       <SessionForm
         title={sessionId ? 'Edit session' : 'New session'}
         draft={draft}
-        otherSessions={sessions.filter((session) => session.id !== id)}
+        sessionId={id}
         setDraft={setDraft}
         onAddPoses={() => setPicking(true)}
         onSave={save}

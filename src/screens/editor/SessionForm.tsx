@@ -8,6 +8,7 @@ import { Field } from '../../components/ui/Field';
 import type { PageProps } from '../../components/ui/Page';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
+import { useAppSelector } from '../../store/hooks';
 import {
   durationError,
   itemsError,
@@ -15,14 +16,13 @@ import {
   type DraftItem,
   type SessionDraft,
 } from '../../store/sessionDraft';
-import type { Session } from '../../store/slices/sessions';
 import { space } from '../../theme';
 import { DraftItemList } from './DraftItemList';
 
 interface Props extends PageProps {
   title: string;
   draft: SessionDraft;
-  otherSessions: Session[];
+  sessionId: string;
   setDraft: (update: (draft: SessionDraft) => SessionDraft) => void;
   onAddPoses: () => void;
   /** Called only when the draft has no errors. */
@@ -31,12 +31,13 @@ interface Props extends PageProps {
 
 export function SessionForm({
   draft,
-  otherSessions,
+  sessionId,
   setDraft,
   onAddPoses,
   onSave,
   ...screen
 }: Props) {
+  const sessions = useAppSelector((state) => state.sessions);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const [submitted, setSubmitted] = useState(false);
   const setItems = useCallback(
@@ -48,7 +49,7 @@ export function SessionForm({
   const findErrors = () => {
     const position = draft.items.findIndex((item) => durationError(item.duration)) + 1;
     return {
-      name: nameError(draft.name, otherSessions),
+      name: nameError(draft.name, sessions, sessionId),
       items: itemsError(draft.items),
       // Shown by Save as well, since the pose may be scrolled out of sight.
       duration: position > 0 ? `Check the time for pose ${position}` : null,
