@@ -7,7 +7,7 @@ import { sessionSaved } from './slices/sessions';
 
 export interface Persistence {
   save(): Promise<boolean>;
-  eraseUnreadLogsOnNextSave(): void;
+  eraseSetAsideOnNextSave(): void;
 }
 
 type Thunk<Result> = ThunkAction<Result, AppState, Persistence, UnknownAction>;
@@ -17,7 +17,7 @@ export const ensureSaved: Thunk<Promise<boolean>> = (_dispatch, _getState, persi
   persistence.save();
 
 export const clearHistory: Thunk<void> = (dispatch, _getState, persistence) => {
-  persistence.eraseUnreadLogsOnNextSave();
+  persistence.eraseSetAsideOnNextSave();
   dispatch(historyCleared());
 };
 

@@ -1,9 +1,5 @@
-import {
-  FORMAT_VERSION,
-  keyPrefix,
-  RECORDS_PER_PAGE,
-} from '../../src/store/persistence/format';
-import { readSavedData } from '../../src/store/persistence/readSavedData';
+import { RECORDS_PER_PAGE } from '../../src/store/persistence/format';
+import { readSavedData, savedState } from '../../src/store/persistence/readSavedData';
 import { DEFAULT_SETTINGS } from '../../src/store/slices/settings';
 import { createFakeStorage } from './storage';
 
@@ -46,32 +42,48 @@ export const aLog = (day, fields) => ({
   ...fields,
 });
 
+export const times = (count, make) =>
+  Array.from({ length: count }, (_, index) => make(index));
+
+const aPage = (version, name, records) => [
+  `plumbline:${name}`,
+  JSON.stringify({ version, records }),
+];
+
+const pagesOf = (version, kind, records, perPage) =>
+  times(Math.ceil(records.length / perPage), (n) =>
+    aPage(
+      version,
+      `${kind}:${FIRST_DAY_MS + n}`,
+      records.slice(n * perPage, (n + 1) * perPage),
+    ),
+  );
+
 /**
  * The stored values of someone who has accepted the safety notice.
  * @param {{ sessions?: object[], logs?: object[], settings?: object }} data
  */
-export function storedValues({ sessions = [], logs = [], settings } = {}) {
-  const accepted = { ...DEFAULT_SETTINGS, safetyAcceptedAt: onDay(0), ...settings };
-  const values = {};
-  for (const [kind, records] of Object.entries({
-    sessions,
-    logs,
-    settings: [accepted],
-  })) {
-    for (let start = 0; start < records.length; start += RECORDS_PER_PAGE) {
-      values[keyPrefix(kind) + (FIRST_DAY_MS + start)] = JSON.stringify({
-        version: FORMAT_VERSION,
-        records: records.slice(start, start + RECORDS_PER_PAGE),
-      });
-    }
-  }
-  return values;
-}
+export const storedValues = ({ sessions = [], logs = [], settings } = {}) =>
+  Object.fromEntries([
+    ...pagesOf(2, 'sessions', sessions, RECORDS_PER_PAGE.sessions),
+    ...pagesOf(2, 'logs', logs, RECORDS_PER_PAGE.logs),
+    ...Object.entries({ safetyAcceptedAt: onDay(0), ...settings }).map(([name, value]) =>
+      aPage(2, `settings:${name}`, [{ [name]: value }]),
+    ),
+  ]);
+
+/** The same, as format 1 stored them. */
+export const format1Values = ({ sessions = [], logs = [], settings } = {}) =>
+  Object.fromEntries([
+    ...pagesOf(1, 'sessions', sessions, 50),
+    ...pagesOf(1, 'logs', logs, 50),
+    aPage(1, `settings:${FIRST_DAY_MS}`, [
+      { ...DEFAULT_SETTINGS, safetyAcceptedAt: onDay(0), ...settings },
+    ]),
+  ]);
 
 export const storageWith = (data) => createFakeStorage(storedValues(data));
 
 /** What the next launch would find. */
-export async function readSaved(storage) {
-  const { sessions, logs, settings } = (await readSavedData(storage)).records;
-  return { sessions, logs, settings: settings[0] };
-}
+export const readSaved = async (storage) =>
+  savedState((await readSavedData(storage)).pages);

@@ -1,8 +1,8 @@
 import { Button } from '../../components/ui/Button';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
-import type { Kind } from '../../store/persistence/format';
-import type { Fault, SavedData } from '../../store/persistence/readSavedData';
+import type { Fault, Kind } from '../../store/persistence/format';
+import type { SavedData } from '../../store/persistence/readSavedData';
 
 const PARTS: Record<Kind, string> = {
   sessions: 'sessions',

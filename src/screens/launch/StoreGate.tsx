@@ -4,7 +4,7 @@ import { Provider } from 'react-redux';
 import { useServices } from '../../services/services';
 import { openStore, type AppStore } from '../../store/openStore';
 import {
-  NOTHING_READ,
+  nothingRead,
   readSavedData,
   type SavedData,
 } from '../../store/persistence/readSavedData';
@@ -27,7 +27,7 @@ export function StoreGate({ children }: { children: ReactNode }) {
       return;
     }
     let current = true;
-    const timer = setTimeout(() => setFaulty(NOTHING_READ), SLOW_READ_MS);
+    const timer = setTimeout(() => setFaulty(nothingRead()), SLOW_READ_MS);
     void readSavedData(storage).then(async (saved) => {
       clearTimeout(timer);
       if (current && saved.faults.length > 0) {

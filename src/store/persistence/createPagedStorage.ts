@@ -1,13 +1,16 @@
 import type { KeyValueStorage } from '../../services/services';
-import type { AppState } from '../rootReducer';
-import { DEFAULT_SETTINGS } from '../slices/settings';
-import { createPageWriter } from './createPageWriter';
-import type { SavedData } from './readSavedData';
+import { createPlacer } from './createPlacer';
+import { createSettingsPlacer } from './createSettingsPlacer';
+import type { Page } from './format';
+import { savedState, type SavedData, type SavedState } from './readSavedData';
+import { eraseSetAside, eraseUnlistedLogs } from './setAside';
+import { succeeds, writePage } from './writePage';
 
-type PersistedState = Pick<AppState, 'sessions' | 'settings' | 'logs'>;
+/** A call that hasn't answered by now counts as failed, until it does answer. */
+const TIME_LIMIT_MS = 5000;
 
 /**
- * The storage engine under redux-persist. It starts from data that has already been
+ * The storage engine under redux-persist. It takes over pages that have already been
  * read, because redux-persist answers any failed read by saving its defaults.
  */
 export function createPagedStorage(
@@ -15,53 +18,82 @@ export function createPagedStorage(
   saved: SavedData,
   onSettled: (succeeded: boolean) => void,
 ) {
-  const { records } = saved;
-  const logs = createPageWriter(storage, 'logs', saved);
-  const sessions = createPageWriter(storage, 'sessions', saved);
-  const settings = createPageWriter(storage, 'settings', saved);
-  const setAside = createPageWriter(storage, 'setAside', saved);
-  let latest: PersistedState = {
-    sessions: records.sessions,
-    settings: records.settings[0] ?? DEFAULT_SETTINGS,
-    logs: records.logs,
-  };
-  let mustEraseUnreadLogs = false;
-  let queue = Promise.resolve(true);
+  const { pages, isListed, setAside } = saved;
+  let latest = savedState(pages);
+  const placeSettings = createSettingsPlacer(saved, latest.settings);
+  const placeSessions = createPlacer('sessions', pages.sessions);
+  const placeLogs = createPlacer('logs', pages.logs);
+  createPlacer('setAside', pages.setAside)(setAside);
+  let isAskedToErase = false;
+  let mustListLogs = false;
+  let lastSave = Promise.resolve(true);
+  let isSaveWaiting = false;
 
-  async function writeLatest() {
-    // Logs first: on a full disk, clearing them makes room for the rest.
-    await logs.write(latest.logs);
-    if (mustEraseUnreadLogs) {
-      await logs.eraseUnread();
-      mustEraseUnreadLogs = false;
+  const owedPages = () =>
+    Object.values<Page[]>(pages).flatMap((list) => list.filter((page) => page.isOwed));
+  const isSaved = () => !mustListLogs && owedPages().length === 0;
+
+  function withinTimeLimit(work: Promise<unknown>): Promise<void> {
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => {
+        resolve();
+        void work.then(() => isSaved() && onSettled(true));
+      }, TIME_LIMIT_MS);
+      void work.then(() => resolve(clearTimeout(timer)));
+    });
+  }
+
+  const write = (owed: Page[]) =>
+    withinTimeLimit(Promise.all(owed.map((page) => writePage(storage, page))));
+
+  async function listLogs() {
+    eraseUnlistedLogs(pages, await storage.getAllKeys());
+    mustListLogs = false;
+  }
+
+  async function writeLatest(): Promise<boolean> {
+    isSaveWaiting = false;
+    placeSessions(latest.sessions);
+    placeLogs(latest.logs);
+    placeSettings(latest.settings);
+    if (isAskedToErase) {
+      isAskedToErase = false;
+      mustListLogs = !isListed;
+      eraseSetAside(pages);
     }
-    await sessions.write(latest.sessions);
-    // Untouched defaults would outrank settings that couldn't be read this time.
-    await settings.write(latest.settings === DEFAULT_SETTINGS ? [] : [latest.settings]);
-    // Last, so that a page is passed over only once its intact records are safe.
-    await setAside.write(records.setAside);
+    if (mustListLogs) {
+      await withinTimeLimit(succeeds(listLogs));
+    }
+    const owed = owedPages();
+    await write(owed);
+    if (owed.some((page) => !page.isOwed)) {
+      // In a full store, one that worked may have made room for those that were refused.
+      await write(owed.filter((page) => page.isOwed && !page.isAwaitingAnswer));
+    }
+    const succeeded = isSaved();
+    onSettled(succeeded);
+    return succeeded;
   }
 
   /** Resolves with whether everything handed to `setItem` so far is now stored. */
   function save(): Promise<boolean> {
-    queue = queue.then(writeLatest).then(
-      () => true,
-      () => false,
-    );
-    void queue.then(onSettled);
-    return queue;
+    if (!isSaveWaiting) {
+      isSaveWaiting = true;
+      lastSave = lastSave.then(writeLatest);
+    }
+    return lastSave;
   }
 
   return {
     getItem: async () => latest,
-    setItem(_key: string, state: PersistedState) {
+    async setItem(_key: string, state: SavedState) {
       latest = state;
-      return save();
+      void save();
     },
     removeItem: () => Promise.reject(new Error('The store is never purged')),
     save,
-    eraseUnreadLogsOnNextSave() {
-      mustEraseUnreadLogs = true;
+    eraseSetAsideOnNextSave() {
+      isAskedToErase = true;
     },
   };
 }

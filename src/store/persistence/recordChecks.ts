@@ -7,6 +7,8 @@ import type { Kind, RecordOf } from './format';
 // every one is checked at launch.
 type Check = (value: unknown) => boolean;
 
+const isObject = (value: unknown): value is object =>
+  typeof value === 'object' && value !== null;
 const text: Check = (value) => typeof value === 'string';
 const flag: Check = (value) => typeof value === 'boolean';
 const date: Check = (value) => typeof value === 'string' && !isNaN(Date.parse(value));
@@ -34,30 +36,32 @@ function listOf(check: Check): Check {
 function shape<T>(checks: Record<keyof T, Check>) {
   const fields = Object.keys(checks) as (keyof T)[];
   return (value: unknown): value is T =>
-    typeof value === 'object' &&
-    value !== null &&
-    fields.every((field) => checks[field]((value as T)[field]));
+    isObject(value) && fields.every((field) => checks[field]((value as T)[field]));
 }
 
 const rate = between(0.5, 1.5);
-const seconds = between(0, Number.MAX_SAFE_INTEGER);
+const amount = between(0, Number.MAX_SAFE_INTEGER);
+
+const SETTING_CHECKS: Record<string, Check> = {
+  speed: rate,
+  voiceOn: flag,
+  voiceRate: rate,
+  cameraFacing: oneOf('front', 'back'),
+  overlayOn: flag,
+  safetyAcceptedAt: orNull(date),
+} satisfies Record<keyof Settings, Check>;
 
 export const isRecord: { [K in Kind]: (value: unknown) => value is RecordOf[K] } = {
-  settings: shape<Settings>({
-    speed: rate,
-    voiceOn: flag,
-    voiceRate: rate,
-    cameraFacing: oneOf('front', 'back'),
-    overlayOn: flag,
-    safetyAcceptedAt: orNull(date),
-  }),
+  settings: (value): value is Partial<Settings> =>
+    isObject(value) &&
+    Object.entries(value).every(([name, setting]) => SETTING_CHECKS[name]?.(setting)),
   sessions: shape<Session>({
     id: text,
     name: text,
     items: listOf(
       shape<SessionItem>({
         poseId: text,
-        durationOverrideSec: orNull(seconds),
+        durationOverrideSec: orNull(amount),
         enabled: flag,
       }),
     ),
@@ -74,17 +78,17 @@ export const isRecord: { [K in Kind]: (value: unknown) => value is RecordOf[K] }
     results: listOf(
       shape<PoseResult>({
         poseId: text,
-        targetSec: seconds,
-        heldSec: seconds,
+        targetSec: amount,
+        heldSec: amount,
         score: between(0, 100),
         status: oneOf('completed', 'skipped', 'stopped'),
         gentle: optional(flag),
         cueId: optional(text),
-        longestHoldSec: optional(seconds),
+        longestHoldSec: optional(amount),
       }),
     ),
-    poseCount: optional(between(0, Number.MAX_SAFE_INTEGER)),
-    practisedSec: optional(seconds),
+    poseCount: optional(amount),
+    practisedSec: optional(amount),
   }),
-  setAside: shape<RecordOf['setAside']>({ id: text }),
+  setAside: shape<RecordOf['setAside']>({ id: text, damagedLength: optional(amount) }),
 };

@@ -1,7 +1,7 @@
 import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { PracticeLog } from '../../practice/practiceLog';
 
-/** Oldest first. */
+/** In the order that they were practised, whatever the clock said. */
 const initialState: PracticeLog[] = [];
 
 export const logsSlice = createSlice({

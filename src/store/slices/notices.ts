@@ -1,12 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { historyCleared } from './logs';
 
 interface Notices {
   saveFailed: boolean;
+  /** Something that couldn't be opened is still stored, and "Clear all" would erase it. */
+  hasSetAside: boolean;
   /** The names of sessions that lost poses at launch. */
   trimmedSessions: string[];
 }
 
-const initialState: Notices = { saveFailed: false, trimmedSessions: [] };
+const initialState: Notices = {
+  saveFailed: false,
+  hasSetAside: false,
+  trimmedSessions: [],
+};
 
 /** What the user has to be told about their data. It is never stored. */
 export const noticesSlice = createSlice({
@@ -16,6 +23,9 @@ export const noticesSlice = createSlice({
     saveSettled(notices, { payload: saved }: PayloadAction<boolean>) {
       notices.saveFailed = !saved;
     },
+    dataSetAside(notices) {
+      notices.hasSetAside = true;
+    },
     sessionTrimmed(notices, { payload: name }: PayloadAction<string>) {
       notices.trimmedSessions.push(name);
     },
@@ -23,6 +33,11 @@ export const noticesSlice = createSlice({
       notices.trimmedSessions = [];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(historyCleared, (notices) => {
+      notices.hasSetAside = false;
+    }),
 });
 
-export const { saveSettled, sessionTrimmed, trimNoticeDismissed } = noticesSlice.actions;
+export const { saveSettled, dataSetAside, sessionTrimmed, trimNoticeDismissed } =
+  noticesSlice.actions;
