@@ -27,6 +27,11 @@ const userInterface = {
   ],
   message: 'vision/, poses/ and practice/ are pure, so that scripts can run them too.',
 };
+const serviceCode = {
+  group: ['**/services/**'],
+  allowTypeImports: true,
+  message: 'practice/ is handed its services, and may import only their types.',
+};
 const networkGlobals = [
   'fetch',
   'XMLHttpRequest',
@@ -98,6 +103,16 @@ module.exports = {
       files: ['src/vision/**', 'src/poses/**', 'src/practice/**'],
       excludedFiles: ['*.test.*'],
       rules: forbidImports(standIns, deviceLibraries, userInterface),
+    },
+    {
+      files: ['src/practice/**'],
+      excludedFiles: ['*.test.*'],
+      rules: {
+        '@typescript-eslint/no-restricted-imports': [
+          'error',
+          { patterns: [serviceCode] },
+        ],
+      },
     },
     { files: ['*.js', 'scripts/**'], env: { node: true } },
     { files: ['test/**', '*.test.*'], env: { jest: true, node: true } },

@@ -5,7 +5,7 @@ const eslint = new ESLint();
 async function isRefused(filePath, code) {
   const [{ messages, fatalErrorCount }] = await eslint.lintText(code, { filePath });
   expect(fatalErrorCount).toBe(0);
-  return messages.some(({ ruleId }) => /^no-(restricted|console)/.test(ruleId));
+  return messages.some(({ ruleId }) => /no-(restricted|console)/.test(ruleId));
 }
 
 describe.each(['index.js', 'src/screens/Some.tsx', 'src/services/phone/some.ts'])(
@@ -50,4 +50,14 @@ test.each([
   ['src/practice/some.ts', '../poses/library', false],
 ])('%s importing %s is refused: %s', async (file, module, refused) => {
   expect(await isRefused(file, `import { some } from '${module}';`)).toBe(refused);
+});
+
+test.each([
+  ["import { useServices } from '../services/services';", true],
+  ["import { useServices, type Services } from '../../services/services';", true],
+  ["import '../services/services';", true],
+  ["export * from '../services/services';", true],
+  ["import type { Services } from '../services/services';", false],
+])('in practice/, %s is refused: %s', async (code, refused) => {
+  expect(await isRefused('src/practice/some.ts', code)).toBe(refused);
 });
