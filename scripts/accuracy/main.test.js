@@ -43,6 +43,7 @@ test('ends with the figures as JSON, and fails the check on the one that falls s
     },
     clips: { inCredited: null, outCredited: null, faultCredited: null },
     traces: { faultsNamed: 0, goodQuiet: 1 },
+    gesture: { misfired: 0 },
   });
   expect(stderr).toMatch(/Left out .*broken.jpg.*\nfaultsNamed is 0.00%.*\n$/);
   expect(status).toBe(1);

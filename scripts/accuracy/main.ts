@@ -52,12 +52,13 @@ async function main(args: string[]): Promise<void> {
   const photos = { ...valuesOf(figures.photos), poses: poses.length };
   const clips = valuesOf(figures.clips);
   const traces = valuesOf(figures.traces);
+  const gesture = valuesOf(figures.gesture);
   const variations = options.variations ? valuesOf(figures.variations) : undefined;
   if (options.check) {
     const limits = options.studio ? STUDIO_LIMITS : EVERYDAY_LIMITS;
     for (const line of shortfalls(
       limits,
-      { ...photos, ...clips, ...traces },
+      { ...photos, ...clips, ...traces, ...gesture },
       variations,
     )) {
       console.error(line);
@@ -65,7 +66,7 @@ async function main(args: string[]): Promise<void> {
     }
   }
   if (options.json) {
-    console.log(JSON.stringify({ photos, clips, traces, variations }));
+    console.log(JSON.stringify({ photos, clips, traces, gesture, variations }));
   }
 }
 

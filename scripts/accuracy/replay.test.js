@@ -1,6 +1,8 @@
 import { bodyFrame, changedBody, poseBody, standingBody } from '../../dev/body';
 import { findPose } from '../../src/poses/library';
+import { gestureBody } from '../../test/gestureBody';
 import { reachesReady, replay, startRun } from './replay';
+import { score } from './scoring';
 import { scoreClips } from './scoring/scoreClips';
 import { scoreTraces } from './scoring/scoreTraces';
 
@@ -66,6 +68,17 @@ test('a trace needs the cue that mends its fault, and each fault weighs the same
     faultsNamed: { value: 0.75, basis: '3 takes of 2 faults' },
     goodQuiet: { value: 2 / 3, basis: '2 of 3 takes' },
   });
+});
+
+test('a single frame of the gesture is a misfire', () => {
+  const { figures } = score({
+    people: [],
+    rooms: [],
+    varied: [],
+    clips: [coached(2, (sec) => (sec === 1 ? gestureBody(SIZE) : standing))],
+    traces: [coached(2, () => standing, { fault: null })],
+  });
+  expect(figures.gesture.misfired).toEqual({ value: 0.5, basis: '1 of 2 samples' });
 });
 
 test('a clip is tracked less often in a steady hold, and the tracker is told', () => {

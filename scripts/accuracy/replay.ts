@@ -1,5 +1,7 @@
 import { simulatePractice, type SpokenLine } from '../../dev/simulatePractice';
+import { measureBody } from '../../src/poses/body/measureBody';
 import type { PoseDefinition } from '../../src/poses/definition';
+import { isMovingOn } from '../../src/poses/gesture/isMovingOn';
 import { POSES } from '../../src/poses/library';
 import { displayOf } from '../../src/practice/display';
 import { createRateCap } from '../../src/services/phone/createRateCap';
@@ -11,6 +13,7 @@ export interface Moment {
   atMs: number;
   heldMs: number;
   precision: number;
+  showsGesture: boolean;
 }
 
 /** What the app's engine made of a clip or a trace, on one side of its pose. */
@@ -47,6 +50,7 @@ export function startRun(pose: PoseDefinition): Viewer & { run: Run } {
         atMs: frame.timestampMs,
         heldMs: attempt?.heldMs ?? 0,
         precision: sight.judgement?.precision ?? 0,
+        showsGesture: isMovingOn(measureBody(frame)),
       });
     },
   };

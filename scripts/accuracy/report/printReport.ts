@@ -83,9 +83,14 @@ export function printReport(
   printKinds(kinds);
   printTable(
     ['Figure', 'Result', 'Rests on'],
-    Object.values(figures)
-      .flatMap((group) => Object.entries<Figure>(group))
-      .filter(([, { value }]) => value !== null)
-      .map(([name, { value, basis }]) => [name, percent(value, 2), basis]),
+    Object.entries(figures).flatMap(([group, ofGroup]) =>
+      Object.entries<Figure>(ofGroup)
+        .filter(([, { value }]) => value !== null)
+        .map(([name, { value, basis }]) => [
+          `${group}.${name}`,
+          percent(value, 2),
+          basis,
+        ]),
+    ),
   );
 }

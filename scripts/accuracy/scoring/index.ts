@@ -8,6 +8,10 @@ export function score({ people, rooms, clips, traces, varied }: Observations) {
   const ofPhotos = scorePhotos(people);
   const ofClips = scoreClips(clips);
   const ofTraces = scoreTraces(traces);
+  const framesOfEach: { showsGesture: boolean }[][] = [
+    ...people.map((photo) => [photo]),
+    ...[...clips, ...traces].map(({ runs }) => runs.flatMap(({ moments }) => moments)),
+  ];
   return {
     poses: ofPhotos.poses,
     spans: ofClips.spans,
@@ -19,6 +23,11 @@ export function score({ people, rooms, clips, traces, varied }: Observations) {
       },
       clips: ofClips.figures,
       traces: ofTraces.figures,
+      gesture: {
+        misfired: shareOf(framesOfEach, 'sample', (frames) =>
+          frames.some(({ showsGesture }) => showsGesture),
+        ),
+      },
       variations: Object.fromEntries(
         varied.map((each) => [each.name, scorePhotos(each.people).figures.accepted]),
       ),

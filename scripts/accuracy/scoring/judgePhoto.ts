@@ -1,6 +1,7 @@
 import type { Body } from '../../../src/poses/body/body';
 import { measureBody } from '../../../src/poses/body/measureBody';
 import type { LibraryEntry } from '../../../src/poses/definition';
+import { isMovingOn } from '../../../src/poses/gesture/isMovingOn';
 import type { Judgement } from '../../../src/poses/judging/judgement';
 import { judgePose } from '../../../src/poses/judging/judgePose';
 import { LIBRARY } from '../../../src/poses/library';
@@ -12,6 +13,7 @@ export interface Verdict {
   passes: { id: string; form: 'full' | 'gentle'; tip: string | null }[];
   /** What keeps it from its own pose, if anything does. */
   reason: string;
+  showsGesture: boolean;
 }
 
 const merit = ({ matched, precision }: Judgement) => (matched ? 2 : 0) + precision;
@@ -32,5 +34,6 @@ export function judgePhoto(label: string, frame: PoseFrame): Verdict {
       .filter(({ matched }) => matched)
       .map(({ id }) => ({ id, form: 'full', tip: null })),
     reason: own?.correction?.text ?? 'not seen',
+    showsGesture: isMovingOn(body),
   };
 }

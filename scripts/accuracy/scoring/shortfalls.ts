@@ -12,6 +12,7 @@ export const EVERYDAY_LIMITS: Limits = {
   faultCredited: { most: 0.02 },
   faultsNamed: { least: 0.92 },
   goodQuiet: { least: 0.8 },
+  misfired: { most: 0 },
 };
 
 /** For photos that were screened for good form, and clips of one person alone. */

@@ -1,0 +1,41 @@
+import type { Body } from '../body/body';
+import { distance, measureAngle, pointOf } from '../body/geometry';
+import { midpointOf } from '../body/midpoints';
+import { TWIN } from '../body/mirror';
+
+/** One hand, since both would be a Tree with bent arms, and one good shoulder is enough. */
+export const MOVE_ON_GESTURE = 'put one hand on top of your head';
+
+// As shares of the trunk's length. A hand on the crown puts the wrist 0.4 from the ears.
+const MAX_WRIST_TO_HEAD = 0.6;
+const MIN_WRIST_ABOVE_EARS = 0.05;
+const MIN_CHEST_ABOVE_PELVIS = 0.85;
+const MAX_FOOT_LIFT = 0.25;
+/** Side-on, raised arms that spread towards the phone also end near the head. */
+const MAX_ELBOW_DEG = 95;
+
+/** Whether someone who sits or stands has one hand on their head, and the other down. */
+export function isMovingOn({ points, view }: Body): boolean {
+  const head = midpointOf(points, 'head');
+  const chest = midpointOf(points, 'chest');
+  const pelvis = midpointOf(points, 'pelvis');
+  const trunk = distance(chest, pelvis);
+  const footLift = pointOf(points, 'left_ankle').y - pointOf(points, 'right_ankle').y;
+  // Side-on, the model takes a hidden arm to be doing what the near one does.
+  const excusesHiddenArm = view === 'side' && Math.abs(footLift) < MAX_FOOT_LIFT * trunk;
+
+  return (['left', 'right'] as const).some((side) => {
+    const elbow = pointOf(points, `${side}_elbow`);
+    const wrist = pointOf(points, `${side}_wrist`);
+    const otherWrist = pointOf(points, TWIN[wrist.name]);
+    const bend = { from: `${side}_shoulder`, joint: elbow.name, to: wrist.name } as const;
+    return (
+      [head, chest, pelvis, elbow, wrist].every(({ sight }) => sight === 'seen') &&
+      pelvis.y - chest.y > MIN_CHEST_ABOVE_PELVIS * trunk &&
+      distance(wrist, head) < MAX_WRIST_TO_HEAD * trunk &&
+      head.y - wrist.y > MIN_WRIST_ABOVE_EARS * trunk &&
+      measureAngle(points, bend) < MAX_ELBOW_DEG &&
+      (otherWrist.y > chest.y || (excusesHiddenArm && otherWrist.sight === 'hidden'))
+    );
+  });
+}
