@@ -173,3 +173,17 @@ it('withdraws the warning when a slow write turns out to have worked', async () 
   await jest.advanceTimersByTimeAsync(2000);
   expect(store.getState().notices.saveFailed).toBe(false);
 });
+
+it("keeps a setting that is chosen while the keys can't be listed, above any revision", async () => {
+  const storage = storageWith();
+  const store = await launch(storage);
+  storage.holdNextWrite();
+  store.dispatch(settingsChanged({ speed: 0.5 }));
+  await jest.advanceTimersByTimeAsync(6000);
+  expect(await store.dispatch(ensureSaved)).toBe(true);
+
+  storage.fail('getAllKeys');
+  await launchAndSave(storage, settingsChanged({ speed: 1.5 }));
+  storage.heal();
+  expect((await readSaved(storage)).settings.speed).toBe(1.5);
+});
