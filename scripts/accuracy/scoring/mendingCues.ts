@@ -1,22 +1,23 @@
 /** By pose and labelled fault, only the cues that would really mend it. */
 export const MENDING_CUES: Record<string, Record<string, string[]>> = {
   chair: {
-    'arms dropped': ['reach-your-arms-higher'],
-    'chest too low': ['lift-your-chest'],
-    'knees barely bent': ['bend-your-knees-and-sit-back'],
+    'arms dropped': ['reach-arms-higher'],
+    'chest too low': ['lift-chest'],
+    'knees barely bent': ['bend-knees-and-sit-back'],
   },
   mountain: {
-    'arms held out': ['rest-your-arms-by-your-sides'],
-    'feet too wide': ['bring-your-feet-under-you'],
+    'arms held out': ['rest-arms-by-sides'],
+    'feet too wide': ['bring-feet-under-you'],
   },
   'warrior-2': {
     'arms drooping': [
-      'lift-your-left-arm-to-shoulder-height',
-      'lift-your-right-arm-to-shoulder-height',
+      'lift-arm-to-shoulder-height-both',
+      'lift-arm-to-shoulder-height-left',
+      'lift-arm-to-shoulder-height-right',
     ],
-    'back knee bent': ['straighten-your-left-leg', 'straighten-your-right-leg'],
-    'stance too shallow': ['bend-your-left-knee-more', 'bend-your-right-knee-more'],
-    'torso leaning over the front leg': ['bring-your-chest-upright'],
+    'back knee bent': ['straighten-leg-left', 'straighten-leg-right'],
+    'stance too shallow': ['bend-knee-more-left', 'bend-knee-more-right'],
+    'torso leaning over the front leg': ['bring-chest-upright'],
   },
 };
 
