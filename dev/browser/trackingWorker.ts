@@ -1,5 +1,7 @@
 import { getGlobalLiteRtPromise, loadLiteRt } from '@litertjs/core';
 import { expose } from 'comlink';
+import { MODEL_ASSETS } from '../../src/services/modelAssets';
+import { loadEachModel } from '../../src/vision/poseModels';
 import { compileModel } from '../litert/compileModel';
 import { rgbaPixels } from '../litert/rgbaPixels';
 import {
@@ -14,11 +16,7 @@ let trackPose: TrackPose | undefined;
 
 async function loadModels(): Promise<LiteRtModels> {
   await (getGlobalLiteRtPromise() ?? loadLiteRt('/'));
-  const [finder, landmarks] = await Promise.all([
-    compileModel(require('../../assets/models/finder.tflite')),
-    compileModel(require('../../assets/models/landmarks.tflite')),
-  ]);
-  return { finder, landmarks };
+  return loadEachModel(MODEL_ASSETS, compileModel);
 }
 
 const models = () =>

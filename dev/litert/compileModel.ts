@@ -1,19 +1,21 @@
 import { loadAndCompile, Tensor } from '@litertjs/core';
-import type { ModelInput } from '../../src/vision/poseModels';
+import type { ModelInput, ModelOutput } from '../../src/vision/poseModels';
 
-export type RunModelAsync = (input: ModelInput) => Promise<Float32Array[]>;
+export type RunModelAsync = (inputs: ModelInput[]) => Promise<ModelOutput[]>;
 
 /** Compiles a model, from its bytes or its address. `loadLiteRt` must have finished. */
 export async function compileModel(source: Uint8Array | string): Promise<RunModelAsync> {
   const model = await loadAndCompile(source, { accelerator: 'wasm' });
-  const shape = model.getInputDetails()[0]?.shape;
+  const details = model.getInputDetails();
 
-  return async (input) => {
+  return async (inputs) => {
     // Tensors live in WebAssembly memory, which no garbage collector frees.
-    const tensor = new Tensor(input, shape);
-    const outputs = await model.run(tensor).finally(() => tensor.delete());
+    const tensors = inputs.map((input, at) => new Tensor(input, details[at]?.shape));
+    const outputs = await model
+      .run(tensors)
+      .finally(() => tensors.forEach((tensor) => tensor.delete()));
     return outputs.map((output) => {
-      const values = output.toTypedArray() as Float32Array;
+      const values = output.toTypedArray() as ModelOutput;
       output.delete();
       return values;
     });

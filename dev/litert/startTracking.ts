@@ -19,7 +19,7 @@ export function startTracking(models: LiteRtModels): TrackPose {
   return async (pixels, timestampMs, steadyHold = false) => {
     let step = beginFrame(tracker, pixels, timestampMs, steadyHold);
     while ('resume' in step) {
-      step = step.resume(await models[step.model](step.input));
+      step = step.resume(await models[step.model](step.inputs));
     }
     return step;
   };

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { compileModel, type RunModelAsync } from '../../dev/litert/compileModel';
 import type { LiteRtModels } from '../../dev/litert/startTracking';
+import { loadEachModel } from '../../src/vision/poseModels';
 import { SHIPPED_MODELS } from '../models/modelFiles';
 import { startLiteRt } from './startLiteRt';
 
@@ -10,9 +11,6 @@ export async function loadModel(file: string): Promise<RunModelAsync> {
 }
 
 /** The model files that the app ships, ready to run in Node. */
-export async function loadPoseModels(): Promise<LiteRtModels> {
-  return {
-    finder: await loadModel(SHIPPED_MODELS.finder),
-    landmarks: await loadModel(SHIPPED_MODELS.landmarks),
-  };
+export function loadPoseModels(): Promise<LiteRtModels> {
+  return loadEachModel(SHIPPED_MODELS, loadModel);
 }

@@ -1,4 +1,4 @@
-import { getGlobalLiteRtPromise, loadLiteRt } from '@litertjs/core';
+import { loadLiteRt } from '@litertjs/core';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -24,15 +24,19 @@ function printErr(line: string) {
   }
 }
 
-/** Loads LiteRT.js once, giving it the few globals of a web worker that it expects. */
-export async function startLiteRt(): Promise<void> {
+async function load(): Promise<void> {
   Object.assign(globalThis, { self: globalThis, importScripts, Module: { printErr } });
   // It always looks for WebGPU, and warns with a stack trace that Node has none.
   const { warn } = console;
   console.warn = () => {};
   try {
-    await (getGlobalLiteRtPromise() ?? loadLiteRt(wasmFolder));
+    await loadLiteRt(wasmFolder);
   } finally {
     console.warn = warn;
   }
 }
+
+let loading: Promise<void> | undefined;
+
+/** Loads LiteRT.js once, giving it the few globals of a web worker that it expects. */
+export const startLiteRt = (): Promise<void> => (loading ??= load());

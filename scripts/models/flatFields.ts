@@ -31,7 +31,7 @@ export const text: Field<string> = {
   write: (builder, value) => builder.createString(value),
 };
 
-export function numbers<Items extends Uint8Array | Uint16Array | Int32Array>(
+export function numbers<Items extends ArrayBufferView & { length: number }>(
   Items: { new (buffer: ArrayBuffer): Items; BYTES_PER_ELEMENT: number },
   alignment = OFFSET_BYTES,
 ): Field<Items> {

@@ -11,6 +11,8 @@ export const STOCK_MODELS = {
 
 /** The models that the app ships. */
 export const SHIPPED_MODELS = {
+  sampler: path.join(assets, 'sampler.tflite'),
+  softSampler: path.join(assets, 'softSampler.tflite'),
   finder: path.join(assets, 'finder.tflite'),
   landmarks: path.join(assets, 'landmarks.tflite'),
 };

@@ -1,4 +1,4 @@
-// The part of TensorFlow Lite's file schema that the two models use. Reading a file
+// The part of TensorFlow Lite's file schema that our models use. Reading a file
 // that uses more throws, so nothing can be lost unnoticed.
 import { Builder, ByteBuffer } from 'flatbuffers';
 import { byte, int, list, numbers, table, text, union, type ValueOf } from './flatFields';
@@ -10,6 +10,7 @@ const WEIGHT_ALIGNMENT_BYTES = 16;
 export const INDEX_TYPE = { uint16: 2, uint8: 3 };
 
 const ints = numbers<Int32Array>(Int32Array);
+const floats = numbers<Float32Array>(Float32Array);
 
 const indexVector = union<{ values?: Uint8Array | Uint16Array }>({
   [INDEX_TYPE.uint16]: table({ values: numbers(Uint16Array) }),
@@ -30,7 +31,12 @@ const tensor = table({
   type: byte,
   buffer: int,
   name: text,
-  quantization: table({}),
+  quantization: table({
+    min: floats,
+    max: floats,
+    scale: floats,
+    zeroPoint: numbers<BigInt64Array>(BigInt64Array, BigInt64Array.BYTES_PER_ELEMENT),
+  }),
   isVariable: byte,
   sparsity: table({
     traversalOrder: ints,
@@ -51,7 +57,7 @@ const resizeBilinear = table({
   alignCorners: byte,
   halfPixelCentres: byte,
 });
-const pad = table({});
+const defaults = table({});
 const depthToSpace = table({ blockSize: int });
 
 const operator = table({
@@ -66,8 +72,11 @@ const operator = table({
     10: concatenation,
     11: add,
     15: resizeBilinear,
-    22: pad,
+    21: defaults,
+    22: defaults,
+    23: defaults,
     94: depthToSpace,
+    101: defaults,
   }),
 });
 

@@ -1,5 +1,5 @@
 import { narrowSparseIndices } from './narrowSparseIndices';
-import { readModel, writeModel, type Tensor } from './tflite';
+import type { Model, Tensor } from './tflite';
 
 const lengthOf = ({ shape }: Tensor) => shape!.reduce((product, size) => product * size);
 
@@ -7,8 +7,7 @@ const lengthOf = ({ shape }: Tensor) => shape!.reduce((product, size) => product
  * Keeps the outputs of the given lengths and whatever feeds them, and leaves out the
  * rest. No operator or weight that stays is changed.
  */
-export function trimModel(bytes: Uint8Array, outputLengths: number[]): Uint8Array {
-  const model = readModel(bytes);
+export function trimModel(model: Model, outputLengths: number[]): Model {
   const { tensors = [], inputs = [], outputs = [], operators = [] } = model.graphs![0]!;
 
   const keptOutputs = outputLengths.map((length) => {
@@ -47,7 +46,7 @@ export function trimModel(bytes: Uint8Array, outputLengths: number[]): Uint8Arra
     return { ...tensor, buffer: addBuffer(weights) };
   };
 
-  return writeModel({
+  return {
     version: model.version,
     operatorCodes: model.operatorCodes,
     graphs: [
@@ -68,5 +67,5 @@ export function trimModel(bytes: Uint8Array, outputLengths: number[]): Uint8Arra
       buffer: addBuffer(dataOf(buffer)),
     })),
     buffers,
-  });
+  };
 }

@@ -1,27 +1,25 @@
 import type { BodyCrop, Crop } from './crop';
 import type { Pixels } from './pixels';
 import type { PoseFrame } from './poseFrame';
-import type { ModelInput, ModelName } from './poseModels';
+import type { ModelName, ModelOutput, ModelRun } from './poseModels';
 import { readFinder, type Sighting } from './readFinder';
 import { readLandmarks, type Landmarks } from './readLandmarks';
-import { sampleCrop } from './sampleCrop';
+import { planSample, type Sampling } from './sampling/planSample';
 
 /**
  * A model run that a frame is waiting for, and how the frame goes on after it. The caller
  * runs the model, so the same logic serves a synchronous runtime and an asynchronous one.
  */
-interface Inference {
-  model: ModelName;
-  input: ModelInput;
-  resume: (outputs: Float32Array[]) => Step;
+interface Inference extends ModelRun {
+  resume: (outputs: ModelOutput[]) => Step;
 }
 
 export type Step = Inference | PoseFrame;
 
-/** One picture, and the tensors to sample it into. */
+/** One picture, and what sampling keeps from one to the next. */
 export interface Scene {
   pixels: Pixels;
-  inputs: Record<ModelName, ModelInput>;
+  sampling: Sampling;
 }
 
 export interface Reading {
@@ -29,30 +27,35 @@ export interface Reading {
   landmarks: Landmarks;
 }
 
+function showCrop(
+  { pixels, sampling }: Scene,
+  crop: Crop,
+  model: ModelName,
+  resume: Inference['resume'],
+): Step {
+  'worklet';
+  return {
+    ...planSample(sampling, pixels, crop),
+    resume: (inputs) => ({ model, inputs, resume }),
+  };
+}
+
 export function inferSighting(
-  { pixels, inputs }: Scene,
+  scene: Scene,
   view: Crop,
   then: (sighting: Sighting) => Step,
 ): Step {
   'worklet';
-  const input = sampleCrop(pixels, view, inputs.finder);
-  // The finder reads colours from -1 to 1.
-  for (let at = input.length - 1; at >= 0; at--) {
-    input[at] = 2 * input[at]! - 1;
-  }
-  return { model: 'finder', input, resume: (outputs) => then(readFinder(outputs, view)) };
+  return showCrop(scene, view, 'finder', (outputs) => then(readFinder(outputs, view)));
 }
 
 export function inferBody(
-  { pixels, inputs }: Scene,
+  scene: Scene,
   crop: BodyCrop,
   then: (reading: Reading) => Step,
 ): Step {
   'worklet';
-  return {
-    model: 'landmarks',
-    // The margin round the body's circle is half the crop, and only background.
-    input: sampleCrop(pixels, crop, inputs.landmarks, 0.5 / crop.margin),
-    resume: (outputs) => then({ crop, landmarks: readLandmarks(outputs, crop, pixels) }),
-  };
+  return showCrop(scene, crop, 'landmarks', (outputs) =>
+    then({ crop, landmarks: readLandmarks(outputs, crop, scene.pixels) }),
+  );
 }

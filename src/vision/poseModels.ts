@@ -1,16 +1,34 @@
-/** Covers the whole of its buffer, and is refilled for every run. */
-export type ModelInput = Float32Array<ArrayBuffer>;
+export type ModelOutput = Float32Array<ArrayBuffer>;
+
+/** Covers the whole of its buffer. */
+export type ModelInput = ModelOutput | Uint8Array<ArrayBuffer>;
 
 /** Runs a model. The outputs come in any order, and the next run may overwrite them. */
-export type RunModel = (input: ModelInput) => Float32Array[];
+export type RunModel = (inputs: ModelInput[]) => ModelOutput[];
 
-/** BlazePose is two models: one finds a person, the other places their joints. */
-export interface PoseModels {
-  finder: RunModel;
-  landmarks: RunModel;
+/**
+ * BlazePose is two models: one finds a person, the other places their joints. Either
+ * sampler cuts their input from the camera's picture, and the soft one quietens grain.
+ */
+export type ModelName = 'sampler' | 'softSampler' | 'finder' | 'landmarks';
+
+export type PoseModels = Record<ModelName, RunModel>;
+
+export interface ModelRun {
+  model: ModelName;
+  inputs: ModelInput[];
 }
 
-export type ModelName = keyof PoseModels;
+export async function loadEachModel<Source, Loaded>(
+  sources: Record<ModelName, Source>,
+  load: (source: Source) => Promise<Loaded>,
+): Promise<Record<ModelName, Loaded>> {
+  const loads = Object.entries(sources).map(async ([name, source]) => [
+    name,
+    await load(source),
+  ]);
+  return Object.fromEntries(await Promise.all(loads));
+}
 
 export function pickOutput(outputs: Float32Array[], length: number): Float32Array {
   'worklet';

@@ -3,8 +3,7 @@ import { gradeJoints, type Grade } from './gradeJoints';
 import type { Size } from './pixels';
 import type { Point } from './poseFrame';
 import { pickOutput, sigmoid } from './poseModels';
-
-export const LANDMARKS_SIDE = 256;
+import { SAMPLE_SIDE } from './sampling/samplerTensors';
 
 const LANDMARK_COUNT = 39;
 /** x, y, z, visibility, presence. */
@@ -78,8 +77,8 @@ export function readLandmarks(
   const value = (landmark: number, at: number) =>
     values[landmark * VALUES_PER_LANDMARK + at]!;
   const cellOf = (landmark: number) => ({
-    x: (value(landmark, 0) * HEATMAP_SIDE) / LANDMARKS_SIDE,
-    y: (value(landmark, 1) * HEATMAP_SIDE) / LANDMARKS_SIDE,
+    x: (value(landmark, 0) * HEATMAP_SIDE) / SAMPLE_SIDE,
+    y: (value(landmark, 1) * HEATMAP_SIDE) / SAMPLE_SIDE,
   });
   const inPicture = (cell: Point) =>
     pointInPicture(crop, cell.x / HEATMAP_SIDE, cell.y / HEATMAP_SIDE);

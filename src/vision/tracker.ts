@@ -3,9 +3,8 @@ import type { Scene, Step } from './inference';
 import type { Pixels, Size } from './pixels';
 import { KEYPOINT_NAMES, type PoseFrame } from './poseFrame';
 import type { PoseModels } from './poseModels';
-import { FINDER_SIDE } from './readFinder';
-import { LANDMARKS_SIDE, type Joint } from './readLandmarks';
-import { createInput } from './sampleCrop';
+import type { Joint } from './readLandmarks';
+import { createSampling } from './sampling/planSample';
 import { search } from './search';
 import { searchPlan } from './searchPlan';
 import { smoothJoints } from './smoothJoints';
@@ -16,7 +15,7 @@ const SECOND_TRIES = { burst: 5, thenEveryMs: 2000 };
 
 /** All that is kept from frame to frame. It is plain data, changed in place. */
 interface Tracker {
-  inputs: Scene['inputs'];
+  sampling: Scene['sampling'];
   track: Track | null;
   smoothed: { joints: Joint[]; atMs: number };
   failedSearches: number;
@@ -26,10 +25,7 @@ interface Tracker {
 export function createTracker(): Tracker {
   'worklet';
   return {
-    inputs: {
-      finder: createInput(FINDER_SIDE),
-      landmarks: createInput(LANDMARKS_SIDE),
-    },
+    sampling: createSampling(),
     track: null,
     smoothed: { joints: [], atMs: 0 },
     failedSearches: 0,
@@ -79,7 +75,7 @@ export function beginFrame(
   steadyHold: boolean,
 ): Step {
   'worklet';
-  const scene = { pixels, inputs: tracker.inputs };
+  const scene = { pixels, sampling: tracker.sampling };
 
   const improve = (track: Track | null): Step => {
     tracker.track = track;
@@ -110,7 +106,7 @@ export function trackPose(
   'worklet';
   let step = beginFrame(tracker, pixels, timestampMs, steadyHold);
   while ('resume' in step) {
-    step = step.resume(models[step.model](step.input));
+    step = step.resume(models[step.model](step.inputs));
   }
   return step;
 }

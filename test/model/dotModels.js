@@ -16,6 +16,7 @@ const LEFT_RIGHT_PAIRS = [
 ];
 const [NOSE, LEFT_SHOULDER, RIGHT_SHOULDER, HIPS, CROWN] = [0, 11, 12, 33, 34];
 const LANDMARKS = [NOSE, ...LEFT_RIGHT_PAIRS.flat(), HIPS, CROWN];
+const SIDE = 256;
 const DOT_RADIUS = 4;
 /** Like the real model, it places a joint that it can't see at the foot of the crop. */
 const INVENTED = { x: 128, y: 240 };
@@ -41,14 +42,30 @@ export function drawDots(points, width = WIDTH, height = HEIGHT) {
   return rgbaPixels({ data, width, height });
 }
 
-function findDots(input, toLevel) {
-  const side = Math.sqrt(input.length / 3);
+/** The sampler graph's arithmetic, but it leaves colours alone: they name the dots. */
+function sample([patch, map], square) {
+  const { floor, min, max } = Math;
+  const along = (axis, across, down) => {
+    const place = map[axis] + across * map[axis + 1] + down * map[axis + 2];
+    return floor(min(max(place, 0), map[axis + 3])) * map[axis + 4];
+  };
+  for (let at = 0, down = 0.5 / SIDE; down < 1; down += 1 / SIDE) {
+    for (let across = 0.5 / SIDE; across < 1; across += 1 / SIDE, at += 3) {
+      const pixel = along(0, across, down) + along(5, across, down) + map[10];
+      square[at] = patch[pixel * 4] / 255;
+      square[at + 1] = patch[pixel * 4 + 1] / 255;
+    }
+  }
+  return [square];
+}
+
+function findDots(input) {
   const sums = [];
-  for (let at = 0; at < side * side; at++) {
+  for (let at = 0; at < SIDE * SIDE; at++) {
     if (input[at * 3 + 1] > 0.99) {
-      const sum = (sums[Math.round(toLevel(input[at * 3]))] ??= { x: 0, y: 0, count: 0 });
-      sum.x += (at % side) + 0.5;
-      sum.y += Math.floor(at / side) + 0.5;
+      const sum = (sums[Math.round(input[at * 3] * 255)] ??= { x: 0, y: 0, count: 0 });
+      sum.x += (at % SIDE) + 0.5;
+      sum.y += Math.floor(at / SIDE) + 0.5;
       sum.count += 1;
     }
   }
@@ -56,16 +73,16 @@ function findDots(input, toLevel) {
 }
 
 function find(input, { score }) {
-  const { [HIPS]: hips, [CROWN]: crown } = findDots(
-    input,
-    (value) => (value + 1) * 127.5,
-  );
+  const { [HIPS]: hips, [CROWN]: crown } = findDots(input);
   const offsets = new Float32Array(2254 * 12);
   const logits = new Float32Array(2254).fill(-9);
   if (hips && crown) {
     // An anchor in row 2, column 4 of the 7×7 grid.
     const anchor = { index: 28 * 28 * 2 + 14 * 14 * 2 + (2 * 7 + 4) * 6, x: 144, y: 80 };
-    const fromAnchor = [hips, crown].flatMap(({ x, y }) => [x - anchor.x, y - anchor.y]);
+    const fromAnchor = [hips, crown].flatMap(({ x, y }) => [
+      (x * 224) / SIDE - anchor.x,
+      (y * 224) / SIDE - anchor.y,
+    ]);
     offsets.set(fromAnchor, anchor.index * 12 + 4);
     logits[anchor.index] = logit(score);
   }
@@ -73,7 +90,7 @@ function find(input, { score }) {
 }
 
 function placeLandmarks(input, script, [heatmap, presence, values]) {
-  const dots = findDots(input, (value) => value * 255);
+  const dots = findDots(input);
   const looksFlipped = dots[LEFT_SHOULDER]?.x < dots[RIGHT_SHOULDER]?.x;
   if (looksFlipped !== script.swapsSides) {
     for (const [left, right] of LEFT_RIGHT_PAIRS) {
@@ -107,15 +124,18 @@ export function createDotModels() {
     swapsSides: false,
   };
   const reusedOutputs = [64 * 64 * 39, 1, 195].map((length) => new Float32Array(length));
+  const square = new Float32Array(SIDE * SIDE * 3);
   const runs = [];
   return {
     script,
     runs,
-    finder(input) {
+    sampler: (inputs) => sample(inputs, square),
+    softSampler: (inputs) => sample(inputs, square),
+    finder([input]) {
       runs.push({ model: 'finder', input });
       return find(input, script);
     },
-    landmarks(input) {
+    landmarks([input]) {
       runs.push({ model: 'landmarks', input });
       return placeLandmarks(input, script, reusedOutputs);
     },

@@ -127,5 +127,5 @@ test('a crop left upside down is put right within a second', async () => {
 });
 
 test('an input of the wrong length is refused', async () => {
-  await expect(models.landmarks(new Float32Array(12))).rejects.toThrow();
+  await expect(models.landmarks([new Float32Array(12)])).rejects.toThrow();
 });

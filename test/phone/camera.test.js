@@ -50,7 +50,7 @@ describe.each(SYSTEMS)('on %s', (os) => {
     (await showCamera({}, service)).unmount();
     await showCamera({}, service);
     expect(camera).toMatchObject({ running: true, threads: 1 });
-    expect(tflite.loads).toBe(2);
+    expect(tflite.loads).toBe(4);
   });
 
   test("models that won't load can be tried again", async () => {

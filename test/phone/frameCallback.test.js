@@ -14,9 +14,9 @@ afterAll(realModels.stop);
 async function watchMannequin(os, facing = 'front', hardware) {
   switchOnPhone(os);
   const runs = [];
-  tflite.infer = (name, input) => {
+  tflite.infer = (name, inputs) => {
     runs.push(name);
-    return realModels.run(name, input);
+    return realModels.run(name, inputs);
   };
   const shown = await showCamera({ facing });
   return { ...shown, runs, makeFrame: await film(LEFT_ARM_RAISED, hardware) };
@@ -61,7 +61,7 @@ test('the tracker keeps the person between frames and across a change of rate', 
   runs.length = 0;
   await update({ maxInferencesPerSec: 10, steadyHold: true });
   roll(makeFrame, 10);
-  expect(new Set(runs)).toEqual(new Set(['landmarks']));
+  expect(new Set(runs)).toEqual(new Set(['sampler', 'landmarks']));
 });
 
 test('the tracker starts afresh when the camera comes back on', async () => {
@@ -100,15 +100,17 @@ test('a frame that comes after a pause is handed back unread', async () => {
 
 test('over 10,000 frames with throws and skips, each is disposed once', async () => {
   const { poses, faults, makeFrame } = await watchMannequin('android');
-  const inputs = new Set();
+  const patches = new Set();
   const recorded = {};
   let runs = 0;
-  tflite.infer = (name, input) => {
-    inputs.add(input);
+  tflite.infer = (name, inputs) => {
+    if (name === 'sampler') {
+      patches.add(inputs[0].buffer);
+    }
     if (++runs % 7 === 0) {
       throw new Error('Failed to run TFLite Model!');
     }
-    return (recorded[name] ??= realModels.run(name, input));
+    return (recorded[name] ??= realModels.run(name, inputs));
   };
   const frames = Array.from({ length: 10_000 }, (_, index) =>
     makeFrame({ orientation: index % 11 === 0 ? 'right' : 'up' }),
@@ -119,17 +121,17 @@ test('over 10,000 frames with throws and skips, each is disposed once', async ()
   expect(poses.length).toBeGreaterThan(3000);
   expect(poses.length).toBeLessThan(5000);
   expect(faults).toEqual([]);
-  // One buffer for each model, however long the run.
-  expect(inputs.size).toBe(2);
+  // One buffer for the pixels, however long the run.
+  expect(patches.size).toBe(1);
 });
 
 test('an input of the wrong length throws, where the library would ignore it', async () => {
   switchOnPhone('android');
   const run = toRunModel(await loadTensorflowModel({ testUri: 'finder.tflite' }, []));
-  const length = 224 * 224 * 3;
-  expect(() => run(new Float32Array(length))).not.toThrow();
-  expect(() => run(new Float32Array(length - 1))).toThrow(`exactly ${length}`);
-  expect(() => run(new Float32Array(length + 1).subarray(1))).toThrow(
+  const length = 256 * 256 * 3;
+  expect(() => run([new Float32Array(length)])).not.toThrow();
+  expect(() => run([new Float32Array(length - 1)])).toThrow(`exactly ${length}`);
+  expect(() => run([new Float32Array(length + 1).subarray(1)])).toThrow(
     `exactly ${length}`,
   );
 });

@@ -7,8 +7,10 @@ import {
 import { createWorkletRuntimeForThread } from 'react-native-vision-camera-worklets';
 import { createSynchronizable, scheduleOnRuntime } from 'react-native-worklets';
 import type { PoseFrame } from '../../vision/poseFrame';
+import { loadEachModel } from '../../vision/poseModels';
 import type { PoseDetector } from '../camera';
 import { createSignal, type Unsubscribe } from '../../createSignal';
+import { MODEL_ASSETS } from '../modelAssets';
 import { createFrameCallback, type FrameSettings } from './createFrameCallback';
 
 export interface Detector extends PoseDetector {
@@ -18,14 +20,9 @@ export interface Detector extends PoseDetector {
   onFault(listener: () => void): Unsubscribe;
 }
 
-async function loadModels() {
-  // No delegates: none of them falls back to the CPU when it fails.
-  const [finder, landmarks] = await Promise.all([
-    loadTensorflowModel(require('../../../assets/models/finder.tflite'), []),
-    loadTensorflowModel(require('../../../assets/models/landmarks.tflite'), []),
-  ]);
-  return { finder, landmarks };
-}
+// No GPU or Core ML delegate: none of them falls back to the CPU when it fails.
+const loadModels = () =>
+  loadEachModel(MODEL_ASSETS, (asset) => loadTensorflowModel(asset, []));
 
 /**
  * One output, thread and runtime serve the app's whole life. useFrameOutput would make
@@ -50,24 +47,24 @@ export function createDetector(): Detector {
   });
   const poses = createSignal<PoseFrame>();
   const faults = createSignal();
-  let loading: Promise<void> | undefined;
+  let isLoaded = false;
 
-  async function start() {
-    const models = await loadModels();
-    const options = { models, settings, onPose: poses.emit, onFault: faults.emit };
-    scheduleOnRuntime(runtime, () => {
-      'worklet';
-      output.setOnFrameCallback(createFrameCallback(options));
-    });
+  /** Each call starts afresh until one succeeds, so a load that hangs can be retried. */
+  async function load() {
+    const models = isLoaded ? null : await loadModels();
+    if (models && !isLoaded) {
+      const options = { models, settings, onPose: poses.emit, onFault: faults.emit };
+      scheduleOnRuntime(runtime, () => {
+        'worklet';
+        output.setOnFrameCallback(createFrameCallback(options));
+      });
+      isLoaded = true;
+    }
   }
 
   return {
     output,
-    load: () =>
-      (loading ??= start().catch((error: unknown) => {
-        loading = undefined;
-        throw error;
-      })),
+    load,
     configure: (next) => settings.setBlocking(next),
     onFrame: poses.subscribe,
     onFault: faults.subscribe,

@@ -35,6 +35,8 @@ export function createFrameCallback(options: FrameCallbackOptions) {
   'worklet';
   const { settings, onPose, onFault } = options;
   const models = {
+    sampler: toRunModel(options.models.sampler),
+    softSampler: toRunModel(options.models.softSampler),
     finder: toRunModel(options.models.finder),
     landmarks: toRunModel(options.models.landmarks),
   };

@@ -3,12 +3,17 @@ import type { RunModel } from '../../vision/poseModels';
 
 export function toRunModel(model: TfliteModel): RunModel {
   'worklet';
-  const length = model.inputs[0]?.shape.reduce((product, side) => product * side);
-  return (input) => {
-    // fast-tflite would ignore the input and repeat its last answer.
-    if (input.buffer.byteLength / input.BYTES_PER_ELEMENT !== length) {
-      throw new Error(`The model takes a buffer of exactly ${length} numbers`);
-    }
-    return model.runSync([input.buffer]).map((output) => new Float32Array(output));
+  const lengths = model.inputs.map(({ shape }) =>
+    shape.reduce((product, side) => product * side),
+  );
+  return (inputs) => {
+    const buffers = inputs.map(({ buffer, BYTES_PER_ELEMENT }, at) => {
+      // fast-tflite would ignore the input and repeat its last answer.
+      if (buffer.byteLength / BYTES_PER_ELEMENT !== lengths[at]) {
+        throw new Error(`The model takes a buffer of exactly ${lengths[at]} numbers`);
+      }
+      return buffer;
+    });
+    return model.runSync(buffers).map((output) => new Float32Array(output));
   };
 }

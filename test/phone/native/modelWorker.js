@@ -5,9 +5,9 @@ const { loadPoseModels } = require('../../../scripts/media/loadPoseModels');
 const { port, answered } = workerData;
 const loading = loadPoseModels();
 
-port.on('message', async ({ name, input }) => {
+port.on('message', async ({ name, inputs }) => {
   const models = await loading;
-  port.postMessage(await models[name](new Float32Array(input)));
+  port.postMessage(await models[name](inputs));
   Atomics.store(answered, 0, 1);
   Atomics.notify(answered, 0);
 });

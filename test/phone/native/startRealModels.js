@@ -10,18 +10,19 @@ export function startRealModels() {
     workerData: { port, answered },
     transferList: [port],
   });
-  let last;
+  const last = {};
   return {
-    run(name, input) {
-      // A still mannequin gives the same input hundreds of times.
-      if (!last?.input.equals(Buffer.from(input))) {
+    run(name, inputs) {
+      const bytes = inputs.map(({ buffer }) => Buffer.from(buffer));
+      // A still mannequin gives the same inputs hundreds of times.
+      if (!last[name]?.bytes.every((before, at) => before.equals(bytes[at]))) {
         Atomics.store(answered, 0, 0);
-        port1.postMessage({ name, input });
+        port1.postMessage({ name, inputs });
         Atomics.wait(answered, 0, 0, GIVE_UP_MS);
         const outputs = receiveMessageOnPort(port1).message;
-        last = { input: Buffer.from(input.slice(0)), outputs };
+        last[name] = { bytes: bytes.map((input) => Buffer.from(input)), outputs };
       }
-      return last.outputs;
+      return last[name].outputs;
     },
     stop: () => worker.terminate(),
   };

@@ -1,8 +1,20 @@
+import { readFileSync } from 'node:fs';
+import { TYPE } from '../../../scripts/models/editGraph';
+import { SHIPPED_MODELS } from '../../../scripts/models/modelFiles';
+import { readModel } from '../../../scripts/models/tflite';
 import { NATIVE } from './workletRuntime';
 
-const INPUT_SIDES = { finder: 224, landmarks: 256 };
+const inputsByModel = {};
 
-/** What fast-tflite's native side holds. `infer(name, input)` plays the interpreter. */
+function readInputs(name) {
+  const [{ tensors, inputs }] = readModel(readFileSync(SHIPPED_MODELS[name])).graphs;
+  return Array.from(inputs, (index) => ({
+    shape: [...tensors[index].shape],
+    Numbers: tensors[index].type === TYPE.uint8 ? Uint8Array : Float32Array,
+  }));
+}
+
+/** What fast-tflite's native side holds. `infer(name, inputs)` plays the interpreter. */
 export const tflite = {};
 
 export function resetTflite() {
@@ -15,15 +27,17 @@ export async function loadTensorflowModel({ testUri }, delegates) {
   }
   tflite.loads += 1;
   const [, name] = /(\w+)\.tflite$/.exec(testUri);
-  const side = INPUT_SIDES[name];
+  const inputs = (inputsByModel[name] ??= readInputs(name));
   const outputs = [];
   return {
     [NATIVE]: true,
-    inputs: [{ dataType: 'float32', shape: [1, side, side, 3] }],
+    inputs,
     // An input of the wrong size is ignored, and every run fills the same buffers.
-    runSync([input]) {
-      if (input.byteLength === side * side * 3 * 4) {
-        tflite.infer(name, input).forEach((numbers, index) => {
+    runSync(buffers) {
+      const given = inputs.map(({ Numbers }, at) => new Numbers(buffers[at]));
+      const fits = ({ shape }, at) => given[at].length === shape.reduce((a, b) => a * b);
+      if (inputs.every(fits)) {
+        tflite.infer(name, given).forEach((numbers, index) => {
           outputs[index] ??= new Float32Array(numbers.length);
           outputs[index].set(numbers);
         });
