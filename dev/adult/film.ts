@@ -1,8 +1,9 @@
 import { boundsOf, distance } from '../../src/poses/body/geometry';
 import type { Side } from '../../src/poses/definition';
-import { KEYPOINT_NAMES, type PoseFrame } from '../../src/vision/poseFrame';
-import { bodyFrame } from '../body';
+import type { PoseFrame } from '../../src/vision/poseFrame';
+import { bodyFrame } from '../body/bodyFrame';
 import type { Adult, Half } from './adultIn';
+import { keypointsOf } from './keypointsOf';
 
 export interface Shot {
   /** The side that a one-sided pose is done on. */
@@ -28,12 +29,7 @@ const LIMBS: (keyof Half)[][] = [
 /** What the detector would report of an adult, from a level phone in landscape. */
 export function film(adult: Adult, { side, facing, cutOffAt }: Shot): PoseFrame {
   const { left, right, view, form } = adult;
-  const halves = side === 'right' ? { left: right, right: left } : { left, right };
-  const points = KEYPOINT_NAMES.map((name) => {
-    const [half, part] = name.split('_') as [Side, keyof Half];
-    return name === 'nose' ? adult.nose : halves[half][part];
-  });
-
+  const points = keypointsOf(adult, side);
   const bounds = boundsOf(points);
   const middleCm =
     cutOffAt === 'back'

@@ -1,4 +1,4 @@
-import type { PoseView } from '../../src/poses/definition';
+import type { PoseDefinition, PoseView } from '../../src/poses/definition';
 import { arms, type Form } from './form';
 import { astride, hinged, lunging, onOneLeg } from './shapes/onFeet';
 import { bowed, crossLegged, onBack, onFront, sitting } from './shapes/onFloor';
@@ -42,3 +42,7 @@ export const TEXTBOOK: Record<string, [Shape, PoseView, Partial<Form>]> = {
   child: [bowed, 'side', { kneeBendDeg: 150, ...arms('ahead') }],
   corpse: [sitting, 'side', { leanDeg: -91, ...arms('ahead') }],
 };
+
+/** 'tree' for 'tree-left'. */
+export const entryIdOf = ({ id }: PoseDefinition): string =>
+  id.replace(/-(left|right)$/, '');

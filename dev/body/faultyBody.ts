@@ -1,65 +1,64 @@
-import type { Figure, PoseDefinition } from '../../src/poses/definition';
+import { boundsOf } from '../../src/poses/body/geometry';
+import type { PoseDefinition } from '../../src/poses/definition';
+import { adultIn } from '../adult/adultIn';
+import { arms, type Form } from '../adult/form';
+import { keypointsOf } from '../adult/keypointsOf';
+import { entryIdOf } from '../adult/textbook';
+import { poseBody } from './poseBody';
 import type { Posture, FrameSize } from './posture';
-import { changedBody } from './changedBody';
 
-/** Whatever bears weight stays on the floor, since people watch these in the demo. */
-const MISTAKES: Record<string, Partial<Figure>> = {
-  mountain: { leftArm: [-128, -122], rightArm: [128, 122] },
-  'upward-salute': { leftArm: [-55, -50], rightArm: [55, 50] },
-  'standing-forward-fold': {
-    trunk: 100,
-    head: 115,
-    leftArm: [180, 180],
-    rightArm: [180, 180],
-  },
-  chair: { trunk: 16, leftLeg: [166, -170], rightLeg: [166, -170] },
-  goddess: { leftLeg: [-142, -168], rightLeg: [142, 168] },
-  'warrior-1': { trunk: 38, head: 24, leftArm: [34, 30], rightArm: [38, 34] },
-  'warrior-2': { rightArm: [128, 132] },
-  'reverse-warrior': { leftLeg: [-140, -160], rightLeg: [149, 149] },
-  'extended-side-angle': { rightArm: [75, 100] },
-  triangle: { rightArm: [-48, -52] },
-  tree: { trunk: -24, head: -26, leftArm: [-54, -44], rightArm: [6, -4] },
-  'warrior-3': { rightLeg: [-128, -128] },
-  'half-moon': { rightLeg: [126, 126] },
-  dancer: { leftArm: [155, 150] },
-  'low-lunge': { trunk: 50, head: 40, leftArm: [70, 64], rightArm: [76, 70] },
-  'downward-dog': { trunk: 112, head: 130, leftArm: [149, 149], rightArm: [149, 149] },
-  plank: { trunk: 100, head: 100, leftLeg: [-138, -138], rightLeg: [-138, -138] },
-  'forearm-plank': {
-    trunk: 112,
-    head: 95,
-    leftArm: [165, 90],
-    rightArm: [165, 90],
-    leftLeg: [-123, -123],
-    rightLeg: [-123, -123],
-  },
-  'side-plank': { rightArm: [45, 50] },
-  cobra: { leftLeg: [-98, -35], rightLeg: [-98, -45] },
-  bridge: {
-    trunk: -92,
-    leftArm: [90, 90],
-    rightArm: [90, 90],
-    leftLeg: [34, 150],
-    rightLeg: [34, 150],
-  },
-  boat: { leftLeg: [48, 140], rightLeg: [44, 136] },
-  staff: { trunk: -32, head: -15, leftArm: [-165, -123], rightArm: [-165, -123] },
-  child: {
-    trunk: 122,
-    head: 105,
-    leftArm: [123, 90],
-    rightArm: [123, 90],
-    leftLeg: [166, -90],
-    rightLeg: [166, -90],
-  },
+/** The side of an outline's square, at which an adult is the size of the drawn figure. */
+const OUTLINE_CM = 190;
+
+// prettier-ignore
+const MISTAKES: Record<string, Partial<Form>> = {
+  mountain: arms(55),
+  'upward-salute': arms(105),
+  'standing-forward-fold': { leanDeg: 65, ...arms(0) },
+  'half-lift': { leanDeg: 150, ...arms('below') },
+  chair: { leanDeg: 72, ...arms(110) },
+  goddess: { kneeBendDeg: 12 },
+  'warrior-1': { leanDeg: 38, ...arms(145) },
+  'warrior-2': { rightArm: 48 },
+  'reverse-warrior': { stanceCm: 105, kneePastCm: 20 },
+  'extended-side-angle': { stanceCm: 105, kneePastCm: 20 },
+  triangle: { kneeBendDeg: 45 },
+  tree: { leanDeg: 24, sideBend: 0.7 },
+  'warrior-3': { leanDeg: 122, ...arms(60) },
+  'half-moon': { kneeBendDeg: 55, leanDeg: 95 },
+  dancer: { rightArm: -25 },
+  'low-lunge': { kneesDown: 'none', stanceCm: 110, kneePastCm: 0 },
+  'cat-cow': { stanceCm: 62, shoulderBendDeg: 30 },
+  'downward-dog': { shoulderBendDeg: 70, footCm: 15 },
+  plank: { hipsCm: 25 },
+  'forearm-plank': { hipsCm: 25 },
+  'low-plank': { hipsCm: 25 },
+  'side-plank': { hipsCm: -18 },
+  'upward-dog': { shouldersAheadCm: -36, hipsCm: -19 },
+  cobra: { kneeBendDeg: 60 },
+  bridge: { liftDeg: 1, stanceCm: 88 },
+  boat: { leanDeg: -30, kneeBendDeg: 85, footCm: 7 },
+  staff: { kneeBendDeg: 80 },
+  'seated-forward-fold': { leanDeg: -22, ...arms('behind') },
+  'easy-seat': { leanDeg: 30 },
+  child: { kneeBendDeg: 90 },
+  corpse: { leanDeg: -50, ...arms('behind') },
 };
 
 /** The pose with one common mistake, which stops the timer and earns a correction. */
 export function faultyBody(pose: PoseDefinition, frameSize: FrameSize): Posture {
-  const mistake = MISTAKES[pose.id.replace(/-(left|right)$/, '')];
+  const id = entryIdOf(pose);
+  const mistake = MISTAKES[id];
   if (!mistake) {
     throw new Error(`Add a mistake for ${pose.name} to dev/body/faultyBody.ts`);
   }
-  return changedBody(pose, mistake, frameSize);
+  const points = keypointsOf(adultIn(id, mistake), pose.side);
+  const { left, right, top: lowest } = boundsOf(points);
+  // Turned the same way as the pose's outline.
+  const flip = (pose.view === 'front') === (pose.side === 'right') ? -1 : 1;
+  const outline = points.map(({ x, y }) => ({
+    x: 0.5 + (flip * (x - (left + right) / 2)) / OUTLINE_CM,
+    y: 1 - (y - lowest) / OUTLINE_CM,
+  }));
+  return poseBody({ outline }, frameSize);
 }
