@@ -45,3 +45,10 @@ export function relaunch({ storage }) {
   jest.clearAllTimers();
   return renderApp({ storage });
 }
+
+/** From the Practice tab. */
+export async function deleteSession(name) {
+  for (const button of [name, 'Edit session', 'Delete session', 'Delete']) {
+    await tap(button);
+  }
+}

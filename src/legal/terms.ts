@@ -21,7 +21,7 @@ export const TERMS = [
   {
     heading: 'What is kept, and where',
     paragraphs: [
-      'Plumbline keeps your sessions, your settings and your history: when you practised, which poses, for how long and with what score.',
+      'Plumbline keeps your sessions, your settings and your history: when you practised, which poses, for how long and with what score, whether each was in its gentle form, the cue to work on, and your longest hold in a balance. It keeps no position or angle of any joint.',
       "They stay in the app's own storage on this phone, and are left out of cloud backups. There is no account, tracking or advertising, and the app never uses the internet. Nobody else has a copy, so nobody can restore one for you.",
       "Cues are read aloud by your phone's speech engine. It is given the cues and pose names, and nothing that you typed.",
     ],
@@ -29,7 +29,7 @@ export const TERMS = [
   {
     heading: 'How to remove it',
     paragraphs: [
-      'In History, swipe a practice to delete it, or choose Clear all. To delete a session, open it and choose Edit. Uninstalling Plumbline removes everything.',
+      'In History, swipe a practice to delete it, or choose Clear all, which also erases any history or damaged session that was set aside. To delete a session, open it and choose Edit. Uninstalling Plumbline removes everything.',
     ],
   },
   {

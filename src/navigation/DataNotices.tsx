@@ -31,20 +31,28 @@ export function DataNotices() {
   );
 }
 
+const RETRY_NOTES = {
+  untried: 'Retry before you close the app.',
+  trying: 'Trying again…',
+  failed: 'It failed again. Free some space, then retry.',
+};
+
 function SaveFailure() {
   const dispatch = useAppDispatch();
-  const [failedAgain, setFailedAgain] = useState(false);
+  const [note, setNote] = useState(RETRY_NOTES.untried);
+  const retry = async () => {
+    setNote(RETRY_NOTES.trying);
+    if (!(await dispatch(ensureSaved))) {
+      setNote(RETRY_NOTES.failed);
+    }
+  };
   return (
     <Bar
       fill="dangerTint"
       title="Couldn't save"
-      text={
-        failedAgain
-          ? 'It failed again. Free some space, then retry.'
-          : 'Retry before you close the app.'
-      }
+      text={note}
       action="Retry"
-      onPress={async () => setFailedAgain(!(await dispatch(ensureSaved)))}
+      onPress={retry}
     />
   );
 }

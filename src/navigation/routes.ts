@@ -23,7 +23,7 @@ export type StackRoutes = {
   AddToSession: { entryId: string; poseIds: string[] };
   /** Camera setup and Live practice share a route, so the camera never restarts. */
   Coach: { sessionId: string | null; sessionName: string; items: PlanItem[] };
-  Summary: { logId: string };
+  Summary: { logId: string; fromHistory?: boolean };
   Safety: undefined;
   Terms: undefined;
   Notices: undefined;

@@ -27,13 +27,24 @@ export interface PracticeLog {
   practisedSec?: number;
 }
 
-/** A pose that was never held has no score to show or to average. */
+/** A pose that was never held has no score to show. */
 export const wasHeld = (result: PoseResult): boolean => result.heldSec > 0;
 
+/** Each pose counts for as long as it was held. */
 export function averageScore(results: PoseResult[]): number | null {
-  const held = results.filter(wasHeld);
-  if (held.length === 0) {
-    return null;
-  }
-  return Math.round(held.reduce((sum, result) => sum + result.score, 0) / held.length);
+  const heldSec = results.reduce((sum, result) => sum + result.heldSec, 0);
+  const points = results.reduce((sum, result) => sum + result.score * result.heldSec, 0);
+  return heldSec > 0 ? Math.round(points / heldSec) : null;
 }
+
+export const completedCount = ({ results }: PracticeLog): number =>
+  results.filter(({ status }) => status === 'completed').length;
+
+/** Null for a stopped practice from format 1, which left out the poses not reached. */
+export const plannedCount = ({ poseCount, results }: PracticeLog): number | null =>
+  poseCount ??
+  (results.some(({ status }) => status === 'stopped') ? null : results.length);
+
+/** From start to end, pauses included. The phone's clock can be put back in between. */
+export const elapsedSec = ({ startedAt, endedAt }: PracticeLog): number =>
+  Math.max(0, (Date.parse(endedAt) - Date.parse(startedAt)) / 1000);

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTab, tap } from '../drive';
 import { aLog, aResult, aSession, readSaved, storageWith } from '../fakes/savedData';
 import { wait } from '../perform';
@@ -10,31 +10,79 @@ async function openHistory(logs) {
   return storage;
 }
 
-it('lists practices newest first, averaging only the poses that were held', async () => {
-  const neverHeld = aResult({ heldSec: 0, score: 0, status: 'skipped' });
+const rows = () => screen.getAllByRole('button', { name: /^Practice \d/ });
+const stopped = aResult({ heldSec: 0, score: 0, status: 'stopped' });
+
+afterEach(() => Intl.DateTimeFormat.mockRestore?.());
+
+it('lists practices by date, weighting each score by the time held', async () => {
+  const results = [
+    aResult({ heldSec: 30, score: 90 }),
+    aResult({ poseId: 'crow', heldSec: 2, score: 10, status: 'skipped' }),
+    stopped,
+  ];
   await openHistory([
-    aLog(10, {
-      results: [
-        aResult({ score: 90 }),
-        neverHeld,
-        aResult({ poseId: 'crow', score: 60 }),
-      ],
-    }),
-    aLog(40, { results: [neverHeld] }),
+    aLog(40, { results: [stopped], poseCount: 1, practisedSec: 26 }),
+    aLog(10, { results, poseCount: 11, practisedSec: 130 }),
   ]);
-  const [newer, older] = screen.getAllByRole('group');
+  const [newer, older] = rows();
   expect(newer).toHaveAccessibleName(
-    /^Practice 40, \d+ February 2018, .* 5 min, no score$/,
+    /^Practice 40, \d+ February 2018, .* · 26 s, 0 of 1 completed, no score$/,
   );
   expect(newer).toHaveTextContent(/–$/);
-  expect(older).toHaveAccessibleName(
-    /^Practice 10, \d+ January 2018, .* 5 min, score 75$/,
+  expect(older).toHaveTextContent(/Practice 10.* · 2 min 10 s 1 of 11 completed85$/);
+});
+
+it('gives long durations in hours', async () => {
+  const lengths = {
+    0: '0 s',
+    60: '1 min',
+    3599: '59 min 59 s',
+    3600: '1 h',
+    4530: '1 h 15 min',
+  };
+  await openHistory(
+    Object.keys(lengths).map((sec, day) => aLog(day, { practisedSec: Number(sec) })),
   );
+  for (const length of Object.values(lengths)) {
+    expect(screen.getByText(new RegExp(`· ${length}\\s1 of 1`))).toBeOnTheScreen();
+  }
+});
+
+it('claims no more than a log from format 1 knows', async () => {
+  await openHistory([aLog(1, { results: [aResult(), stopped] }), aLog(2)]);
+  const [finished, cutShort] = rows();
+  expect(finished).toHaveAccessibleName(/ 5 min elapsed, 1 of 1 completed,/);
+  expect(cutShort).toHaveAccessibleName(/ 5 min elapsed, 1 completed,/);
+});
+
+it('follows a change of time zone, on a return to the app or to the tab', async () => {
+  const { DateTimeFormat } = Intl;
+  let timeZone = 'Europe/London';
+  jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((_locale, options) =>
+      DateTimeFormat('en-GB', { timeZone, ...options }),
+    );
+  const { setForeground } = await renderApp({
+    storage: storageWith({ logs: [aLog(30)] }),
+  });
+  await openTab('History');
+  expect(rows()[0]).toHaveAccessibleName(/31 January 2018, 12:00/);
+
+  timeZone = 'Pacific/Auckland';
+  act(() => setForeground(true));
+  expect(rows()[0]).toHaveAccessibleName(/ 1 February 2018, 0?1:00/);
+
+  await openTab('Settings');
+  timeZone = 'America/New_York';
+  await openTab('History');
+  expect(rows()[0]).toHaveAccessibleName(/31 January 2018, 0?7:00/);
 });
 
 it('lets a screen reader delete a practice with no swipe', async () => {
   const storage = await openHistory([aLog(1), aLog(2)]);
-  fireEvent(screen.getByRole('group', { name: 'Practice 1' }), 'accessibilityAction', {
+  fireEvent(rows()[1], 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
   await wait(100);
@@ -50,7 +98,7 @@ it('clears all history once that is confirmed', async () => {
   await tap('Clear all');
   await tap('Clear history');
   expect(screen.getByText('Your practices will appear here.')).toBeOnTheScreen();
-  expect([...storage.values.values()].join()).not.toContain('Practice');
+  expect(storage.text()).not.toContain('Practice');
 });
 
 it('mounts only the first rows of 200 sessions and 3,000 practices', async () => {

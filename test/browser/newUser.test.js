@@ -40,13 +40,15 @@ test('a new user builds a session, practises it, and finds it all after a reload
   await tap('Start');
   await button('Done').waitFor({ timeout: 150_000 });
   expect(await page.getByRole('group').allInnerTexts()).toEqual([
-    expect.stringMatching(/^Warrior II, left side\s+10 of 10 s\s+\d+$/),
-    expect.stringMatching(/^Mountain\s+10 of 10 s\s+\d+$/),
+    expect.stringMatching(
+      /^Warrior II, left side\s+10 of 10 s\s+\d+(\s+To work on: .+)?$/,
+    ),
+    expect.stringMatching(/^Mountain\s+10 of 10 s\s+\d+(\s+To work on: .+)?$/),
   ]);
   expect(await findFlaws()).toEqual([]);
   await tap('Done');
   await openTab('History');
-  const practice = page.getByRole('group', { name: /^Morning, .* score \d+$/ });
+  const practice = button(/^Morning, .* 2 of 2 completed, score \d+$/);
   await practice.waitFor();
 
   await page.reload();

@@ -1,38 +1,40 @@
 import { memo } from 'react';
 import { AppText } from '../../components/ui/AppText';
+import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
 import { SwipeToRemove } from '../../components/ui/SwipeToRemove';
 import { Tile } from '../../components/ui/Tile';
-import { averageScore, type PracticeLog } from '../../practice/practiceLog';
+import { averageScore, elapsedSec, type PracticeLog } from '../../practice/practiceLog';
 import { useAppDispatch } from '../../store/hooks';
 import { logDeleted } from '../../store/slices/logs';
-import { practiceDuration } from '../wording';
-import { ScoredRow } from './ScoredRow';
-
-function startOf(options: Intl.DateTimeFormatOptions, locale?: string) {
-  const { format } = new Intl.DateTimeFormat(locale, options);
-  return (log: PracticeLog) => format(Date.parse(log.startedAt));
-}
-
-// Words are in the app's language, and the time is on the phone's 12 or 24 hour clock.
-const month = startOf({ month: 'long', year: 'numeric' }, 'en-GB');
-const weekday = startOf({ weekday: 'short' }, 'en-GB');
-const day = startOf({ day: 'numeric' }, 'en-GB');
-const time = startOf({ hour: 'numeric', minute: '2-digit' });
+import { completedShare, duration, spokenScore } from './logWording';
+import { ScoreRing } from './ScoreRing';
+import type { LogDates } from './useLogDates';
 
 interface Props {
   log: PracticeLog;
   /** The first row of each month carries the month's heading. */
   above: PracticeLog | undefined;
+  dates: LogDates;
+  onOpen: (logId: string) => void;
 }
 
-export const LogRow = memo(({ log, above }: Props) => {
+export const LogRow = memo(({ log, above, dates, onOpen }: Props) => {
+  const { month, weekday, day, time } = dates;
   const dispatch = useAppDispatch();
   const remove = () => dispatch(logDeleted(log.id));
   const name = `${log.sessionName}, ${day(log)} ${month(log)}`;
+  const length =
+    log.practisedSec === undefined
+      ? `${duration(elapsedSec(log))} elapsed`
+      : duration(log.practisedSec);
+  const captions = [`${time(log)} · ${length}`, `${completedShare(log)} completed`];
+  const score = averageScore(log.results);
   const row = (
     <SwipeToRemove verb="Delete" name={name} onRemove={remove}>
-      <ScoredRow
+      <Row
+        title={log.sessionName}
+        onPress={() => onOpen(log.id)}
         leading={
           <Tile>
             <AppText variant="caption" tone="primary">
@@ -43,13 +45,15 @@ export const LogRow = memo(({ log, above }: Props) => {
             </AppText>
           </Tile>
         }
-        title={log.sessionName}
-        spokenTitle={name}
-        caption={`${time(log)} · ${practiceDuration(log)}`}
-        score={averageScore(log.results)}
+        trailing={<ScoreRing score={score} scale="small" />}
+        aria-label={[name, ...captions, spokenScore(score)].join(', ')}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={remove}
-      />
+      >
+        <AppText variant="caption" tone="softInk">
+          {captions.join('\n')}
+        </AppText>
+      </Row>
     </SwipeToRemove>
   );
   return above && month(above) === month(log) ? (

@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { CircularProgress } from 'react-native-circular-progress';
 import { AppText } from '../../components/ui/AppText';
 import { size, usePalette } from '../../theme';
 
 const SIZES = {
-  small: { side: size.tile, strokeWidth: 4, variant: 'label' },
-  large: { side: 108, strokeWidth: 8, variant: 'cue' },
+  small: { side: size.tile, width: 4, variant: 'label' },
+  large: { side: 108, width: 8, variant: 'cue' },
 } as const;
+
+/** Any larger, and "100" doesn't fit in the ring. */
+const MAX_SCORE_SCALE = 1.3;
 
 interface Props {
   score: number | null;
@@ -15,36 +17,22 @@ interface Props {
 
 export function ScoreRing({ score, scale }: Props) {
   const palette = usePalette();
-  const { side, strokeWidth, variant } = SIZES[scale];
-  const circle = {
-    cx: side / 2,
-    cy: side / 2,
-    r: (side - strokeWidth) / 2,
-    strokeWidth,
-    fill: 'none',
-  };
-  const circumference = 2 * Math.PI * circle.r;
+  const { side, width, variant } = SIZES[scale];
   return (
-    <View style={[styles.ring, { width: side, height: side }]}>
-      <View style={styles.fromTheTop}>
-        <Svg width={side} height={side}>
-          <Circle {...circle} stroke={palette.tint} />
-          {!!score && (
-            <Circle
-              {...circle}
-              stroke={palette.primary}
-              strokeLinecap="round"
-              strokeDasharray={[(circumference * score) / 100, circumference]}
-            />
-          )}
-        </Svg>
-      </View>
-      <AppText variant={variant}>{score ?? '–'}</AppText>
-    </View>
+    <CircularProgress
+      size={side}
+      width={width}
+      rotation={0}
+      lineCap="round"
+      fill={score ?? 0}
+      tintColor={palette.primary}
+      backgroundColor={palette.tint}
+    >
+      {() => (
+        <AppText variant={variant} maxFontSizeMultiplier={MAX_SCORE_SCALE}>
+          {score ?? '–'}
+        </AppText>
+      )}
+    </CircularProgress>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
-  fromTheTop: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-});
