@@ -33,6 +33,19 @@ it('searches as you type, and says when nothing matches', async () => {
   expect(screen.getByText('Mountain')).toBeOnTheScreen();
 });
 
+it.each([
+  ['Lord of the Dance', 'Dancer'],
+  ['adho mukha swanasana', 'Downward Dog'],
+  ['sid plnak for beginners', 'Side Plank'],
+])('lists first for %j the pose that is meant', async (query, name) => {
+  await renderApp({ storage: storageWith() });
+  await openTab('Poses');
+  type('Search poses', query);
+  expect(screen.getAllByRole('button', { name: /asana/ })[0]).toHaveTextContent(
+    new RegExp(`^${name}`),
+  );
+});
+
 it('practises both sides unless one is chosen', async () => {
   const services = await renderApp({ storage: storageWith() });
   await openPose('Tree');

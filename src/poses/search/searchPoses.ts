@@ -1,44 +1,37 @@
 import type { LibraryEntry } from '../definition';
 import { LIBRARY } from '../library';
+import { matchPose } from './matchPose';
+import { poseNames, type Name } from './poseNames';
+import { readQuery, type Word } from './readQuery';
 
-const NUMERALS = new Map([
-  ['i', '1'],
-  ['ii', '2'],
-  ['iii', '3'],
-]);
+/** Built by the first search, not at launch. */
+let index: { entry: LibraryEntry; names: Name[] }[] | undefined;
 
-/** As in "Tree Pose" and "Downward-Facing Dog". */
-const OPTIONAL_WORDS = ['pose', 'facing'];
-
-const wordsOf = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’ʼ`]/g, '')
-    .split(/[\s.,()-]+|(\d+)/)
-    .filter(Boolean);
-
-/** On its own, 'i' is only a letter. */
-const withDigits = (words: string[]): string[] =>
-  words.join() === 'i' ? words : words.map((word) => NUMERALS.get(word) ?? word);
-
-/** Sanskrit names are split in more than one way. */
-const unspaced = (name: string): string => withDigits(wordsOf(name)).join('');
-
-/** Sanskrit is spelt as it is written or as it sounds: Vrksasana or Vrikshasana. */
-const asWritten = (sanskrit: string): string => sanskrit.replace(/([cs])h|(r)i/g, '$1$2');
-
-/** The entries whose English or Sanskrit name holds every word of the query. */
+/** The entries that fit a query best, by any of their names, with the likeliest first. */
 export function searchPoses(query: string): LibraryEntry[] {
-  const words = withDigits(wordsOf(query)).filter(
-    // The list shouldn't empty while an optional word is being typed.
-    (word, index) => index === 0 || !OPTIONAL_WORDS.some((each) => each.startsWith(word)),
-  );
-  return LIBRARY.filter(({ sides: [pose] }) => {
-    const english = `${unspaced(pose.name)} ${unspaced(pose.spokenName)}`;
-    const sanskrit = asWritten(unspaced(pose.sanskritName));
-    return words.every(
-      (word) => english.includes(word) || sanskrit.includes(asWritten(word)),
-    );
+  const { readings, isOnlyFillers } = readQuery(query);
+  const matches = readings.flatMap(matchesOf);
+  if (matches.length === 0 && isOnlyFillers) {
+    return LIBRARY;
+  }
+  const leastCost = Math.min(...matches.map(({ cost }) => cost));
+  const best = matches
+    .filter(({ cost }) => cost === leastCost)
+    .sort((a, b) => b.likelihood - a.likelihood);
+  return [...new Set(best.map(({ entry }) => entry))];
+}
+
+function matchesOf(words: Word[]) {
+  index ??= LIBRARY.map((entry) => ({ entry, names: poseNames(entry) }));
+  return index.flatMap(({ entry, names }) => {
+    const match = matchPose(words, names);
+    if (!match) {
+      return [];
+    }
+    // A whole name comes first. After that, the sooner the word shows in a row, the better.
+    const shown = names.slice(0, 2).flatMap(({ tails }) => tails);
+    const place = 1 + shown.findIndex((tail) => tail.startsWith(words[0]!.plain));
+    const likelihood = (match.hasWholeName ? 2 : 0) + (place > 0 ? 1 / place : 0);
+    return { entry, cost: match.cost, likelihood };
   });
 }
