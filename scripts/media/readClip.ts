@@ -14,22 +14,22 @@ export interface ClipFrame {
 
 const decoding = (file: string) => ['-nostdin', '-v', 'error', '-i', file];
 
-/** Read from the first decoded frame, so that a clip's rotation is allowed for. */
-async function frameSize(file: string) {
-  const firstFrame = ['-frames:v', '1', '-c:v', 'pbm', '-f', 'image2pipe', '-'];
-  const { stdout } = await promisify(execFile)(
-    'ffmpeg',
-    [...decoding(file), ...firstFrame],
-    {
-      maxBuffer: Infinity,
-    },
-  ).catch((error) => {
+/** Runs ffmpeg on a clip to the end, and says plainly why if it can't. */
+export const runFfmpeg = (file: string, output: string[]) =>
+  promisify(execFile)('ffmpeg', [...decoding(file), ...output], {
+    maxBuffer: Infinity,
+  }).catch((error) => {
     throw new Error(
       error.code === 'ENOENT'
         ? 'Reading clips needs ffmpeg. Install it and put it on your PATH.'
         : `ffmpeg can't read ${file}: ${error.stderr.trim()}`,
     );
   });
+
+/** Read from the first decoded frame, so that a clip's rotation is allowed for. */
+async function frameSize(file: string) {
+  const firstFrame = ['-frames:v', '1', '-c:v', 'pbm', '-f', 'image2pipe', '-'];
+  const { stdout } = await runFfmpeg(file, firstFrame);
   const [, width, height] = stdout.split(/\s/, 3);
   return { width: Number(width), height: Number(height) };
 }

@@ -1,39 +1,50 @@
-import type { Clip } from '../accuracy/listSamples';
-import type { Glance } from './practiseWarrior';
+import type { Span } from '../accuracy/labels';
+import { mendingCueIds } from '../accuracy/scoring/mendingCues';
+import type { Observation } from './practisePose';
+import type { Scene } from './scenes';
 
 /** The engine takes this long to believe a change. */
 const SETTLING_SEC = 0.5;
+const MIN_SHARE_ON_USER = 0.9;
 
-const MENDING_CUES: Record<string, RegExp> = {
-  'arms drooping': /^Lift .*arm/,
-  'torso leaning over the front leg': /upright|over your hips/,
-  'back knee bent': /^Straighten your (right|back) leg/,
-};
+export interface Rehearsal {
+  observations: Observation[];
+  reachedSummary: boolean;
+  heard: string[];
+  errors: string[];
+}
 
 type Check = [name: string, passed: boolean];
 
-export function judgeRehearsal(
-  clip: Clip,
-  glances: Glance[],
-  heard: string[],
-  errors: string[],
-): Check[] {
-  const faultChecks = clip.faults.flatMap(({ fault, span: [from, to] }): Check[] => {
-    const isDuring = ({ clipSec }: Glance) =>
-      clipSec >= from + SETTLING_SEC && clipSec <= to;
-    const corrected = glances.some(
-      (glance) =>
-        isDuring(glance) &&
-        MENDING_CUES[fault]?.test(glance.cue) &&
-        heard.includes(glance.cue),
-    );
-    const counted = glances.some((glance, index) => {
-      const next = glances[index + 1];
+const isDuring = ([from, to]: Span, { clipSec }: Observation) =>
+  clipSec >= from + SETTLING_SEC && clipSec <= to;
+
+/** In each scene the user spreads across the middle of the picture, and nobody else does. */
+const isOnUser = ({ skeleton }: Observation) =>
+  skeleton !== null &&
+  skeleton.left < 0.4 &&
+  skeleton.right > 0.6 &&
+  skeleton.top < 0.5 &&
+  skeleton.bottom > 0.7;
+
+function checkFaults({ clip, pose }: Scene, observations: Observation[]): Check[] {
+  return clip.faults.flatMap(({ fault, span }): Check[] => {
+    const said = observations
+      .filter((seen) => isDuring([span[0] - 2 * SETTLING_SEC, span[1]], seen))
+      .flatMap((seen) => seen.said);
+    const corrected = pose.cues
+      .flatMap((cue) => [cue, cue.both ?? cue])
+      .some(
+        ({ id, text }) =>
+          mendingCueIds(clip.pose, fault).includes(id) && said.includes(text),
+      );
+    const counted = observations.some((seen, index) => {
+      const next = observations[index + 1];
       return (
         next &&
-        isDuring(glance) &&
-        isDuring(next) &&
-        next.secondsLeft < glance.secondsLeft
+        isDuring(span, seen) &&
+        isDuring(span, next) &&
+        next.secondsLeft < seen.secondsLeft
       );
     });
     return [
@@ -41,19 +52,26 @@ export function judgeRehearsal(
       [`says what mends: ${fault}`, corrected],
     ];
   });
+}
 
-  // The person in the clip stands about three quarters as tall as the picture.
-  const holding = glances.filter(({ cue }) => cue === 'Hold');
-  const bodySized = holding.filter(
-    ({ skeletonShare }) => skeletonShare > 0.6 && skeletonShare < 0.95,
+export function judgeRehearsal(
+  scene: Scene,
+  { observations, reachedSummary, heard, errors }: Rehearsal,
+): Check[] {
+  const inPose = observations.filter((seen) =>
+    scene.clip.in.some((span) => isDuring(span, seen)),
   );
-
+  const onUser = inPose.filter(isOnUser);
   return [
     ['says "Ready"', heard.includes('Ready')],
-    ['counts in', glances.some(({ countingIn }) => countingIn)],
-    ['draws a skeleton the size of the body', bodySized.length > 0.9 * holding.length],
-    ...faultChecks,
+    ['counts in', observations.some(({ countingIn }) => countingIn)],
+    [
+      `draws the skeleton on the user (${onUser.length} of ${inPose.length} glances)`,
+      onUser.length > MIN_SHARE_ON_USER * inPose.length,
+    ],
+    ...checkFaults(scene, observations),
     ['chimes and says "Release"', heard.join('|').includes('(chime)|Release')],
+    ['reaches the Summary', reachedSummary],
     [['logs no error', ...errors].join('\n'), errors.length === 0],
   ];
 }
