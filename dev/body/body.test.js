@@ -17,9 +17,9 @@ describe.each([
         ({ confidence }) => confidence === 0,
       );
       expect(outside).toEqual([]);
-      expect(judgePose(pose, measureBody(good), null).matched).toBe(true);
+      expect(judgePose(pose, measureBody(good)).matched).toBe(true);
       expect(pose.cues.map(({ text }) => text)).toContain(
-        judgePose(pose, measureBody(faulty), null).correction.text,
+        judgePose(pose, measureBody(faulty)).correction.text,
       );
     },
   );

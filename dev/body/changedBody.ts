@@ -1,5 +1,6 @@
 import { buildOutline } from '../../src/poses/drawing/buildOutline';
-import type { Figure, PoseDefinition } from '../../src/poses/definition';
+import type { PoseDefinition } from '../../src/poses/definition';
+import type { Figure } from '../../src/poses/drawing/figure';
 import { pointOf } from '../../src/poses/body/geometry';
 import type { Posture, FrameSize } from './posture';
 import { poseBody } from './poseBody';

@@ -1,4 +1,3 @@
-export { bendRule } from './bendRule';
 export type { Posture, FrameSize } from './posture';
 export { bodyFrame } from './bodyFrame';
 export { changedBody } from './changedBody';

@@ -2,19 +2,26 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { CANVAS, poseStrokes } from '../../src/components/figure/poseStrokes';
-import type { PoseDefinition } from '../../src/poses/definition';
+import type { FormName, PoseDefinition } from '../../src/poses/definition';
 import { LIBRARY } from '../../src/poses/library';
 import { palettes } from '../../src/theme/palettes';
 
 const SHEET = path.join(__dirname, '../../out/figures.png');
-const COLUMNS = 6;
-const CELL = { width: 280, height: 240 };
+const COLUMNS = 4;
+const CELL = { width: 480, height: 240 };
 const LARGE_SIZE = 180;
+const STEP = LARGE_SIZE + 16;
 const LIST_SIZE = 56;
 const { page, tint, ink, primary } = palettes.light;
 
-function figure(pose: PoseDefinition, x: number, y: number, size: number): string {
-  const paths = poseStrokes(pose).map(
+function figure(
+  pose: PoseDefinition,
+  x: number,
+  y: number,
+  size: number,
+  form?: FormName,
+): string {
+  const paths = poseStrokes(pose, form).map(
     ({ d, width, opacity, filled }) =>
       `<path d="${d}" stroke-width="${width}" opacity="${opacity}" fill="${filled ? primary : 'none'}"/>`,
   );
@@ -28,7 +35,8 @@ const cells = LIBRARY.map(({ sides: [pose] }, index) => {
   const x = (index % COLUMNS) * CELL.width + 16;
   const y = Math.floor(index / COLUMNS) * CELL.height + 16;
   return `${figure(pose, x, y, LARGE_SIZE)}
-    ${figure(pose, x + LARGE_SIZE + 16, y + LARGE_SIZE - LIST_SIZE, LIST_SIZE)}
+    ${pose.gentle ? figure(pose, x + STEP, y, LARGE_SIZE, 'gentle') : ''}
+    ${figure(pose, x + 2 * STEP, y + LARGE_SIZE - LIST_SIZE, LIST_SIZE)}
     <text x="${x}" y="${y + LARGE_SIZE + 28}" font-family="sans-serif" font-size="15" fill="${ink}">${pose.name}</text>`;
 });
 const height = Math.ceil(LIBRARY.length / COLUMNS) * CELL.height;

@@ -1,4 +1,8 @@
 import type { KeypointName, Point } from '../vision/poseFrame';
+import type { Attitude } from './body/body';
+import type { PoseCue } from './cues/cue';
+import type { Figure } from './drawing/figure';
+import type { AngleRule, Part } from './rule';
 
 export type Side = 'left' | 'right';
 
@@ -7,55 +11,42 @@ export type PoseView = 'front' | 'side';
 
 /**
  * How the rules' left and right apply to the body in view.
- * - named: to the person's own left and right.
- * - nearer: the halves are alike, so the rules name the left and the better-seen is judged.
- * - either: the model confuses left and right here, so either limb may play each part.
+ * - alike: the pose is the same on both halves.
+ * - named: the model's left and right are taken as they come.
+ * - pictured: the model confuses them, but the way the pose points in the picture tells.
+ * - either: nothing tells them apart, so either limb may play each part.
  */
-export type Halves = 'named' | 'nearer' | 'either';
+export type Halves = 'alike' | 'named' | 'pictured' | 'either';
 
-export interface Cue {
+export type FormName = 'full' | 'gentle';
+
+export interface PoseForm {
+  /** Where a rule is for both halves, either will do, and the left is listed. */
+  requiredKeypoints: KeypointName[];
+  /** What is asked for. The pose's `parts` also hold what else is accepted. */
+  rules: AngleRule[];
+  /** The 17 keypoints as a camera sees them, unmirrored, within a unit square. */
+  outline: Point[];
+  /** What the outline is built from. Both sides of a pose hold the left side's. */
+  figure: Figure;
+}
+
+export interface GentleForm extends PoseForm {
+  /** How to get there. */
+  line: string;
+  /** It counts from the start, since nobody is asked for a deeper backbend. */
+  isAlwaysOpen: boolean;
+}
+
+/** Where a pose is entered from. */
+export interface Stance {
   id: string;
-  text: string;
-  /** The joint to ring. */
-  joint: KeypointName;
-  /** Said instead when the other limb has the same fault. */
-  both?: Omit<Cue, 'joint'>;
+  line: string;
+  /** Someone in one of these has plainly not taken it. */
+  ruledOutBy: Attitude[];
 }
 
-export interface Angle {
-  joint: KeypointName;
-  /** 'plumb' is a virtual point straight above the joint. */
-  from: KeypointName | 'plumb';
-  to: KeypointName;
-}
-
-export interface AngleRule extends Angle {
-  name: string;
-  targetDeg: number;
-  toleranceDeg: number;
-  cueId: string;
-  /** Said instead of `cueId` when the angle is over the target. */
-  overCueId?: string;
-}
-
-export type Limb = [upperDeg: number, lowerDeg: number];
-
-/**
- * Where each bone points in the figure that the user sees, as in a mirror: 0 is up, 90 is
- * right, 180 is down and -90 is left. Side-on figures face right when upright.
- */
-export interface Figure {
-  trunk: number;
-  /** How far the spine turns clockwise on its way from the hips to the shoulders. */
-  bend?: number;
-  head: number;
-  leftArm: Limb;
-  rightArm: Limb;
-  leftLeg: Limb;
-  rightLeg: Limb;
-}
-
-export interface PoseDefinition {
+export interface PoseDefinition extends PoseForm {
   /** 'mountain', or 'tree-left' for one side of a one-sided pose. */
   id: string;
   /** Without the side: 'Tree'. */
@@ -63,24 +54,29 @@ export interface PoseDefinition {
   /** For a speech engine, which may spell out a numeral: 'Warrior Two'. */
   spokenName: string;
   sanskritName: string;
+  kind: 'active' | 'balance' | 'resting';
   side: Side | null;
+  /** False where either side counts. */
+  sideIsChecked: boolean;
   view: PoseView;
   halves: Halves;
-  /** Longer than it is tall, so best seen with the phone in landscape. */
+  /** Low on the mat, and mostly best seen with the phone in landscape. */
   onFloor: boolean;
-  /** One or two short spoken sentences on how to get into the pose. */
-  wayIn: string;
   difficulty: 1 | 2 | 3;
   idealDurationSec: number;
-  requiredKeypoints: KeypointName[];
-  rules: AngleRule[];
-  /** For a limb that good form can hide. Each joins `rules` while its keypoints are seen. */
-  rulesIfSeen: AngleRule[];
-  cues: Cue[];
-  /** The 17 keypoints as a camera sees them, unmirrored, within a unit square. */
-  outline: Point[];
-  /** What the outline is built from. Both sides of a pose hold the left side's. */
-  figure: Figure;
+
+  stance: Stance;
+  /** One or two sentences that lead from the stance into the pose. */
+  wayIn: string[];
+  /** The whole way in, straight after the pose's other side. */
+  otherSide: string | null;
+  /** What the camera can't see. */
+  caution: string | null;
+  wayOut: string | null;
+
+  parts: Part[];
+  cues: PoseCue[];
+  gentle: GentleForm | null;
 }
 
 /** A pose as the library lists it: one definition, or a left and a right. */

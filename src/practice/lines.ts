@@ -31,7 +31,7 @@ const BODY_PARTS = [
 /** One sentence a line, so that each fits the screen and a hold can drop the rest. */
 export function announcement(pose: PoseDefinition): string[] {
   const side = pose.side ? `, ${pose.side} side` : '';
-  const sentences = pose.wayIn.split('.').map((sentence) => sentence.trim());
+  const sentences = [pose.stance.line, ...pose.wayIn];
   return [
     `${pose.spokenName}${side}. ${VIEW_LINES[pose.view]}`,
     ...sentences.filter(Boolean),

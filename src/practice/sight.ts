@@ -51,7 +51,7 @@ export function freshSight(now: number): Sight {
 
 export function observe(sight: Sight, pose: PoseDefinition, frame: PoseFrame): Sight {
   const now = frame.timestampMs;
-  const judgement = judgePose(pose, measureBody(frame), sight.judgement);
+  const judgement = judgePose(pose, measureBody(frame), { previous: sight.judgement });
   const confidence =
     frame.keypoints.reduce((sum, point) => sum + point.confidence, 0) /
     frame.keypoints.length;

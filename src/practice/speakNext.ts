@@ -70,7 +70,7 @@ function advice(practice: Practice): Correction | null {
   }
   const partlyInView = isLooking(practice) && sight.lostAt !== null && !sight.dim.value;
   const text = partlyInView && sight.judgement && unseenLine(sight.judgement.unseen);
-  return text ? { text, joint: null } : null;
+  return text ? { id: text, text, joint: null, kind: 'placing' } : null;
 }
 
 /** Chooses afresh from how things stand now. Nothing waits in a queue to go stale. */

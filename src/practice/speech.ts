@@ -32,7 +32,7 @@ export function say(practice: Practice, text: string): boolean {
   const id = practice.line.id + 1;
   practice.line = { id, text, since: now, until: now + PATIENCE * readingMs(text) };
   practice.saidAt = { ...practice.saidAt, [text]: now };
-  practice.caption = { text, joint: null };
+  practice.caption = { id: text, text, joint: null, kind: 'placing' };
   practice.effects = [...practice.effects, { type: 'speak', lineId: id, text }];
   return true;
 }

@@ -74,9 +74,7 @@ test.each([
 
 test.each(LIBRARY)('$id counts, from pixels to rules', async ({ sides: [pose] }) => {
   const pixels = await photograph(poseBody(pose, { width: WIDTH, height: HEIGHT }));
-  expect(judgePose(pose, measureBody(await afterOneSecond(pixels)), null).matched).toBe(
-    true,
-  );
+  expect(judgePose(pose, measureBody(await afterOneSecond(pixels))).matched).toBe(true);
 });
 
 test.each([

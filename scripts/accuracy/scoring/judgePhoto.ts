@@ -20,7 +20,7 @@ const merit = ({ matched, precision }: Judgement) => (matched ? 2 : 0) + precisi
 
 const judgeEntry = ({ sides }: LibraryEntry, body: Body) =>
   sides
-    .map((pose) => judgePose(pose, body, null))
+    .map((pose) => judgePose(pose, body))
     .reduce((a, b) => (merit(b) > merit(a) ? b : a));
 
 /** Holds a frame against every pose, on its better side. */

@@ -1,19 +1,20 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import type { PoseDefinition } from '../../poses/definition';
+import type { FormName, PoseDefinition } from '../../poses/definition';
 import { CANVAS, poseStrokes } from './poseStrokes';
 
 interface Props {
   pose: PoseDefinition;
+  form?: FormName;
   size: number;
   color: string;
 }
 
-export const PoseFigure = memo(({ pose, size, color }: Props) => (
+export const PoseFigure = memo(({ pose, form, size, color }: Props) => (
   <View aria-hidden>
     <Svg width={size} height={size} viewBox={`0 0 ${CANVAS} ${CANVAS}`}>
-      {poseStrokes(pose).map(({ part, d, width, opacity, filled }) => (
+      {poseStrokes(pose, form).map(({ part, d, width, opacity, filled }) => (
         <Path
           key={part}
           d={d}

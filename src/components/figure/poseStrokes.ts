@@ -1,4 +1,4 @@
-import type { PoseDefinition } from '../../poses/definition';
+import type { FormName, PoseDefinition } from '../../poses/definition';
 import { boundsOf } from '../../poses/body/geometry';
 import { figurePaths } from './figurePaths';
 
@@ -21,7 +21,9 @@ export interface Stroke {
 }
 
 /** A pose's drawing from back to front, as the user would see themselves in a mirror. */
-export function poseStrokes({ outline, figure, view, side }: PoseDefinition): Stroke[] {
+export function poseStrokes(pose: PoseDefinition, form: FormName = 'full'): Stroke[] {
+  const { view, side } = pose;
+  const { outline, figure } = (form === 'gentle' && pose.gentle) || pose;
   const { left, right, top } = boundsOf(outline);
   const height = 1 - top;
   const scale = SPAN * Math.max(right - left, height) ** -ZOOM;

@@ -1,56 +1,87 @@
-import type { Angle, Side } from '../definition';
-import { TWIN } from '../body/mirror';
+import type { Side } from '../definition';
+import type { Angle } from '../rule';
 
-type Part = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle';
+type Joint = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle';
+
+export type Limbs = Side | 'both';
 
 const at =
-  (from: Part | 'plumb', joint: Part, to: Part) =>
-  (side: Side): Angle => ({
-    from: from === 'plumb' ? from : `${side}_${from}`,
-    joint: `${side}_${joint}`,
-    to: `${side}_${to}`,
-  });
+  (from: Joint | 'plumb', joint: Joint, to: Joint, sign?: 1) =>
+  (limbs: Limbs): Angle => {
+    const side = limbs === 'both' ? 'left' : limbs;
+    return {
+      from: from === 'plumb' ? from : `${side}_${from}`,
+      joint: `${side}_${joint}`,
+      to: `${side}_${to}`,
+      sign,
+      bothHalves: limbs === 'both',
+    };
+  };
 
-/** As `at`, but ending on the other half of the body. */
-const across =
-  (from: Part | 'plumb', joint: Part, to: Part) =>
-  (side: Side): Angle => ({ ...at(from, joint, to)(side), to: TWIN[`${side}_${to}`] });
+const pointing = (joint: Joint, to: Joint) => at('plumb', joint, to, 1);
 
 // How open a joint is: 180 is straight.
 export const elbow = at('shoulder', 'elbow', 'wrist');
 export const shoulder = at('hip', 'shoulder', 'elbow');
-export const hip = at('knee', 'hip', 'shoulder');
 export const knee = at('hip', 'knee', 'ankle');
 
-// Where a part points, against the plumb line: 0 is up, 90 is level and 180 is down.
-export const trunk = at('plumb', 'hip', 'shoulder');
-export const arm = at('plumb', 'shoulder', 'wrist');
-export const upperArm = at('plumb', 'shoulder', 'elbow');
-export const forearm = at('plumb', 'elbow', 'wrist');
-export const kneeToShoulder = at('plumb', 'knee', 'shoulder');
-export const kneeToHip = at('plumb', 'knee', 'hip');
-export const kneeToAnkle = at('plumb', 'knee', 'ankle');
-export const ankleToHip = at('plumb', 'ankle', 'hip');
-export const shoulderToShoulder = across('plumb', 'shoulder', 'shoulder');
-export const ankleToAnkle = across('plumb', 'ankle', 'ankle');
+// Where a part points: 0 is up, 90 is ahead and 180 is down. Past 180 it points back.
+// In a one-sided pose that faces the phone, ahead is towards the pose's own side.
+export const trunk: Angle = { from: 'plumb', joint: 'pelvis', to: 'chest', sign: 1 };
+export const arm = pointing('shoulder', 'wrist');
+export const upperArm = pointing('shoulder', 'elbow');
+export const forearm = pointing('elbow', 'wrist');
+export const leg = pointing('hip', 'ankle');
+export const thigh = pointing('hip', 'knee');
+export const shin = pointing('knee', 'ankle');
 
-/** How far apart the feet are, seen from the hip: 0 is together. */
-export const stance = across('ankle', 'hip', 'ankle');
+/** The same, with 90 behind the body. */
+export const behind = (angle: Angle): Angle => ({ ...angle, sign: -1 });
 
-/** The shin against the floor between the feet: over 90, the knee is past the ankle. */
-export const shinToFloor = across('knee', 'ankle', 'ankle');
+/** The same, with 90 level in either direction. */
+export const anyWay = (angle: Angle): Angle => ({ ...angle, sign: undefined });
 
-/** 0 with the arm beside the ear, 60 square to the trunk and 180 down by the side. */
-export const reach = at('shoulder', 'elbow', 'hip');
+/** 180 with the shoulders, hips and knees in line. Less is a pike and more is a sag. */
+export const hipLine = at('shoulder', 'hip', 'knee', 1);
 
-/** 0 with the hand overhead, about 45 straight ahead and over 60 hanging from a lean. */
-export const handOffTrunk = at('shoulder', 'hip', 'wrist');
+/** 180 with the head in line with the spine. Less is tipped back. */
+export const neck: Angle = { from: 'pelvis', joint: 'chest', to: 'head', sign: 1 };
 
-/** How high the hips are above the floor between the feet and the hands. */
-export const hipHeight = at('hip', 'ankle', 'wrist');
+/** How far apart the feet are, seen from the hips: 0 is together. */
+export const feetApart: Angle = {
+  from: 'left_ankle',
+  joint: 'pelvis',
+  to: 'right_ankle',
+};
 
-/** The gap between a hand and its foot, seen from the shoulder: 0 is holding it. */
+export const kneesApart: Angle = { from: 'left_knee', joint: 'pelvis', to: 'right_knee' };
+
+/** About 35 with the chest turned to the phone, and 0 side-on. */
+export const chestTurn: Angle = {
+  from: 'left_shoulder',
+  joint: 'pelvis',
+  to: 'right_shoulder',
+};
+
+/** How high the hips are, seen from one thing on the floor and against another. */
+export const hipHeight = (from: 'knee' | 'ankle', to: 'elbow' | 'wrist'): Angle =>
+  at('hip', from, to)('both');
+
+// The gap between a hand and a part, seen from the shoulder: 0 is touching it.
+export const handToHip = at('wrist', 'shoulder', 'hip');
 export const handToFoot = at('wrist', 'shoulder', 'ankle');
 
-/** 180 with the elbows and the knees on opposite sides of the hips. */
-export const elbowsAhead = at('knee', 'hip', 'elbow');
+/** 90 with both feet on the floor. */
+export const ankleToAnkle: Angle = {
+  from: 'plumb',
+  joint: 'left_ankle',
+  to: 'right_ankle',
+};
+
+/** Each shin against the floor between the feet: over 90, the knee is past the ankle. */
+export const shinsToFloor: Angle = {
+  from: 'left_knee',
+  joint: 'left_ankle',
+  to: 'right_ankle',
+  bothHalves: true,
+};

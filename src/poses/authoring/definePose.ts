@@ -1,93 +1,124 @@
-import { KEYPOINT_NAMES } from '../../vision/poseFrame';
+import { KEYPOINT_NAMES, type KeypointName } from '../../vision/poseFrame';
+import type { PointName } from '../body/body';
+import { wordingsOf } from '../cues/cue';
+import type { LibraryEntry, PoseDefinition, PoseForm, Side } from '../definition';
 import { buildOutline } from '../drawing/buildOutline';
-import type {
-  Angle,
-  AngleRule,
-  Cue,
-  LibraryEntry,
-  PoseDefinition,
-  Side,
-} from '../definition';
+import type { Figure } from '../drawing/figure';
+import { isHand } from '../judging/measureAngle';
+import type { AngleRule } from '../rule';
+import { waysOf, type WrittenPart } from './rules';
 
-/** What to say when the angle is under the target, or over it. */
-type Advice = { under: Cue; over?: Cue } | { under?: undefined; over: Cue };
+type Always =
+  | 'id'
+  | 'name'
+  | 'sanskritName'
+  | 'view'
+  | 'onFloor'
+  | 'difficulty'
+  | 'idealDurationSec'
+  | 'stance'
+  | 'wayIn'
+  | 'figure';
+type Sometimes = 'spokenName' | 'kind' | 'halves' | 'otherSide' | 'caution' | 'wayOut';
 
-interface WrittenRule {
-  angle: Angle;
-  targetDeg: number;
-  toleranceDeg: number;
-  advice: Advice;
+interface WrittenPose<Name extends string>
+  extends Pick<PoseDefinition, Always>, Partial<Pick<PoseDefinition, Sometimes>> {
+  rules: Record<Name, WrittenPart>;
+  /** With all of these let go, the person has come out of the pose. */
+  essence?: NoInfer<Name>[];
+  gentle?: {
+    line: string;
+    isAlwaysOpen?: boolean;
+    rules: Partial<Record<NoInfer<Name>, WrittenPart>>;
+    /** What differs from the full figure. */
+    figure: Partial<Figure>;
+  };
 }
 
-type Derived =
-  | 'spokenName'
-  | 'side'
-  | 'requiredKeypoints'
-  | 'rules'
-  | 'rulesIfSeen'
-  | 'cues'
-  | 'outline';
+const KEYPOINT_FOR: Partial<Record<PointName | 'plumb', KeypointName>> = {
+  chest: 'left_shoulder',
+  pelvis: 'left_hip',
+};
 
-interface WrittenPose extends Omit<PoseDefinition, Derived> {
-  spokenName?: string;
-  rules: Record<string, WrittenRule>;
-  rulesIfSeen?: Record<string, WrittenRule>;
-}
-
-export const rule = (
-  angle: Angle,
-  targetDeg: number,
-  toleranceDeg: number,
-  advice: Advice,
-): WrittenRule => ({ angle, targetDeg, toleranceDeg, advice });
-
-export const definePose = (pose: WrittenPose): LibraryEntry => ({
+export const definePose = <Name extends string>(
+  pose: WrittenPose<Name>,
+): LibraryEntry => ({
   id: pose.id,
   sides: [defineSide(pose, null)],
 });
 
-/** `lead` is the side whose leg is in front or standing. */
-export const defineOneSidedPose = (
-  write: (lead: Side, other: Side) => WrittenPose,
-): LibraryEntry => ({
-  id: write('left', 'right').id,
-  sides: [
-    defineSide(write('left', 'right'), 'left'),
-    defineSide(write('right', 'left'), 'right'),
-  ],
-});
-
-function defineSide(pose: WrittenPose, side: Side | null): PoseDefinition {
-  const cues = new Map<string, Cue>();
-  const addCue = (cue: Cue) => {
-    cues.set(cue.id, cue);
-    return cue.id;
+/** `lead` is the side that the pose is named for. The figure is always the left side's. */
+export function defineOneSidedPose<Name extends string>(
+  write: (
+    lead: Side,
+    other: Side,
+  ) => WrittenPose<Name> & Pick<PoseDefinition, 'halves' | 'otherSide'>,
+): LibraryEntry {
+  const left = write('left', 'right');
+  return {
+    id: left.id,
+    sides: [defineSide(left, 'left'), defineSide(write('right', 'left'), 'right')],
   };
+}
 
-  const toRule = ([name, { angle, advice, ...range }]: [
-    string,
-    WrittenRule,
-  ]): AngleRule => ({
-    name,
-    ...angle,
-    ...range,
-    cueId: addCue(advice.under ?? advice.over),
-    ...(advice.under && advice.over && { overCueId: addCue(advice.over) }),
+function requiredBy(rules: AngleRule[]): KeypointName[] {
+  const names = rules
+    .filter(({ ifSeen }) => !ifSeen)
+    .flatMap(({ from, joint, to }) => [from, joint, to])
+    .map((name) => KEYPOINT_FOR[name] ?? name);
+  return KEYPOINT_NAMES.filter((name) => names.includes(name) && !isHand(name));
+}
+
+function defineSide<Name extends string>(
+  { rules, essence, gentle, ...pose }: WrittenPose<Name>,
+  side: Side | null,
+): PoseDefinition {
+  const names = Object.keys(rules) as Name[];
+  const written = names.map((name) => {
+    const eased = gentle?.rules[name];
+    return { name, ways: waysOf(rules[name]), gentleWays: eased ? waysOf(eased) : [] };
   });
-  const rules = Object.entries(pose.rules).map(toRule);
-  const rulesIfSeen = Object.entries(pose.rulesIfSeen ?? {}).map(toRule);
+  const parts = written.map(({ name, ways, gentleWays }) => ({
+    ways: ways.map((way) => way.map(({ rule }) => rule)),
+    gentleWays: gentleWays.map((way) => way.map(({ rule }) => rule)),
+    isEssential: essence?.includes(name) ?? false,
+  }));
+  const cues = written
+    .flatMap(({ ways, gentleWays }) => [...ways, ...gentleWays].flat())
+    .flatMap((rule) => rule.cues.flatMap(wordingsOf));
+  const formOf = (asked: AngleRule[], figure: Figure): PoseForm => ({
+    rules: asked,
+    requiredKeypoints: requiredBy(asked),
+    figure,
+    outline: buildOutline({ figure, view: pose.view, side }),
+  });
 
   return {
+    spokenName: pose.name,
+    kind: 'active',
+    halves: 'alike',
+    otherSide: null,
+    caution: null,
+    wayOut: null,
     ...pose,
-    id: side ? `${pose.id}-${side}` : pose.id,
-    spokenName: pose.spokenName ?? pose.name,
-    side,
-    requiredKeypoints: KEYPOINT_NAMES.filter((name) =>
-      rules.some(({ from, joint, to }) => [from, joint, to].includes(name)),
+    ...formOf(
+      parts.flatMap(({ ways }) => ways[0] ?? []),
+      pose.figure,
     ),
-    rules,
-    rulesIfSeen,
-    cues: [...cues.values()],
-    outline: buildOutline({ ...pose, side }),
+    id: side ? `${pose.id}-${side}` : pose.id,
+    side,
+    sideIsChecked: pose.halves !== 'either',
+    parts,
+    cues: [...new Map(cues.map((cue) => [cue.id, cue])).values()],
+    gentle: gentle
+      ? {
+          line: gentle.line,
+          isAlwaysOpen: gentle.isAlwaysOpen ?? false,
+          ...formOf(
+            parts.flatMap(({ ways, gentleWays }) => gentleWays[0] ?? ways[0] ?? []),
+            { ...pose.figure, ...gentle.figure },
+          ),
+        }
+      : null,
   };
 }

@@ -1,26 +1,24 @@
-import type { BodyPoint, Facing } from './body';
-import { midpointOf } from './midpoints';
-import { pointOf } from './geometry';
+import type { BodyPoint, Facing, Midline } from './body';
+import { distance, RADIANS_PER_DEGREE, turnDeg } from './geometry';
 
-/** How far the nose must lie to one side of the ears, as a share of the trunk's length. */
-const CLEAR_OFFSET = 0.08;
+/** How far the nose must lie to one side, as a share of the trunk's length. */
+const CLEAR_OFFSET = 0.06;
 
-/** Goes by which side of the trunk's line the nose lies on, from the ears. */
-export function facingOf(points: BodyPoint[]): Facing | null {
-  const nose = pointOf(points, 'nose');
-  const head = midpointOf(points, 'head');
-  const chest = midpointOf(points, 'chest');
-  const pelvis = midpointOf(points, 'pelvis');
+/**
+ * Goes by which side of the neck's line the nose lies on. The trunk's line would lose a
+ * head that is tipped back, as in Cobra.
+ */
+export function facingOf(
+  nose: BodyPoint,
+  { head, chest, pelvis }: Midline,
+): Facing | null {
   if ([nose, head, chest, pelvis].some(({ sight }) => sight !== 'seen')) {
     return null;
   }
-  const trunkX = chest.x - pelvis.x;
-  const trunkY = chest.y - pelvis.y;
   const offset =
-    (trunkX * (nose.y - head.y) - trunkY * (nose.x - head.x)) /
-    (trunkX ** 2 + trunkY ** 2);
-  if (Math.abs(offset) >= CLEAR_OFFSET) {
-    return offset > 0 ? 1 : -1;
+    distance(head, nose) * Math.sin(turnDeg(nose, head, chest) * RADIANS_PER_DEGREE);
+  if (Math.abs(offset) < CLEAR_OFFSET * distance(chest, pelvis)) {
+    return null;
   }
-  return null;
+  return offset > 0 ? 1 : -1;
 }

@@ -1,5 +1,4 @@
 import { KEYPOINT_INDEX, type KeypointName, type Point } from '../../vision/poseFrame';
-import type { Angle } from '../definition';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -14,19 +13,21 @@ export function pointOf<P extends Point>(points: readonly P[], name: KeypointNam
 
 export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-/** From 0 to 180 degrees. The points' x and y must be in the same unit. */
-export function measureAngle(points: readonly Point[], angle: Angle): number {
-  const joint = pointOf(points, angle.joint);
-  const to = pointOf(points, angle.to);
-  const from =
-    angle.from === 'plumb' ? { x: joint.x, y: joint.y - 1 } : pointOf(points, angle.from);
+/**
+ * The clockwise turn at `joint` from one point to the other, from -180 to 180. Its size
+ * is acos(a·b / |a||b|), but it is never NaN for a straight or zero-length limb.
+ */
+export function turnDeg(from: Point, joint: Point, to: Point): number {
   const ax = from.x - joint.x;
   const ay = from.y - joint.y;
   const bx = to.x - joint.x;
   const by = to.y - joint.y;
-  // Equal to acos(a·b / |a||b|), but never NaN for a straight or zero-length limb.
-  return Math.atan2(Math.abs(ax * by - ay * bx), ax * bx + ay * by) / RADIANS_PER_DEGREE;
+  return Math.atan2(ax * by - ay * bx, ax * bx + ay * by) / RADIANS_PER_DEGREE;
 }
+
+/** Where a line points: 0 is up the picture, 90 is right and -90 is left. */
+export const bearingDeg = (from: Point, to: Point): number =>
+  Math.atan2(to.x - from.x, from.y - to.y) / RADIANS_PER_DEGREE;
 
 export function boundsOf(points: readonly Point[]) {
   const xs = points.map(({ x }) => x);

@@ -1,6 +1,9 @@
 import { SEEN_CONFIDENCE, type Keypoint, type PoseFrame } from '../../vision/poseFrame';
+import { attitudeOf } from './attitudeOf';
 import type { Body, JointSight } from './body';
 import { facingOf } from './facingOf';
+import { pointOf } from './geometry';
+import { midlineOf } from './midlineOf';
 import { viewOf } from './viewOf';
 
 /** Every test is one that NaN fails. With nobody in view, each keypoint is at 0, 0. */
@@ -19,5 +22,8 @@ export function measureBody({ keypoints, width, height }: PoseFrame): Body {
     confidence: keypoint.confidence,
     sight: sightOf(keypoint),
   }));
-  return { points, facing: facingOf(points), view: viewOf(points) };
+  const midline = midlineOf(points);
+  const facing = facingOf(pointOf(points, 'nose'), midline);
+  const attitude = attitudeOf(points, midline, facing);
+  return { points, midline, facing, view: viewOf(points), attitude };
 }

@@ -1,5 +1,6 @@
 import type { Point } from '../../vision/poseFrame';
-import type { Limb, PoseDefinition } from '../definition';
+import type { PoseDefinition } from '../definition';
+import type { Limb } from './figure';
 import { boundsOf, RADIANS_PER_DEGREE } from '../body/geometry';
 
 /** As shares of the outline's square, which a body at full stretch just fits. */

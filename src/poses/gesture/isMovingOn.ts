@@ -1,6 +1,5 @@
 import type { Body } from '../body/body';
-import { distance, measureAngle, pointOf } from '../body/geometry';
-import { midpointOf } from '../body/midpoints';
+import { distance, pointOf, turnDeg } from '../body/geometry';
 import { TWIN } from '../body/mirror';
 
 /** One hand, since both would be a Tree with bent arms, and one good shoulder is enough. */
@@ -15,10 +14,8 @@ const MAX_FOOT_LIFT = 0.25;
 const MAX_ELBOW_DEG = 95;
 
 /** Whether someone who sits or stands has one hand on their head, and the other down. */
-export function isMovingOn({ points, view }: Body): boolean {
-  const head = midpointOf(points, 'head');
-  const chest = midpointOf(points, 'chest');
-  const pelvis = midpointOf(points, 'pelvis');
+export function isMovingOn({ points, midline, view }: Body): boolean {
+  const { head, chest, pelvis } = midline;
   const trunk = distance(chest, pelvis);
   const footLift = pointOf(points, 'left_ankle').y - pointOf(points, 'right_ankle').y;
   // Side-on, the model takes a hidden arm to be doing what the near one does.
@@ -28,13 +25,13 @@ export function isMovingOn({ points, view }: Body): boolean {
     const elbow = pointOf(points, `${side}_elbow`);
     const wrist = pointOf(points, `${side}_wrist`);
     const otherWrist = pointOf(points, TWIN[wrist.name]);
-    const bend = { from: `${side}_shoulder`, joint: elbow.name, to: wrist.name } as const;
+    const shoulder = pointOf(points, `${side}_shoulder`);
     return (
       [head, chest, pelvis, elbow, wrist].every(({ sight }) => sight === 'seen') &&
       pelvis.y - chest.y > MIN_CHEST_ABOVE_PELVIS * trunk &&
       distance(wrist, head) < MAX_WRIST_TO_HEAD * trunk &&
       head.y - wrist.y > MIN_WRIST_ABOVE_EARS * trunk &&
-      measureAngle(points, bend) < MAX_ELBOW_DEG &&
+      Math.abs(turnDeg(shoulder, elbow, wrist)) < MAX_ELBOW_DEG &&
       (otherWrist.y > chest.y || (excusesHiddenArm && otherWrist.sight === 'hidden'))
     );
   });

@@ -1,42 +1,37 @@
 import type { Body } from '../body/body';
-import type { Halves, PoseDefinition } from '../definition';
-import { fitRules, type Fit } from './fitRules';
-import type { Casting } from './judgement';
-
-interface Choice {
-  castings: Casting[];
-  merit: (fit: Fit) => number;
-  /** How much more merit a casting needs to take over from the last frame's. */
-  margin: number;
-}
+import type { PoseDefinition } from '../definition';
+import { castingsOf, type Casting } from './casting';
+import type { Checked } from './checkRules';
+import { allPass, fitPose, type Fit } from './fitPose';
 
 /** Outweighs any strain, so a casting that matches always wins. */
 const MATCH_MERIT = 1000;
 /** A joint that isn't seen counts like a rule missed by twice its tolerance. */
 const UNSEEN_STRAIN = 2;
+/** How much more merit a casting needs to take over from the last frame's. */
+const LOYALTY = 1;
 
-const CHOICES: Record<Halves, Choice> = {
-  named: { castings: ['asWritten'], merit: () => 0, margin: 0 },
-  nearer: {
-    castings: ['asWritten', 'mirrored'],
-    merit: ({ confidence, unseen }) => confidence - unseen.length,
-    margin: 0.1,
-  },
-  either: {
-    castings: ['asWritten', 'mirrored', 'armsMirrored', 'legsMirrored'],
-    merit: ({ matched, checks, unseen }) =>
-      (matched ? MATCH_MERIT : 0) -
-      unseen.length * UNSEEN_STRAIN -
-      checks.reduce((sum, { strain }) => sum + strain, 0),
-    margin: 1,
-  },
-};
+const strainOf = ({ checks, unseen }: Checked) =>
+  checks.reduce((sum, { strain }) => sum + strain, unseen.length * UNSEEN_STRAIN);
 
-/** The casting of the body that the pose is judged on. */
+const meritOf = ({ full, gentle }: Fit) =>
+  [full, gentle].filter(allPass).length * MATCH_MERIT -
+  full.reduce((sum, part) => sum + strainOf(part), 0);
+
+/** The casting that suits the body best, so that doubt goes in the user's favour. */
 export function chooseFit(pose: PoseDefinition, body: Body, last?: Casting): Fit {
-  const { castings, merit, margin } = CHOICES[pose.halves];
-  const worth = (fit: Fit) => merit(fit) + (fit.casting === last ? margin : 0);
+  const castings = castingsOf(pose, body);
+  const kept = castings.find(
+    ({ roles, forward }) => roles === last?.roles && forward === last.forward,
+  );
+  const keptFit = kept && fitPose(pose, body, kept);
+  if (keptFit && allPass(keptFit.full)) {
+    return keptFit;
+  }
   return castings
-    .map((casting) => fitRules(pose, body, casting))
-    .reduce((best, fit) => (worth(fit) > worth(best) ? fit : best));
+    .map((casting) =>
+      casting === keptFit?.casting ? keptFit : fitPose(pose, body, casting),
+    )
+    .map((fit) => ({ fit, merit: meritOf(fit) + (fit === keptFit ? LOYALTY : 0) }))
+    .reduce((best, next) => (next.merit > best.merit ? next : best)).fit;
 }

@@ -1,49 +1,88 @@
-import type { KeypointName } from '../../vision/poseFrame';
-import type { Body } from '../body/body';
-import { chooseCorrection } from './chooseCorrection';
-import { chooseFit } from './chooseFit';
-import type { PoseDefinition } from '../definition';
-import { failures } from './fitRules';
+import type { Body, BodyPoint } from '../body/body';
 import { pointOf } from '../body/geometry';
-import type { Judgement } from './judgement';
 import { TWIN } from '../body/mirror';
+import type { Cue } from '../cues/cue';
+import { SWITCH_SIDES } from '../cues/placing';
+import type { PoseDefinition } from '../definition';
+import { RULE_KINDS } from '../rule';
+import { fails, isPrecise, type RuleCheck } from './checkRules';
+import { chooseFit } from './chooseFit';
+import { cueFor } from './cueFor';
+import { allPass, type Fit } from './fitPose';
+import type { Correction, Judgement } from './judgement';
+import { markJoints } from './markJoints';
+import { isOutOfStance, placingCue } from './placingCue';
 
-function isBehindTwin(body: Body, name: KeypointName): boolean {
-  return (
-    pointOf(body.points, name).sight === 'hidden' &&
-    pointOf(body.points, TWIN[name]).sight === 'seen' &&
-    body.view !== 'front'
-  );
+interface Context {
+  gentleIsOpen?: boolean;
+  /** The last frame's judgement of the same pose, which keeps this one steady. */
+  previous?: Judgement | null;
 }
 
-/** `previous` is the last frame's judgement of the same pose, and keeps this one steady. */
+const rank = ({ rule }: RuleCheck) => RULE_KINDS.indexOf(rule.kind);
+const byUrgency = (a: RuleCheck, b: RuleCheck) =>
+  rank(a) - rank(b) || b.strain - a.strain;
+
+const isBehindTwin = ({ points, view }: Body, { name, sight }: BodyPoint) =>
+  sight === 'hidden' && view !== 'front' && pointOf(points, TWIN[name]).sight === 'seen';
+
+function hasLetGo({ parts }: PoseDefinition, { gentle }: Fit): boolean {
+  const essential = gentle.filter((_, index) => parts[index]?.isEssential);
+  return essential.length > 0 && essential.every(({ checks }) => checks.some(fails));
+}
+
 export function judgePose(
   pose: PoseDefinition,
   body: Body,
-  previous: Judgement | null,
+  { gentleIsOpen = false, previous }: Context = {},
 ): Judgement {
   const fit = chooseFit(pose, body, previous?.casting);
-  const { casting, matched, checks, unseen } = fit;
-  const failing = failures(fit);
-  const outOfView = unseen.filter((name) => !isBehindTwin(body, name));
-  const correctable = failing.length > 0 || (!matched && outOfView.length === 0);
-  const correction = correctable ? chooseCorrection(pose, body, casting, failing) : null;
-  const precise = checks.filter(({ strain }) => strain <= 0.5);
+  const { casting } = fit;
+  const isOpen = pose.gentle !== null && (gentleIsOpen || pose.gentle.isAlwaysOpen);
+  const parts = isOpen ? fit.gentle : fit.full;
+  const matched = allPass(parts);
+  const fitsAForm = allPass(fit.gentle);
+  const checks = parts.flatMap((part) => part.checks);
+  const strained = checks.filter(({ strain }) => !isPrecise(strain)).sort(byUrgency);
+  const unseen = parts.flatMap((part) => part.unseen);
+  const outOfView = unseen.filter((point) => !isBehindTwin(body, point));
 
-  const joints: Judgement['joints'] = {};
-  checks.forEach(({ joint }) => (joints[joint] = 'good'));
-  failing.forEach(({ joint }) => (joints[joint] = 'off'));
-  if (correction?.joint) {
-    joints[correction.joint] = 'off';
+  function correct(): Correction | null {
+    const worst = strained.find(fails);
+    const isCorrectable = worst !== undefined || outOfView.length === 0;
+    const placing = isCorrectable && !fitsAForm ? placingCue(pose, body) : null;
+    if (placing) {
+      return { ...placing, kind: 'placing' };
+    }
+    if (!worst || outOfView.length > 0) {
+      return null;
+    }
+    const { id, text, joint } = cueFor(pose, body, casting, worst);
+    return { id, text, joint, kind: worst.rule.kind === 'depth' ? 'depth' : 'safety' };
   }
 
+  const suggest = (): Cue[] =>
+    strained
+      .map((check) => cueFor(pose, body, casting, check))
+      .filter(({ purpose }) => purpose === 'align' || (purpose === 'deepen' && !isOpen))
+      .filter((cue, index, cues) => cues.findIndex(({ id }) => id === cue.id) === index);
+
+  const correction = matched ? null : correct();
+  // On the way into a pose, a limb behind its twin is no reason to move the phone.
+  const missed = correction ? outOfView : unseen;
   return {
     matched,
-    // On the way into a pose, a limb behind its twin is no reason to move the phone.
-    unseen: correction ? outOfView : unseen,
-    precision: precise.length / Math.max(checks.length, pose.rules.length),
+    form: parts.some((part, index) => part !== fit.full[index]) ? 'gentle' : 'full',
+    isInGentleForm: fitsAForm && !allPass(fit.full),
+    hasLeftPose:
+      !fitsAForm &&
+      correction?.id !== SWITCH_SIDES.id &&
+      (isOutOfStance(pose, body) || hasLetGo(pose, fit)),
+    unseen: [...new Set(missed.map(({ name }) => name))],
+    precision: checks.length > 0 ? 1 - strained.length / checks.length : 0,
     correction,
-    joints,
+    tips: matched && pose.kind !== 'resting' ? suggest() : [],
+    joints: markJoints(body, casting, checks, correction),
     casting,
   };
 }

@@ -1,31 +1,30 @@
-import { ankleToHip, kneeToHip, trunk } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { behind, leg, thigh, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, safety, shape } from '../authoring/rules';
+import { seated } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
 
 export const boat = definePose({
   id: 'boat',
   name: 'Boat',
   sanskritName: 'Navasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 20,
-  wayIn: 'Sit, lean back and lift your feet. Bent knees are fine.',
+  stance: seated,
+  wayIn: ['Lean back and lift your feet', 'Bent knees are fine'],
+  caution: 'Keep your back long, not rounded',
   rules: {
-    trunk: rule(trunk('left'), 39, 26, {
-      under: cues.leanBackLittle('left'),
-      over: cues.liftChest('left'),
+    back: safety(behind(trunk), 34, 27, { under: spine.leanBack, over: spine.liftChest }),
+    knees: shape(thigh('both'), 44, 30, {
+      under: legs.lowerFeet,
+      over: legs.drawKneesIn,
     }),
-    kneeToHip: rule(kneeToHip('left'), 140, 30, {
-      under: cues.liftKneesHigher('left'),
-      over: cues.easeKneesAway('left'),
-    }),
-    ankleToHip: rule(ankleToHip('left'), 126, 28, {
-      under: cues.liftFeetHigher('left'),
-      over: cues.lowerFeetLittle('left'),
-    }),
+    feet: depth(leg('both'), 52, 24, { under: legs.lowerFeet, over: legs.liftFeet }),
   },
+  essence: ['feet'],
   figure: {
     trunk: -38,
     bend: -10,
@@ -34,5 +33,19 @@ export const boat = definePose({
     rightArm: [84, 82],
     leftLeg: [48, 48],
     rightLeg: [40, 40],
+  },
+  gentle: {
+    line: 'Hold your thighs, with your feet just off the floor',
+    rules: {
+      feet: depth(leg('both'), 76, 10, { under: legs.lowerFeet, over: legs.floatFeet }),
+    },
+    figure: {
+      trunk: -30,
+      head: -14,
+      leftArm: [130, 98],
+      rightArm: [122, 96],
+      leftLeg: [38, 122],
+      rightLeg: [34, 116],
+    },
   },
 });

@@ -1,31 +1,34 @@
-import { knee, kneeToAnkle, trunk } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { behind, knee, leg, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { onBack } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
 
 export const bridge = definePose({
   id: 'bridge',
   name: 'Bridge',
   sanskritName: 'Setu Bandha Sarvangasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Lie on your back, knees bent, feet flat. Press down and lift your hips.',
+  stance: onBack,
+  wayIn: ['Bend your knees, with your feet flat', 'Press down and lift your hips'],
+  caution: "Look up, and don't turn your head to the screen",
+  wayOut: 'Roll down slowly',
   rules: {
-    // A low bridge counts, so only someone lying flat is asked to lift.
-    trunk: rule(trunk('left'), 124, 23, {
-      under: cues.easeHipsOffMat('left'),
-      over: cues.lowerHipsLittle('left'),
+    feet: shape(knee('both'), 74, 30, { under: legs.walkFeetOut, over: legs.walkFeetIn }),
+    feetDown: shape(leg('both'), 120, 30, {
+      under: legs.feetDown,
+      over: spine.hipsLower,
     }),
-    knee: rule(knee('left'), 78, 30, {
-      under: cues.walkFeetOutLittle('left'),
-      over: cues.walkFeetCloserIn('left'),
-    }),
-    kneeToAnkle: rule(kneeToAnkle('left'), 174, 26, {
-      under: cues.bringHeelsUnderKnees('left'),
+    lift: depth(behind(trunk), 124, 18, {
+      under: spine.hipsOffMat,
+      over: spine.hipsLower,
     }),
   },
+  essence: ['lift'],
   figure: {
     trunk: -126,
     bend: -30,
@@ -34,5 +37,23 @@ export const bridge = definePose({
     rightArm: [96, 90],
     leftLeg: [75, 178],
     rightLeg: [77, 168],
+  },
+  gentle: {
+    line: 'A very small lift is enough',
+    isAlwaysOpen: true,
+    rules: {
+      lift: depth(behind(trunk), 103, 7, {
+        under: spine.hipsOffMat,
+        over: spine.hipsLower,
+      }),
+    },
+    figure: {
+      trunk: -104,
+      bend: -10,
+      leftArm: [91, 90],
+      rightArm: [91, 90],
+      leftLeg: [48, 162],
+      rightLeg: [50, 156],
+    },
   },
 });

@@ -1,34 +1,36 @@
-import { handOffTrunk, kneeToAnkle, kneeToHip, stance, trunk } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { arm, behind, feetApart, shin, thigh, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { anyOf, depth, safety, shape, whenSeen } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { handsAtHeart } from './shared/hands';
 
 export const chair = definePose({
   id: 'chair',
   name: 'Chair',
   sanskritName: 'Utkatasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Bend your knees and sit your hips back. Reach your arms up.',
+  stance: standing,
+  wayIn: ['Bend your knees and sit your hips back', 'Reach your arms up'],
   rules: {
-    kneeToHip: rule(kneeToHip('left'), 57, 30, {
-      under: cues.bendKneesAndSitBack('left'),
-      over: cues.liftHipsLittle('left'),
+    knees: safety(behind(shin('both')), 157, 28, {
+      under: legs.weightIntoHeels,
+      over: legs.sitLower,
     }),
-    kneeToAnkle: rule(kneeToAnkle('left'), 158, 26, {
-      under: cues.shiftWeightIntoHeels('left'),
-    }),
-    trunk: rule(trunk('left'), 28, 28, { over: cues.liftChest('left') }),
-    // Hands straight ahead or at the heart count too.
-    handOffTrunk: rule(handOffTrunk('left'), 15, 30, {
-      over: cues.reachArmsHigher('left'),
+    chest: safety(trunk, 26, 28, { under: spine.tipForward, over: spine.liftChest }),
+    feet: whenSeen(shape(feetApart, 0, 30, legs.feetSideBySide)),
+    seat: depth(thigh('both'), 120, 26, { under: spine.hipsHigher, over: legs.sitLower }),
+    arms: depth(arm('both'), 26, 30, {
+      under: arms.besideEars,
+      over: arms.liftWithChest,
     }),
   },
-  rulesIfSeen: {
-    stance: rule(stance('left'), 5, 30, { over: cues.bringFeetSideBySide('left') }),
-  },
+  essence: ['seat'],
   figure: {
     trunk: 30,
     bend: -16,
@@ -37,5 +39,28 @@ export const chair = definePose({
     rightArm: [61, 55],
     leftLeg: [118, -154],
     rightLeg: [115, -160],
+  },
+  gentle: {
+    line: 'Sit only a little way, hands on your thighs',
+    rules: {
+      seat: depth(thigh('both'), 148, 19, {
+        under: spine.hipsHigher,
+        over: legs.bendKneesALittle,
+      }),
+      arms: anyOf(
+        depth(arm('both'), 175, 30, arms.upOrOnThighs),
+        depth(arm('both'), 84, 28, arms.upOrOnThighs),
+        handsAtHeart,
+      ),
+    },
+    figure: {
+      trunk: 26,
+      bend: -8,
+      head: 10,
+      leftArm: [-160, 150],
+      rightArm: [-168, 150],
+      leftLeg: [146, -162],
+      rightLeg: [143, -166],
+    },
   },
 });

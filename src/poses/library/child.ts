@@ -1,28 +1,28 @@
-import { hip, kneeToHip, trunk } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { knee, thigh, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, whenSeen } from '../authoring/rules';
+import { onAllFours } from '../authoring/stances';
+import { spine } from '../cues/spine';
 
 export const child = definePose({
   id: 'child',
   name: "Child's Pose",
   sanskritName: 'Balasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 45,
-  wayIn: 'Kneel and sit back on your heels. Fold forward and rest your forehead down.',
+  kind: 'resting',
+  stance: onAllFours,
+  wayIn: ['Sit back on your heels, and rest your forehead down'],
   rules: {
-    kneeToHip: rule(kneeToHip('left'), 59, 30, {
-      under: cues.sinkHipsTowardsHeels('left'),
-      over: cues.kneelAndSitOnHeels('left'),
-    }),
-    trunk: rule(trunk('left'), 101, 25, {
-      under: cues.foldDownOverKnees('left'),
-      over: cues.sinkHipsTowardsHeels('left'),
-    }),
-    hip: rule(hip('left'), 24, 27, { over: cues.foldDownOverKnees('left') }),
+    knees: whenSeen(depth(knee('both'), 28, 30, spine.hipsToHeels)),
+    fold: [
+      depth(thigh('both'), 118, 28, spine.hipsToHeels),
+      depth(trunk, 100, 26, { under: spine.foldOverKnees, over: spine.hipsToHeels }),
+    ],
   },
+  essence: ['fold'],
   figure: {
     trunk: 106,
     bend: 76,
@@ -31,5 +31,24 @@ export const child = definePose({
     rightArm: [114, 90],
     leftLeg: [126, -90],
     rightLeg: [126, -90],
+  },
+  gentle: {
+    line: 'Let your hips stay high, and rest your head',
+    rules: {
+      knees: whenSeen(depth(knee('both'), 68, 30, spine.hipsToHeels)),
+      fold: [
+        depth(thigh('both'), 156, 28, spine.hipsToHeels),
+        depth(trunk, 118, 23, { under: spine.foldOverKnees, over: spine.hipsToHeels }),
+      ],
+    },
+    figure: {
+      trunk: 122,
+      bend: 30,
+      head: 100,
+      leftArm: [120, 90],
+      rightArm: [120, 90],
+      leftLeg: [160, -90],
+      rightLeg: [160, -90],
+    },
   },
 });

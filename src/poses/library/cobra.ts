@@ -1,33 +1,32 @@
-import { ankleToHip, arm, elbowsAhead, knee, kneeToShoulder } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { behind, hipHeight, knee, leg, neck, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape, tip } from '../authoring/rules';
+import { onFront } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
 
 export const cobra = definePose({
   id: 'cobra',
   name: 'Cobra',
   sanskritName: 'Bhujangasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 20,
-  wayIn: 'Lie on your front, hands under your shoulders. Gently lift your chest.',
+  stance: onFront,
+  wayIn: ['With your hands under your shoulders, lift your chest'],
+  caution: 'Stay low if your back pinches',
+  wayOut: 'Lower down slowly',
   rules: {
-    // A low cobra counts, so only someone lying flat is asked to lift.
-    kneeToShoulder: rule(kneeToShoulder('left'), 53, 26, {
-      under: cues.walkHandsForwardLittle('left'),
-      over: cues.easeChestOffMat('left'),
-    }),
-    ankleToHip: rule(ankleToHip('left'), 92, 16, {
-      under: cues.restHipsOnFloor('left'),
-      over: cues.restFeetOnFloor('left'),
-    }),
-    knee: rule(knee('left'), 163, 30, { under: cues.stretchLegsOutLong('left') }),
-    elbowsAhead: rule(elbowsAhead('left'), 163, 30, {
-      under: cues.walkHandsForwardLittle('left'),
-    }),
-    arm: rule(arm('left'), 165, 30, { under: cues.bringHandsUnderShoulders('left') }),
+    hips: shape(hipHeight('ankle', 'wrist'), 5, 16, spine.hipsDown),
+    legs: [
+      shape(behind(leg('both')), 92, 24, { under: legs.feetDown, over: spine.hipsDown }),
+      shape(knee('both'), 170, 30, legs.stretchOut),
+    ],
+    lift: depth(trunk, 38, 30, { under: spine.lowerChest, over: spine.chestOffMat }),
+    head: tip(neck, 162, 30, { under: spine.neckLong, over: spine.lookAhead }),
   },
+  essence: ['lift'],
   figure: {
     trunk: 42,
     bend: -60,
@@ -36,5 +35,25 @@ export const cobra = definePose({
     rightArm: [180, 122],
     leftLeg: [-98, -90],
     rightLeg: [-98, -90],
+  },
+  gentle: {
+    line: 'A very small lift is enough',
+    isAlwaysOpen: true,
+    rules: {
+      lift: [
+        depth(trunk, 72, 11, { under: spine.settleChest, over: spine.chestOffMat }),
+        // Only the hips tell so low a Cobra from a plank.
+        depth(hipHeight('ankle', 'wrist'), 3, 6, spine.hipsDown),
+      ],
+    },
+    figure: {
+      trunk: 72,
+      bend: -30,
+      head: 56,
+      leftArm: [-84, 128],
+      rightArm: [-84, 128],
+      leftLeg: [-92, -90],
+      rightLeg: [-92, -90],
+    },
   },
 });

@@ -1,36 +1,43 @@
-import {
-  ankleToHip,
-  handToFoot,
-  knee,
-  kneeToAnkle,
-  reach,
-  trunk,
-} from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { arm, behind, handToFoot, shin, trunk } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEE_UNLOCKED } from './shared/cautions';
+import { standingLeg } from './shared/oneLeg';
 
 export const dancer = defineOneSidedPose((lead, other) => ({
   id: 'dancer',
   name: 'Dancer',
   sanskritName: 'Natarajasana',
   view: 'side',
-  halves: 'either',
   onFloor: false,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn: `Stand on your ${lead} leg. Hold your ${other} foot behind you and reach forward.`,
+  kind: 'balance',
+  halves: 'either',
+  stance: standing,
+  wayIn: [
+    `Balance on your ${lead} leg, by a wall if you like`,
+    `Hold your ${other} foot behind you and reach forward`,
+  ],
+  otherSide: `Now balance on your ${lead} leg`,
+  caution: KNEE_UNLOCKED,
+  wayOut: 'Come upright, then let the foot go',
+  // How high the leg goes is left free: asking for more would deepen the backbend.
   rules: {
-    knee: rule(knee(lead), 173, 25, { under: cues.lengthenStandingLeg(lead) }),
-    ankleToHip: rule(ankleToHip(lead), 3, 17, { over: cues.bringHipsOverFoot(lead) }),
-    // How high the leg goes is left free: asking for more would deepen the backbend.
-    kneeToAnkle: rule(kneeToAnkle(other), 21, 30, { over: cues.bendBackKnee(other) }),
-    handToFoot: rule(handToFoot(other), 7, 28, { over: cues.holdBackFoot(other) }),
-    trunk: rule(trunk(lead), 48, 30, {
-      under: cues.tipChestForward(lead),
-      over: cues.comeUpLittle(lead),
+    standingLeg: standingLeg(lead, 'standing'),
+    hand: shape(handToFoot(other), 6, 24, arms.holdFoot(other)),
+    foot: depth(shin(other), 20, 30, {
+      under: legs.heelUp(other),
+      over: legs.lowerBack(other, 'back'),
     }),
-    reach: rule(reach(lead), 17, 30, { over: cues.liftFrontArm(lead) }),
+    trunk: depth(trunk, 48, 30, { under: spine.tipForward, over: spine.comeUpALittle }),
+    frontArm: depth(arm(lead), 70, 30, arms.reachForward(lead)),
   },
+  essence: ['foot'],
   figure: {
     trunk: 46,
     bend: -50,
@@ -39,5 +46,25 @@ export const dancer = defineOneSidedPose((lead, other) => ({
     rightArm: [-71, -71],
     leftLeg: [180, 180],
     rightLeg: [-70, 28],
+  },
+  gentle: {
+    line: 'Stay upright, and just hold the foot behind you',
+    isAlwaysOpen: true,
+    rules: {
+      foot: depth(behind(shin(other)), 40, 30, {
+        under: legs.lowerBack(other, 'back'),
+        over: legs.heelUp(other),
+      }),
+      trunk: depth(trunk, 8, 22, { under: spine.tipForward, over: spine.comeUpALittle }),
+      frontArm: [],
+    },
+    figure: {
+      trunk: 6,
+      bend: -12,
+      head: 0,
+      leftArm: [84, 80],
+      rightArm: [-150, -150],
+      rightLeg: [-172, -28],
+    },
   },
 }));

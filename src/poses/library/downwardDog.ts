@@ -1,31 +1,51 @@
-import { ankleToHip, elbow, knee, shoulder, trunk } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import {
+  behind,
+  elbow,
+  feetApart,
+  forearm,
+  knee,
+  leg,
+  shoulder,
+  trunk,
+} from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, safety, shape, whenSeen } from '../authoring/rules';
+import { onAllFours } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
 
 export const downwardDog = definePose({
   id: 'downward-dog',
   name: 'Downward Dog',
   sanskritName: 'Adho Mukha Svanasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'From hands and knees, tuck your toes. Lift your hips up and back.',
+  stance: onAllFours,
+  wayIn: ['Tuck your toes, and lift your hips up and back'],
   rules: {
-    trunk: rule(trunk('left'), 139, 23, {
-      under: cues.liftHipsUpAndBack('left'),
-      over: cues.walkHandsForward('left'),
+    hips: shape(trunk, 138, 26, {
+      under: spine.hipsUpAndBack,
+      over: arms.walkHandsForward,
     }),
-    ankleToHip: rule(ankleToHip('left'), 33, 22, {
-      under: cues.walkFeetBack('left'),
-      over: cues.liftHipsUpAndBack('left'),
+    legs: shape(behind(leg('both')), 147, 24, {
+      under: spine.hipsUpAndBack,
+      over: legs.walkFeetBack,
     }),
-    shoulder: rule(shoulder('left'), 169, 30, { under: cues.pressChestBack('left') }),
-    elbow: rule(elbow('left'), 170, 28, { under: cues.straightenArms('left') }),
-    // Soft knees are good form.
-    knee: rule(knee('left'), 167, 30, { under: cues.liftHipsAndLengthenLegs('left') }),
+    feet: whenSeen(safety(feetApart, 0, 30, legs.feetDown)),
+    arms: [
+      shape(elbow('both'), 168, 30, arms.straighten),
+      shape(forearm('both'), 134, 28, {
+        under: arms.pressUp,
+        over: arms.walkHandsForward,
+      }),
+    ],
+    knees: depth(knee('both'), 170, 28, legs.lengthen),
+    shoulders: depth(shoulder('both'), 172, 28, spine.pressChestBack),
   },
+  essence: ['hips'],
   figure: {
     trunk: 133,
     bend: -6,
@@ -34,5 +54,20 @@ export const downwardDog = definePose({
     rightArm: [125, 125],
     leftLeg: [-140, -140],
     rightLeg: [-140, -140],
+  },
+  gentle: {
+    line: 'Bend your knees, and keep your hips high',
+    rules: {
+      knees: depth(knee('both'), 132, 26, spine.hipsUpAndBack),
+      shoulders: depth(shoulder('both'), 145, 20, spine.pressChestBack),
+    },
+    figure: {
+      trunk: 124,
+      head: 150,
+      leftArm: [128, 128],
+      rightArm: [128, 128],
+      leftLeg: [-168, -116],
+      rightLeg: [-168, -116],
+    },
   },
 });

@@ -1,34 +1,42 @@
-import { knee, reach, shinToFloor, trunk } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { arm, knee, trunk } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { anyOf, depth, shape } from '../authoring/rules';
+import { standingWide } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEE_OVER_TOES } from './shared/cautions';
+import { topHandOnHip } from './shared/hands';
+import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
 export const extendedSideAngle = defineOneSidedPose((lead, other) => ({
   id: 'extended-side-angle',
   name: 'Extended Side Angle',
   sanskritName: 'Utthita Parsvakonasana',
   view: 'front',
-  halves: 'named',
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: `Step wide, ${lead} foot out, and bend that knee. Lean over it, ${other} arm overhead.`,
+  halves: 'named',
+  stance: standingWide,
+  wayIn: [
+    `Turn your ${lead} foot out and bend that knee`,
+    `Lean over it, with your ${other} arm overhead`,
+  ],
+  otherSide: `Now bend your ${lead} knee and lean over it`,
+  caution: KNEE_OVER_TOES,
+  wayOut: 'Press into your feet to come up',
   rules: {
-    knee: rule(knee(lead), 108, 30, {
-      under: cues.easeKneeBackOverAnkle(lead),
-      over: cues.bendKneeMore(lead),
-    }),
-    shinToFloor: rule(shinToFloor(lead), 84, 23, {
-      under: cues.bendKneeMore(lead),
-      over: cues.easeKneeBackOverAnkle(lead),
-    }),
-    kneeRight: rule(knee(other), 176, 20, { under: cues.straightenLeg(other) }),
-    trunk: rule(trunk(lead), 63, 30, {
-      under: cues.leanOutOverLeg(lead),
-      over: cues.liftChestLittle(lead),
-    }),
-    // An arm straight up counts too.
-    reach: rule(reach(other), 14, 30, { over: cues.reachArmOverhead(other) }),
+    frontKnee: kneeOverAnkle(lead),
+    backLeg: shape(knee(other), 176, 24, legs.straightenBack(other)),
+    lunge: deepLunge(lead),
+    lean: depth(trunk, 60, 26, { under: spine.leanOver(lead), over: spine.liftChest }),
+    topArm: anyOf(
+      depth(arm(other), 52, 30, arms.reachOverhead(other)),
+      depth(arm(other), 5, 26, arms.reachOverhead(other)),
+    ),
   },
+  essence: ['lean'],
   figure: {
     trunk: -62,
     bend: -20,
@@ -37,5 +45,22 @@ export const extendedSideAngle = defineOneSidedPose((lead, other) => ({
     rightArm: [-48, -54],
     leftLeg: [-98, 180],
     rightLeg: [135, 135],
+  },
+  gentle: {
+    line: `Forearm on your thigh, ${other} hand on your hip`,
+    rules: {
+      lunge: shallowLunge(lead),
+      lean: depth(trunk, 38, 16, { under: spine.leanOver(lead), over: spine.liftChest }),
+      topArm: topHandOnHip(other),
+    },
+    figure: {
+      trunk: -42,
+      bend: -10,
+      head: -44,
+      leftArm: [178, -110],
+      rightArm: [98, 178],
+      leftLeg: [-124, 180],
+      rightLeg: [143, 143],
+    },
   },
 }));

@@ -1,36 +1,35 @@
-import { elbow, hipHeight, knee, trunk, upperArm } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { behind, forearm, hipHeight, upperArm } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { onAllFours } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { spine } from '../cues/spine';
+import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
 
 export const forearmPlank = definePose({
   id: 'forearm-plank',
   name: 'Forearm Plank',
   sanskritName: 'Makara Adho Mukha Svanasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Come down onto your forearms. Walk your feet back into one long line.',
+  stance: onAllFours,
+  wayIn: ['Come down onto your forearms', 'Step your feet back into one long line'],
   rules: {
-    // Sagging and piking close the hip alike, but tip the trunk opposite ways.
-    trunk: rule(trunk('left'), 89, 13, {
-      under: cues.liftHipsIntoLine('left'),
-      over: cues.lowerHipsIntoLine('left'),
-    }),
-    hipHeight: rule(hipHeight('left'), 15, 9, {
-      under: cues.liftHipsIntoLine('left'),
-      over: cues.lowerHipsIntoLine('left'),
-    }),
-    knee: rule(knee('left'), 174, 22, { under: cues.straightenLegs('left') }),
-    upperArm: rule(upperArm('left'), 171, 30, {
-      under: cues.bringElbowsUnderShoulders('left'),
-    }),
-    elbow: rule(elbow('left'), 91, 30, {
-      under: cues.bringElbowsUnderShoulders('left'),
-      over: cues.restOnForearms('left'),
-    }),
+    hips: hipsInLine,
+    forearms: shape(forearm('both'), 91, 24, arms.forearmsDown),
+    elbows: shape(behind(upperArm('both')), 170, 30, arms.elbowsUnderShoulders),
+    // So near the floor, the hips can rest on it and still be almost in line.
+    legs: [
+      kneesUp,
+      depth(hipHeight('ankle', 'elbow'), 18, 12, {
+        under: spine.liftHips,
+        over: spine.hipsLower,
+      }),
+    ],
   },
+  essence: ['elbows', 'legs'],
   figure: {
     trunk: 84,
     head: 72,
@@ -38,5 +37,17 @@ export const forearmPlank = definePose({
     rightArm: [166, 90],
     leftLeg: [-106, -106],
     rightLeg: [-106, -106],
+  },
+  gentle: {
+    line: 'Rest your knees down, and keep your hips in line',
+    rules: {
+      legs: kneesDown(
+        depth(hipHeight('knee', 'elbow'), 28, 16, {
+          under: spine.hipsOffMat,
+          over: spine.hipsLower,
+        }),
+      ),
+    },
+    figure: { trunk: 74, head: 70, leftLeg: [-111, -70], rightLeg: [-111, -70] },
   },
 });

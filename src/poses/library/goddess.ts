@@ -1,37 +1,37 @@
-import { kneeToHip, shinToFloor, trunk } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { anyWay, feetApart, knee, shinsToFloor, thigh, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, safety, shape } from '../authoring/rules';
+import { standingWide } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
 
 export const goddess = definePose({
   id: 'goddess',
   name: 'Goddess',
   sanskritName: 'Utkata Konasana',
   view: 'front',
-  halves: 'named',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Step wide and turn your toes out. Bend your knees over your ankles.',
+  stance: standingWide,
+  wayIn: ['Turn your toes out and bend your knees'],
+  caution: 'Keep your knees pointing over your toes',
   rules: {
-    kneeToHip: rule(kneeToHip('left'), 71, 29, {
-      under: cues.bendBothKneesMore('left'),
-      over: cues.liftHipsLittle('left'),
+    knees: safety(shinsToFloor, 90, 26, {
+      under: legs.pressKneesOut,
+      over: legs.feetUnderKnees,
     }),
-    kneeToHipRight: rule(kneeToHip('right'), 71, 29, {
-      under: cues.bendBothKneesMore('right'),
-      over: cues.liftHipsLittle('right'),
+    trunk: shape(anyWay(trunk), 0, 18, spine.upright),
+    seat: depth(anyWay(thigh('both')), 108, 30, {
+      under: spine.hipsHigher,
+      over: {
+        ...legs.bendKnees,
+        detour: { angle: feetApart, underDeg: 60, cue: legs.stepWider },
+      },
     }),
-    shinToFloor: rule(shinToFloor('left'), 92, 25, {
-      under: cues.pressKneeOut('left'),
-      over: cues.stepFeetWider('left'),
-    }),
-    shinToFloorRight: rule(shinToFloor('right'), 92, 25, {
-      under: cues.pressKneeOut('right'),
-      over: cues.stepFeetWider('right'),
-    }),
-    trunk: rule(trunk('left'), 7, 15, { over: cues.bringChestUpright('left') }),
-    trunkRight: rule(trunk('right'), 7, 15, { over: cues.bringChestUpright('right') }),
+    feet: depth(feetApart, 84, 30, { under: legs.stepWider, over: legs.stepCloser }),
   },
+  essence: ['seat'],
   figure: {
     trunk: 0,
     head: 0,
@@ -39,5 +39,16 @@ export const goddess = definePose({
     rightArm: [96, 2],
     leftLeg: [-110, 180],
     rightLeg: [110, 180],
+  },
+  gentle: {
+    line: 'Bend your knees only a little, and stay tall',
+    rules: {
+      seat: depth(knee('both'), 140, 23, {
+        under: spine.hipsHigher,
+        over: legs.bendKneesALittle,
+      }),
+      feet: depth(feetApart, 55, 20, { under: legs.stepWider, over: legs.stepCloser }),
+    },
+    figure: { leftLeg: [-143, 180], rightLeg: [143, 180] },
   },
 });

@@ -1,31 +1,40 @@
-import { ankleToHip, arm, knee, trunk } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { chestTurn, knee, trunk } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { depth, shape, whenSeen } from '../authoring/rules';
+import { standingWide } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEE_UNLOCKED } from './shared/cautions';
+import { armStraightUp, topHandOnHip } from './shared/hands';
+import { legLevel, legLow, standingLeg } from './shared/oneLeg';
 
 export const halfMoon = defineOneSidedPose((lead, other) => ({
   id: 'half-moon',
   name: 'Half Moon',
   sanskritName: 'Ardha Chandrasana',
   view: 'front',
-  halves: 'either',
   onFloor: false,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn: `Stand on your ${lead} leg, ${lead} hand down. Lift your ${other} leg and ${other} arm.`,
+  kind: 'balance',
+  halves: 'pictured',
+  stance: standingWide,
+  wayIn: [
+    `Tip onto your ${lead} leg and hand, by a wall if you like`,
+    `Lift your ${other} leg and your ${other} arm`,
+  ],
+  otherSide: `Now tip onto your ${lead} leg and hand`,
+  caution: KNEE_UNLOCKED,
+  wayOut: 'Bend your knee and step down slowly',
   rules: {
-    knee: rule(knee(lead), 174, 27, { under: cues.lengthenStandingLeg(lead) }),
-    ankleToHip: rule(ankleToHip(lead), 3, 17, { over: cues.bringHipsOverFoot(lead) }),
-    ankleToHipRight: rule(ankleToHip(other), 104, 30, {
-      under: cues.liftBackLegHigher(other),
-      over: cues.lowerBackLegLittle(other),
-    }),
-    kneeRight: rule(knee(other), 176, 24, { under: cues.straightenBackLeg(other) }),
-    trunk: rule(trunk(lead), 109, 30, {
-      under: cues.reachBottomHandToFloor(lead),
-      over: cues.liftChestLittle(lead),
-    }),
-    arm: rule(arm(other), 5, 25, { over: cues.reachTopArmUp(other) }),
+    standingLeg: standingLeg(lead),
+    liftedKnee: whenSeen(shape(knee(other), 176, 26, legs.straightenBack(other))),
+    liftedLeg: legLevel(other),
+    lean: depth(trunk, 100, 28, { under: spine.leanOver(lead), over: spine.liftChest }),
+    chest: depth(chestTurn, 36, 16, spine.chestOpen),
+    topArm: armStraightUp(other),
   },
+  essence: ['liftedLeg'],
   figure: {
     trunk: -116,
     bend: -24,
@@ -34,5 +43,21 @@ export const halfMoon = defineOneSidedPose((lead, other) => ({
     rightArm: [0, 0],
     leftLeg: [180, 180],
     rightLeg: [82, 82],
+  },
+  gentle: {
+    line: `Use a block, with your ${other} hand on your hip`,
+    rules: {
+      liftedLeg: legLow(other),
+      lean: depth(trunk, 58, 28, { under: spine.leanOver(lead), over: spine.liftChest }),
+      chest: depth(chestTurn, 22, 10, spine.chestOpen),
+      topArm: topHandOnHip(other),
+    },
+    figure: {
+      trunk: -76,
+      bend: -10,
+      head: -76,
+      rightArm: [66, 146],
+      rightLeg: [116, 116],
+    },
   },
 }));

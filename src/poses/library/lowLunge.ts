@@ -1,31 +1,40 @@
-import { kneeToAnkle, kneeToHip, trunk } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { behind, shin, thigh, trunk } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { onAllFours } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { kneeOverAnkle } from './shared/lunge';
 
 export const lowLunge = defineOneSidedPose((lead, other) => ({
   id: 'low-lunge',
   name: 'Low Lunge',
   sanskritName: 'Anjaneyasana',
   view: 'side',
-  halves: 'either',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: `Step your ${lead} foot forward. Lower your back knee and lift your arms.`,
+  halves: 'either',
+  stance: onAllFours,
+  wayIn: [
+    `Step your ${lead} foot between your hands`,
+    'With your back knee down, lift your chest and arms',
+  ],
+  otherSide: `Now step your ${lead} foot forward`,
+  caution: 'Pad your back knee if it is tender',
   rules: {
-    kneeToHip: rule(kneeToHip(lead), 102, 30, {
-      under: cues.bendFrontKneeMore(lead),
-      over: cues.liftHipsLittle(lead),
+    frontKnee: kneeOverAnkle(lead, 'front'),
+    backKnee: shape(behind(shin(other)), 86, 16, {
+      under: legs.restBackFoot(other),
+      over: legs.lowerBackKnee(other),
     }),
-    kneeToAnkle: rule(kneeToAnkle(lead), 171, 30, {
-      under: cues.bringFrontKneeOverAnkle(lead),
+    lunge: shape(thigh(lead), 78, 30, {
+      under: spine.hipsHigher,
+      over: legs.stepForward(lead),
     }),
-    kneeToAnkleRight: rule(kneeToAnkle(other), 89, 14, {
-      under: cues.restBackFootDown(other),
-      over: cues.lowerBackKnee(other),
-    }),
-    trunk: rule(trunk(lead), 12, 25, { over: cues.bringChestUpright(lead) }),
+    trunk: depth(behind(trunk), 8, 26, spine.upright),
   },
+  essence: ['lunge'],
   figure: {
     trunk: -4,
     bend: -36,
@@ -34,5 +43,15 @@ export const lowLunge = defineOneSidedPose((lead, other) => ({
     rightArm: [25, 14],
     leftLeg: [80, 180],
     rightLeg: [-146, -90],
+  },
+  gentle: {
+    line: 'Keep your hands down, on blocks or on your knee',
+    rules: {
+      trunk: depth(trunk, 46, 30, {
+        under: spine.comeUpright,
+        over: spine.comeUpALittle,
+      }),
+    },
+    figure: { trunk: 44, bend: -10, head: 40, leftArm: [176, 176], rightArm: [168, 168] },
   },
 }));

@@ -1,30 +1,31 @@
-import { ankleToHip, arm, knee, trunk } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { anyWay, arm, feetApart, knee, leg, neck, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { anyOf, shape, tip } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEES_UNLOCKED } from './shared/cautions';
+import { handsAtHeart } from './shared/hands';
 
 export const mountain = definePose({
   id: 'mountain',
   name: 'Mountain',
   sanskritName: 'Tadasana',
   view: 'front',
-  halves: 'nearer',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Stand tall, feet under your hips, arms by your sides.',
+  stance: standing,
+  wayIn: ['Grow tall, with your arms by your sides'],
+  caution: KNEES_UNLOCKED,
   rules: {
-    trunk: rule(trunk('left'), 6, 14, { over: cues.standTall('left') }),
-    knee: rule(knee('left'), 176, 18, { under: cues.straightenLegs('left') }),
-    ankleToHip: rule(ankleToHip('left'), 3, 11, { over: cues.bringFeetUnderYou('left') }),
-    arm: rule(arm('left'), 166, 26, { under: cues.restArmsBySides('left') }),
-  },
-  rulesIfSeen: {
-    trunkRight: rule(trunk('right'), 6, 14, { over: cues.standTall('right') }),
-    kneeRight: rule(knee('right'), 176, 18, { under: cues.straightenLegs('right') }),
-    ankleToHipRight: rule(ankleToHip('right'), 3, 11, {
-      over: cues.bringFeetUnderYou('right'),
-    }),
-    armRight: rule(arm('right'), 166, 26, { under: cues.restArmsBySides('right') }),
+    trunk: shape(anyWay(trunk), 0, 15, spine.standTall),
+    knees: shape(knee('both'), 176, 20, legs.straighten),
+    legs: shape(anyWay(leg('both')), 178, 22, legs.feetUnderHips),
+    arms: anyOf(shape(anyWay(arm('both')), 170, 28, arms.bySides), handsAtHeart),
+    feet: tip(feetApart, 11, 28, legs.feetUnderHips),
+    head: tip(anyWay(neck), 180, 15, spine.headLevel),
   },
   figure: {
     trunk: 0,

@@ -1,36 +1,29 @@
-import { arm, elbow, hipHeight, knee, trunk, upperArm } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { arm, elbow, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { shape } from '../authoring/rules';
+import { onAllFours } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { spine } from '../cues/spine';
+import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
 
 export const plank = definePose({
   id: 'plank',
   name: 'Plank',
   sanskritName: 'Phalakasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: 'Place your hands under your shoulders. Walk your feet back into one long line.',
+  stance: onAllFours,
+  wayIn: ['Step your feet back into one long line'],
   rules: {
-    // Sagging and piking close the hip alike, but tip the trunk opposite ways.
-    trunk: rule(trunk('left'), 79, 16, {
-      under: cues.liftHipsIntoLine('left'),
-      over: cues.lowerHipsIntoLine('left'),
-    }),
-    hipHeight: rule(hipHeight('left'), 32, 15, {
-      under: cues.liftHipsIntoLine('left'),
-      over: cues.lowerHipsIntoLine('left'),
-    }),
-    knee: rule(knee('left'), 175, 20, { under: cues.straightenLegs('left') }),
-    arm: rule(arm('left'), 176, 20, { under: cues.bringHandsUnderShoulders('left') }),
-    elbow: rule(elbow('left'), 172, 26, { under: cues.straightenArms('left') }),
+    hips: hipsInLine,
+    hands: shape(arm('both'), 180, 24, arms.shouldersOverHands),
+    elbows: shape(elbow('both'), 171, 30, arms.straighten),
+    slope: shape(trunk, 72, 28, { under: spine.hipsHigher, over: spine.hipsLower }),
+    legs: kneesUp,
   },
-  rulesIfSeen: {
-    upperArm: rule(upperArm('right'), 172, 30, {
-      under: cues.bringHandsUnderShoulders('right'),
-    }),
-  },
+  essence: ['hands'],
   figure: {
     trunk: 72,
     head: 70,
@@ -38,5 +31,10 @@ export const plank = definePose({
     rightArm: [170, 170],
     leftLeg: [-118, -118],
     rightLeg: [-118, -118],
+  },
+  gentle: {
+    line: 'Rest your knees down, and keep your hips in line',
+    rules: { legs: kneesDown() },
+    figure: { trunk: 55, head: 58, leftLeg: [-129, -90], rightLeg: [-129, -90] },
   },
 });

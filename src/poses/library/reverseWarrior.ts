@@ -1,34 +1,41 @@
-import { hip, knee, shoulder, shoulderToShoulder, upperArm } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { anyWay, behind, knee, shoulder, trunk, upperArm } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { standingWide } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEE_OVER_TOES } from './shared/cautions';
+import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
 export const reverseWarrior = defineOneSidedPose((lead, other) => ({
   id: 'reverse-warrior',
   name: 'Reverse Warrior',
   sanskritName: 'Viparita Virabhadrasana',
   view: 'front',
-  halves: 'either',
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 20,
-  wayIn: `Step wide, ${lead} foot out, and bend that knee. Sweep your ${lead} arm up and over.`,
+  halves: 'pictured',
+  stance: standingWide,
+  wayIn: [
+    `Turn your ${lead} foot out and bend that knee`,
+    `Sweep your ${lead} arm up and over`,
+  ],
+  otherSide: `Now bend your ${lead} knee, and sweep that arm up`,
+  caution: KNEE_OVER_TOES,
   rules: {
-    knee: rule(knee(lead), 116, 30, {
-      under: cues.bringFrontKneeOverAnkle(lead),
-      over: cues.bendFrontKneeMore(lead),
+    frontKnee: kneeOverAnkle(lead),
+    backLeg: shape(knee(other), 175, 26, legs.straightenBack(other)),
+    backArm: shape(anyWay(upperArm(other)), 162, 30, arms.handOnLeg(other)),
+    lunge: deepLunge(lead),
+    sideBend: depth(behind(trunk), 33, 25, {
+      under: spine.leanTowardsBackLeg(other),
+      over: spine.liftChest,
     }),
-    kneeRight: rule(knee(other), 173, 28, { under: cues.straightenBackLeg(other) }),
-    // The side bend lifts the front shoulder, and closes the back hip.
-    shoulderToShoulder: rule(shoulderToShoulder(lead), 150, 30, {
-      under: cues.leanTowardsBackLeg(lead),
-    }),
-    hip: rule(hip(other), 102, 30, {
-      under: cues.easeChestUpLittle(other),
-      over: cues.leanTowardsBackLeg(other),
-    }),
-    shoulder: rule(shoulder(lead), 170, 30, { under: cues.reachFrontArmOverhead(lead) }),
-    upperArm: rule(upperArm(other), 163, 30, { under: cues.restBackHandOnLeg(other) }),
+    frontArm: depth(shoulder(lead), 170, 30, arms.reachOverhead(lead)),
   },
+  essence: ['sideBend', 'frontArm'],
   figure: {
     trunk: 24,
     bend: 48,
@@ -37,5 +44,25 @@ export const reverseWarrior = defineOneSidedPose((lead, other) => ({
     rightArm: [158, 154],
     leftLeg: [-108, 180],
     rightLeg: [131, 131],
+  },
+  gentle: {
+    line: 'Bend only a little, and reach straight up',
+    rules: {
+      lunge: shallowLunge(lead),
+      sideBend: depth(behind(trunk), 10, 14, {
+        under: spine.leanTowardsBackLeg(other),
+        over: spine.liftChest,
+      }),
+      frontArm: depth(anyWay(upperArm(lead)), 20, 30, arms.reachOverhead(lead)),
+    },
+    figure: {
+      trunk: 8,
+      bend: 16,
+      head: 14,
+      leftArm: [-10, 4],
+      rightArm: [170, 168],
+      leftLeg: [-138, 180],
+      rightLeg: [151, 151],
+    },
   },
 }));

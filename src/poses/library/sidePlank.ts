@@ -1,31 +1,50 @@
-import { ankleToHip, arm, knee, stance, trunk, upperArm } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import {
+  anyWay,
+  elbow,
+  feetApart,
+  forearm,
+  hipLine,
+  kneesApart,
+  trunk,
+  upperArm,
+} from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { anyOf, depth, safety, shape } from '../authoring/rules';
+import { inPlank } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { armStraightUp, topHandOnHip } from './shared/hands';
+import { kneesUp } from './shared/planks';
 
 export const sidePlank = defineOneSidedPose((lead, other) => ({
   id: 'side-plank',
   name: 'Side Plank',
   sanskritName: 'Vasisthasana',
   view: 'front',
-  halves: 'named',
   onFloor: true,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn: `From plank, roll onto your ${lead} hand. Reach your ${other} arm up.`,
+  halves: 'named',
+  stance: inPlank,
+  wayIn: [`Roll onto your ${lead} hand, and reach your ${other} arm up`],
+  otherSide: `Now roll onto your ${lead} hand`,
+  wayOut: 'Lower your hips slowly',
   rules: {
-    trunk: rule(trunk(lead), 76, 17, {
-      under: cues.liftHipsIntoLine(lead),
-      over: cues.lowerHipsIntoLine(lead),
+    hips: safety(hipLine(other), 178, 28, {
+      under: spine.lowerHips,
+      over: spine.liftHips,
     }),
-    ankleToHip: rule(ankleToHip(other), 54, 16, {
-      under: cues.lowerHipsIntoLine(other),
-      over: cues.liftHipsIntoLine(other),
-    }),
-    knee: rule(knee(other), 176, 22, { under: cues.straightenLegs(other) }),
-    stance: rule(stance(lead), 6, 26, { over: cues.bringFeetTogether(lead) }),
-    upperArm: rule(upperArm(lead), 174, 22, { under: cues.bringHandUnderShoulder(lead) }),
-    arm: rule(arm(other), 5, 25, { over: cues.reachArmUp(other) }),
+    elbow: anyOf(
+      safety(elbow(lead), 172, 26, arms.straightenOne(lead)),
+      safety(anyWay(forearm(lead)), 90, 20, arms.forearmsDown),
+    ),
+    hand: shape(anyWay(upperArm(lead)), 176, 26, arms.handUnderShoulder(lead)),
+    slope: shape(trunk, 70, 26, { under: spine.hipsHigher, over: spine.hipsLower }),
+    legs: [kneesUp, depth(feetApart, 3, 26, legs.together)],
+    topArm: armStraightUp(other),
   },
+  essence: ['hips', 'slope'],
   figure: {
     trunk: -66,
     head: -66,
@@ -33,5 +52,19 @@ export const sidePlank = defineOneSidedPose((lead, other) => ({
     rightArm: [0, 0],
     leftLeg: [118, 118],
     rightLeg: [125, 125],
+  },
+  gentle: {
+    line: `Rest your ${lead} knee down, ${other} hand on your hip`,
+    rules: {
+      legs: depth(kneesApart, 30, 30, legs.together),
+      topArm: topHandOnHip(other),
+    },
+    figure: {
+      trunk: -60,
+      head: -60,
+      rightArm: [80, 162],
+      leftLeg: [148, 90],
+      rightLeg: [126, 126],
+    },
   },
 }));

@@ -1,32 +1,29 @@
-import { ankleToHip, elbowsAhead, knee, trunk, upperArm } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { behind, knee, leg, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { seated } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
 
 export const staff = definePose({
   id: 'staff',
   name: 'Staff',
   sanskritName: 'Dandasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Sit tall with your legs straight out. Rest your hands beside your hips.',
+  stance: seated,
+  wayIn: [
+    'Stretch your legs out in front, and sit tall',
+    'Rest your hands beside your hips',
+  ],
   rules: {
-    trunk: rule(trunk('left'), 6, 16, { over: cues.sitUpTall('left') }),
-    ankleToHip: rule(ankleToHip('left'), 86, 18, {
-      under: cues.sitWithLegsOutLong('left'),
-      over: cues.restLegsOnFloor('left'),
-    }),
-    knee: rule(knee('left'), 175, 22, { under: cues.straightenLegs('left') }),
-    upperArm: rule(upperArm('left'), 170, 28, {
-      under: cues.restHandsBesideHips('left'),
-    }),
-    elbowsAhead: rule(elbowsAhead('left'), 114, 30, {
-      under: cues.restHandsBesideHips('left'),
-      over: cues.restHandsBesideHips('left'),
-    }),
+    legs: shape(leg('both'), 93, 18, legs.stretchOut),
+    back: depth(behind(trunk), 2, 17, spine.sitTall),
+    knees: depth(knee('both'), 176, 22, legs.lengthen),
   },
+  essence: ['back'],
   figure: {
     trunk: 0,
     bend: -8,
@@ -35,5 +32,20 @@ export const staff = definePose({
     rightArm: [-157, -152],
     leftLeg: [90, 90],
     rightLeg: [90, 90],
+  },
+  gentle: {
+    line: 'Bend your knees, and lean on your hands',
+    rules: {
+      back: depth(behind(trunk), 22, 14, spine.sitUpALittle),
+      knees: depth(knee('both'), 145, 25, legs.lengthen),
+    },
+    figure: {
+      trunk: -20,
+      head: -8,
+      leftArm: [-150, -146],
+      rightArm: [-150, -146],
+      leftLeg: [72, 108],
+      rightLeg: [72, 108],
+    },
   },
 });

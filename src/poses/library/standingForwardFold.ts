@@ -1,28 +1,31 @@
-import { ankleToHip, knee, stance, trunk } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { feetApart, knee, leg, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape, whenSeen } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEES_UNLOCKED } from './shared/cautions';
 
 export const standingForwardFold = definePose({
   id: 'standing-forward-fold',
   name: 'Standing Forward Fold',
   sanskritName: 'Uttanasana',
   view: 'side',
-  halves: 'nearer',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: 'Soften your knees and fold from your hips. Let your head hang.',
+  stance: standing,
+  wayIn: ['Soften your knees and fold from your hips', 'Let your head hang'],
+  caution: KNEES_UNLOCKED,
+  wayOut: 'Bend your knees and come up slowly',
   rules: {
-    trunk: rule(trunk('left'), 150, 30, { under: cues.foldForwardFromHips('left') }),
+    fold: depth(trunk, 158, 28, { under: spine.fold, over: spine.comeUpALittle }),
     // Soft knees are good form.
-    knee: rule(knee('left'), 166, 30, { under: cues.lengthenLegsLittle('left') }),
-    ankleToHip: rule(ankleToHip('left'), 4, 14, {
-      over: cues.bringHipsOverHeels('left'),
-    }),
+    knees: depth(knee('both'), 166, 30, legs.lengthen),
+    hips: shape(leg('both'), 180, 26, spine.hipsOverFeet),
+    feet: whenSeen(shape(feetApart, 0, 30, legs.feetSideBySide)),
   },
-  rulesIfSeen: {
-    stance: rule(stance('left'), 4, 30, { over: cues.bringFeetSideBySide('left') }),
-  },
+  essence: ['fold'],
   figure: {
     trunk: 141,
     bend: 76,
@@ -31,5 +34,24 @@ export const standingForwardFold = definePose({
     rightArm: [144, 155],
     leftLeg: [180, 180],
     rightLeg: [180, 180],
+  },
+  gentle: {
+    line: 'Bend your knees and rest your hands on your shins',
+    rules: {
+      fold: depth(trunk, 118, 28, {
+        under: spine.handsDownLegs,
+        over: spine.comeUpALittle,
+      }),
+      knees: depth(knee('both'), 135, 25, legs.lengthen),
+    },
+    figure: {
+      trunk: 108,
+      bend: 30,
+      head: 135,
+      leftArm: [-158, -150],
+      rightArm: [-158, -150],
+      leftLeg: [156, -166],
+      rightLeg: [156, -166],
+    },
   },
 });

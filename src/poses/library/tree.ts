@@ -1,34 +1,39 @@
-import { ankleToHip, knee, kneeToHip, trunk } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { anyWay, knee, leg, thigh, trunk } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { depth, shape, whenSeen } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { standingLeg } from './shared/oneLeg';
 
 export const tree = defineOneSidedPose((lead, other) => ({
   id: 'tree',
   name: 'Tree',
   sanskritName: 'Vrksasana',
   view: 'front',
-  halves: 'named',
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: `Stand on your ${lead} leg. Rest your ${other} foot on your calf or thigh.`,
+  kind: 'balance',
+  halves: 'named',
+  stance: standing,
+  wayIn: [
+    `Balance on your ${lead} leg, by a wall if you like`,
+    `Rest your ${other} foot on your calf or thigh`,
+  ],
+  otherSide: `Now balance on your ${lead} leg`,
+  caution: 'Never rest the foot on your knee',
   rules: {
-    knee: rule(knee(lead), 176, 20, { under: cues.straightenLeg(lead) }),
-    ankleToHip: rule(ankleToHip(lead), 6, 14, { over: cues.balanceOverFoot(lead) }),
-    // Wide enough for a foot at the ankle, on the calf or on the thigh.
-    kneeToHip: rule(kneeToHip(other), 54, 30, {
-      under: cues.liftFootAndOpenKnee(other),
-      over: cues.letKneeDrop(other),
-    }),
-    trunk: rule(trunk(lead), 8, 14, { over: cues.standTall(lead) }),
-    trunkRight: rule(trunk(other), 4, 14, { over: cues.standTall(other) }),
-  },
-  rulesIfSeen: {
+    standingLeg: standingLeg(lead),
+    trunk: shape(anyWay(trunk), 2, 18, spine.standTall),
     // The lifted foot is often lost against the standing leg.
-    ankleToHipRight: rule(ankleToHip(other), 6, 22, {
-      over: cues.restFootOnCalfOrThigh(other),
+    foot: whenSeen(shape(anyWay(leg(other)), 174, 28, legs.footToLeg(other))),
+    liftedKnee: depth(anyWay(thigh(other)), 126, 28, {
+      under: legs.dropKnee(other),
+      over: legs.openKnee(other),
     }),
   },
+  essence: ['liftedKnee'],
   figure: {
     trunk: 0,
     head: 0,
@@ -36,5 +41,18 @@ export const tree = defineOneSidedPose((lead, other) => ({
     rightArm: [30, 20],
     leftLeg: [175, 176],
     rightLeg: [117, -88],
+  },
+  gentle: {
+    line: 'Keep your toes on the floor, heel against your ankle',
+    rules: {
+      liftedKnee: [
+        depth(anyWay(thigh(other)), 155, 13, {
+          under: legs.dropKnee(other),
+          over: legs.heelToAnkle(other),
+        }),
+        whenSeen(depth(knee(other), 132, 30, legs.heelToAnkle(other))),
+      ],
+    },
+    figure: { leftArm: [-160, 58], rightArm: [160, -58], rightLeg: [152, -142] },
   },
 }));

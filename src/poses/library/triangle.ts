@@ -1,34 +1,34 @@
-import { ankleToAnkle, arm, knee, stance, trunk } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { ankleToAnkle, feetApart, knee, trunk } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { standingWide } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEES_UNLOCKED } from './shared/cautions';
+import { armStraightUp, topHandOnHip } from './shared/hands';
 
 export const triangle = defineOneSidedPose((lead, other) => ({
   id: 'triangle',
   name: 'Triangle',
   sanskritName: 'Utthita Trikonasana',
   view: 'front',
-  halves: 'named',
   onFloor: false,
   difficulty: 2,
   idealDurationSec: 30,
-  wayIn: `Step wide, ${lead} foot out, legs straight. ${lead === 'left' ? 'Left' : 'Right'} hand to your shin, ${other} arm up.`,
+  halves: 'named',
+  stance: standingWide,
+  wayIn: [`Turn your ${lead} foot out and reach down that leg`, `Lift your ${other} arm`],
+  otherSide: `Now turn your ${lead} foot out and reach down that leg`,
+  caution: KNEES_UNLOCKED,
+  wayOut: 'Press into your feet to come up',
   rules: {
-    knee: rule(knee(lead), 175, 22, { under: cues.straightenLeg(lead) }),
-    kneeRight: rule(knee(other), 175, 22, { under: cues.straightenLeg(other) }),
-    stance: rule(stance(lead), 80, 30, {
-      under: cues.stepFeetWider(lead),
-      over: cues.stepFeetInLittle(lead),
-    }),
-    ankleToAnkle: rule(ankleToAnkle(lead), 90, 25, {
-      under: cues.keepBothFeetOnFloor(lead),
-      over: cues.keepBothFeetOnFloor(lead),
-    }),
-    trunk: rule(trunk(lead), 81, 30, {
-      under: cues.leanOutOverLeg(lead),
-      over: cues.liftChestLittle(lead),
-    }),
-    arm: rule(arm(other), 5, 25, { over: cues.reachArmUp(other) }),
+    knees: shape(knee('both'), 174, 26, legs.straighten),
+    feetDown: shape(ankleToAnkle, 90, 24, legs.feetDown),
+    feet: depth(feetApart, 77, 30, { under: legs.stepWider, over: legs.stepCloser }),
+    lean: depth(trunk, 76, 28, { under: spine.leanOver(lead), over: spine.liftChest }),
+    topArm: armStraightUp(other),
   },
+  essence: ['lean'],
   figure: {
     trunk: -72,
     bend: -36,
@@ -37,5 +37,22 @@ export const triangle = defineOneSidedPose((lead, other) => ({
     rightArm: [0, 0],
     leftLeg: [-141, -141],
     rightLeg: [156, 156],
+  },
+  gentle: {
+    line: `Lean only a little, ${other} hand on your hip`,
+    rules: {
+      feet: depth(feetApart, 50, 14, { under: legs.stepWider, over: legs.stepCloser }),
+      lean: depth(trunk, 42, 20, { under: spine.leanOver(lead), over: spine.liftChest }),
+      topArm: topHandOnHip(other),
+    },
+    figure: {
+      trunk: -38,
+      bend: -20,
+      head: -44,
+      leftArm: [170, 170],
+      rightArm: [102, -178],
+      leftLeg: [-150, -150],
+      rightLeg: [157, 157],
+    },
   },
 }));

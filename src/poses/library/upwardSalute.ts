@@ -1,37 +1,31 @@
-import { ankleToHip, elbow, knee, kneeToHip, trunk, upperArm } from '../authoring/angles';
-import { definePose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { anyWay, elbow, knee, leg, trunk, upperArm } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
 
 export const upwardSalute = definePose({
   id: 'upward-salute',
   name: 'Upward Salute',
   sanskritName: 'Urdhva Hastasana',
   view: 'front',
-  halves: 'nearer',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 20,
-  wayIn: 'Stand tall and sweep both arms up beside your ears.',
+  stance: standing,
+  wayIn: ['Sweep both arms up beside your ears'],
   rules: {
-    trunk: rule(trunk('left'), 6, 18, { over: cues.standTall('left') }),
-    knee: rule(knee('left'), 176, 18, { under: cues.straightenLegs('left') }),
-    ankleToHip: rule(ankleToHip('left'), 3, 15, { over: cues.bringFeetUnderYou('left') }),
-    upperArm: rule(upperArm('left'), 9, 27, { over: cues.reachArmsOverhead('left') }),
+    trunk: shape(anyWay(trunk), 0, 22, spine.standTall),
+    knees: shape(knee('both'), 176, 20, legs.straighten),
+    legs: shape(anyWay(leg('both')), 178, 22, legs.feetUnderHips),
+    arms: [
+      depth(anyWay(upperArm('both')), 8, 26, arms.overhead),
+      depth(elbow('both'), 170, 30, arms.overhead),
+    ],
   },
-  rulesIfSeen: {
-    trunkRight: rule(trunk('right'), 6, 18, { over: cues.standTall('right') }),
-    kneeRight: rule(knee('right'), 176, 18, { under: cues.straightenLegs('right') }),
-    ankleToHipRight: rule(ankleToHip('right'), 3, 15, {
-      over: cues.bringFeetUnderYou('right'),
-    }),
-    kneeToHip: rule(kneeToHip('right'), 3, 18, { over: cues.straightenLegs('right') }),
-    upperArmRight: rule(upperArm('right'), 9, 27, {
-      over: cues.reachArmsOverhead('right'),
-    }),
-    // In a small room, raised hands are often above the picture.
-    elbow: rule(elbow('left'), 167, 30, { under: cues.straightenArms('left') }),
-    elbowRight: rule(elbow('right'), 167, 30, { under: cues.straightenArms('right') }),
-  },
+  essence: ['arms'],
   figure: {
     trunk: 0,
     head: 0,
@@ -39,5 +33,15 @@ export const upwardSalute = definePose({
     rightArm: [20, 9],
     leftLeg: [179, 179],
     rightLeg: [-179, -179],
+  },
+  gentle: {
+    line: 'Take your arms wider, into a V',
+    rules: {
+      arms: [
+        depth(anyWay(upperArm('both')), 35, 30, arms.wideV),
+        depth(elbow('both'), 165, 30, arms.wideV),
+      ],
+    },
+    figure: { leftArm: [-42, -36], rightArm: [42, 36] },
   },
 });

@@ -1,13 +1,22 @@
 import {
+  anyWay,
+  arm,
+  behind,
+  chestTurn,
+  handToHip,
   knee,
-  kneeToAnkle,
-  kneeToHip,
-  shinToFloor,
+  shin,
   trunk,
-  upperArm,
 } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { anyOf, depth, safety, shape } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEE_OVER_TOES } from './shared/cautions';
+import { handsAtHeart } from './shared/hands';
+import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
 export const warrior1 = defineOneSidedPose((lead, other) => ({
   id: 'warrior-1',
@@ -15,31 +24,27 @@ export const warrior1 = defineOneSidedPose((lead, other) => ({
   spokenName: 'Warrior One',
   sanskritName: 'Virabhadrasana I',
   view: 'side',
-  halves: 'either',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: `Step your ${lead} foot forward and bend that knee. Reach both arms up.`,
+  halves: 'either',
+  stance: standing,
+  wayIn: [`Step your ${lead} foot forward and bend that knee`, 'Reach both arms up'],
+  otherSide: `Now step your ${lead} foot forward`,
+  caution: KNEE_OVER_TOES,
   rules: {
-    kneeToHip: rule(kneeToHip(lead), 71, 30, {
-      under: cues.bendFrontKneeMore(lead),
-      over: cues.liftHipsLittle(lead),
+    frontKnee: kneeOverAnkle(lead, 'front'),
+    trunk: safety(behind(trunk), 2, 24, spine.upright),
+    backLeg: [shape(knee(other), 172, 30, legs.straightenBack(other, 'back'))],
+    chest: shape(chestTurn, 2, 24, spine.chestForward),
+    lunge: deepLunge(lead, 'front', legs.stepLonger),
+    stride: depth(behind(shin(other)), 128, 29, {
+      under: legs.liftBackKnee(other),
+      over: legs.stepLonger,
     }),
-    shinToFloor: rule(shinToFloor(lead), 86, 29, {
-      under: cues.bendFrontKneeMore(lead),
-      over: cues.bringFrontKneeOverAnkle(lead),
-    }),
-    knee: rule(knee(other), 171, 28, { under: cues.straightenBackLeg(other) }),
-    kneeToAnkle: rule(kneeToAnkle(other), 126, 27, {
-      under: cues.liftBackKnee(other),
-      over: cues.takeLongerStep(other),
-    }),
-    trunk: rule(trunk(lead), 7, 20, { over: cues.bringChestUpright(lead) }),
-    upperArm: rule(upperArm(lead), 15, 30, { over: cues.reachArmsOverhead(lead) }),
+    arms: depth(anyWay(arm('both')), 8, 30, arms.overhead),
   },
-  rulesIfSeen: {
-    upperArmRight: rule(upperArm(other), 15, 30, { over: cues.reachArmsOverhead(other) }),
-  },
+  essence: ['lunge'],
   figure: {
     trunk: 0,
     bend: -22,
@@ -48,5 +53,28 @@ export const warrior1 = defineOneSidedPose((lead, other) => ({
     rightArm: [28, 20],
     leftLeg: [110, 180],
     rightLeg: [-133, -131],
+  },
+  gentle: {
+    line: 'Take a shorter step, with your hands on your hips',
+    rules: {
+      lunge: shallowLunge(lead, 'front'),
+      stride: depth(behind(shin(other)), 152, 15, {
+        under: legs.liftBackKnee(other),
+        over: legs.stepLonger,
+      }),
+      arms: anyOf(
+        depth(handToHip('both'), 8, 26, arms.handsOnHips),
+        depth(anyWay(arm('both')), 40, 22, arms.handsOnHips),
+        handsAtHeart,
+      ),
+    },
+    figure: {
+      bend: -8,
+      head: 0,
+      leftArm: [-142, 140],
+      rightArm: [-150, 146],
+      leftLeg: [140, 180],
+      rightLeg: [-152, -152],
+    },
   },
 }));

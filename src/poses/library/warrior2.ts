@@ -1,6 +1,12 @@
-import { arm, elbow, knee, shinToFloor, trunk } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { anyWay, arm, elbow, handToHip, knee, trunk } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { standingWide } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEE_OVER_TOES } from './shared/cautions';
+import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
 export const warrior2 = defineOneSidedPose((lead, other) => ({
   id: 'warrior-2',
@@ -8,35 +14,28 @@ export const warrior2 = defineOneSidedPose((lead, other) => ({
   spokenName: 'Warrior Two',
   sanskritName: 'Virabhadrasana II',
   view: 'front',
-  halves: 'named',
   onFloor: false,
   difficulty: 1,
   idealDurationSec: 30,
-  wayIn: `Step wide and turn your ${lead} foot out. Bend that knee and reach your arms wide.`,
+  halves: 'named',
+  stance: standingWide,
+  wayIn: [`Turn your ${lead} foot out and bend that knee`, 'Reach your arms wide'],
+  otherSide: `Now turn your ${lead} foot out and bend that knee`,
+  caution: KNEE_OVER_TOES,
   rules: {
-    knee: rule(knee(lead), 114, 30, {
-      under: cues.easeKneeBackOverAnkle(lead),
-      over: cues.bendKneeMore(lead),
-    }),
-    shinToFloor: rule(shinToFloor(lead), 84, 23, {
-      under: cues.bendKneeMore(lead),
-      over: cues.easeKneeBackOverAnkle(lead),
-    }),
-    kneeRight: rule(knee(other), 175, 18, { under: cues.straightenLeg(other) }),
-    // Shoulders are wider than hips, so each flank of an upright trunk leans out a little.
-    trunk: rule(trunk(lead), 7, 14, { over: cues.bringChestUpright(lead) }),
-    trunkRight: rule(trunk(other), 7, 14, { over: cues.bringChestUpright(other) }),
-    arm: rule(arm(lead), 88, 19, {
-      under: cues.lowerArmLittle(lead),
-      over: cues.liftArmToShoulderHeight(lead),
-    }),
-    armRight: rule(arm(other), 89, 20, {
-      under: cues.lowerArmLittle(other),
-      over: cues.liftArmToShoulderHeight(other),
-    }),
-    elbow: rule(elbow(lead), 174, 30, { under: cues.reachArmOut(lead) }),
-    elbowRight: rule(elbow(other), 174, 30, { under: cues.reachArmOut(other) }),
+    frontKnee: kneeOverAnkle(lead),
+    backLeg: shape(knee(other), 176, 22, legs.straightenBack(other)),
+    trunk: shape(trunk, 0, 21, spine.upright),
+    lunge: deepLunge(lead),
+    arms: [
+      depth(anyWay(arm('both')), 91, 26, {
+        under: arms.lowerToLevel,
+        over: arms.liftToLevel,
+      }),
+      depth(elbow('both'), 174, 30, arms.reachOut),
+    ],
   },
+  essence: ['lunge', 'arms'],
   figure: {
     trunk: 0,
     head: 0,
@@ -44,5 +43,22 @@ export const warrior2 = defineOneSidedPose((lead, other) => ({
     rightArm: [90, 89],
     leftLeg: [-110, 180],
     rightLeg: [132, 132],
+  },
+  gentle: {
+    line: 'Bend only a little, and rest your hands on your hips',
+    rules: {
+      lunge: shallowLunge(lead),
+      // Bent elbows tell resting hands from arms that have sunk.
+      arms: [
+        depth(handToHip('both'), 8, 26, arms.levelOrOnHips),
+        depth(elbow('both'), 105, 30, arms.levelOrOnHips),
+      ],
+    },
+    figure: {
+      leftArm: [-146, 134],
+      rightArm: [146, -134],
+      leftLeg: [-138, 180],
+      rightLeg: [151, 151],
+    },
   },
 }));

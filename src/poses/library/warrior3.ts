@@ -1,6 +1,11 @@
-import { ankleToHip, forearm, knee, trunk } from '../authoring/angles';
-import { defineOneSidedPose, rule } from '../authoring/definePose';
-import * as cues from '../cues';
+import { chestTurn, knee, trunk } from '../authoring/angles';
+import { defineOneSidedPose } from '../authoring/definePose';
+import { depth, shape, whenSeen } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEE_UNLOCKED } from './shared/cautions';
+import { legLevel, legLow, standingLeg } from './shared/oneLeg';
 
 export const warrior3 = defineOneSidedPose((lead, other) => ({
   id: 'warrior-3',
@@ -8,35 +13,27 @@ export const warrior3 = defineOneSidedPose((lead, other) => ({
   spokenName: 'Warrior Three',
   sanskritName: 'Virabhadrasana III',
   view: 'side',
-  halves: 'either',
   onFloor: false,
   difficulty: 3,
   idealDurationSec: 20,
-  wayIn: `Stand on your ${lead} leg and reach forward. Lift your ${other} leg behind you.`,
+  kind: 'balance',
+  halves: 'either',
+  stance: standing,
+  wayIn: [
+    `Balance on your ${lead} leg, by a wall if you like`,
+    `Tip forward and lift your ${other} leg behind you`,
+  ],
+  otherSide: `Now balance on your ${lead} leg`,
+  caution: KNEE_UNLOCKED,
+  // The arms are free: ahead, at the heart, on the hips or on blocks.
   rules: {
-    knee: rule(knee(lead), 173, 30, { under: cues.lengthenStandingLeg(lead) }),
-    ankleToHip: rule(ankleToHip(lead), 4, 18, { over: cues.bringHipsOverFoot(lead) }),
-    ankleToHipRight: rule(ankleToHip(other), 93, 25, {
-      under: cues.liftBackLegHigher(other),
-      over: cues.lowerBackLegLittle(other),
-    }),
-    kneeRight: rule(knee(other), 173, 26, { under: cues.straightenBackLeg(other) }),
-    trunk: rule(trunk(lead), 80, 26, {
-      under: cues.tipChestForward(lead),
-      over: cues.liftChestLittle(lead),
-    }),
-    // Hands at the heart or swept back count too.
-    forearm: rule(forearm(lead), 86, 30, {
-      under: cues.reachArmsForward(lead),
-      over: cues.reachArmsForward(lead),
-    }),
+    standingLeg: standingLeg(lead, 'standing'),
+    backKnee: whenSeen(shape(knee(other), 174, 26, legs.straightenBack(other, 'back'))),
+    chest: shape(chestTurn, 2, 22, spine.chestDown),
+    backLeg: legLevel(other, 'back'),
+    trunk: depth(trunk, 84, 26, { under: spine.tipForward, over: spine.liftChest }),
   },
-  rulesIfSeen: {
-    forearmRight: rule(forearm(other), 86, 30, {
-      under: cues.reachArmsForward(other),
-      over: cues.reachArmsForward(other),
-    }),
-  },
+  essence: ['backLeg'],
   figure: {
     trunk: 86,
     bend: -8,
@@ -45,5 +42,20 @@ export const warrior3 = defineOneSidedPose((lead, other) => ({
     rightArm: [104, 99],
     leftLeg: [180, 180],
     rightLeg: [-88, -88],
+  },
+  gentle: {
+    line: 'Tip only halfway, or put your hands on blocks',
+    rules: {
+      backLeg: legLow(other, 'back'),
+      trunk: depth(trunk, 50, 22, { under: spine.tipForward, over: spine.liftChest }),
+    },
+    figure: {
+      trunk: 48,
+      bend: 0,
+      head: 44,
+      leftArm: [-96, -174],
+      rightArm: [-104, -166],
+      rightLeg: [-132, -132],
+    },
   },
 }));

@@ -23,8 +23,8 @@ export function PoseGuide({ pose, thenOtherSide }: Props) {
             icon: 'person',
             title: 'The way in',
             text: thenOtherSide
-              ? `${pose.wayIn} Then repeat on the other side.`
-              : pose.wayIn,
+              ? `${pose.wayIn.join('. ')} Then repeat on the other side.`
+              : pose.wayIn.join('. '),
           },
           {
             icon: 'phone',

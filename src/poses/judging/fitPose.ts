@@ -1,0 +1,41 @@
+import type { Body } from '../body/body';
+import type { FormName, PoseDefinition } from '../definition';
+import type { AngleRule } from '../rule';
+import type { Casting } from './casting';
+import { checkRules, type Checked } from './checkRules';
+
+/** How each of a pose's parts fares in each form, in one casting. */
+export interface Fit extends Record<FormName, Checked[]> {
+  casting: Casting;
+}
+
+export const allPass = (parts: Checked[]): boolean => parts.every(({ passes }) => passes);
+
+/** The way that passes, or else the first, which is the one to correct towards. */
+function checkWays(
+  [asked = [], ...accepted]: AngleRule[][],
+  body: Body,
+  casting: Casting,
+): Checked {
+  const checked = checkRules(asked, body, casting);
+  if (checked.passes) {
+    return checked;
+  }
+  return (
+    accepted
+      .map((rules) => checkRules(rules, body, casting))
+      .find(({ passes }) => passes) ?? checked
+  );
+}
+
+/** In the gentle form, any part may still be done in full. */
+export function fitPose({ parts }: PoseDefinition, body: Body, casting: Casting): Fit {
+  const fit: Fit = { casting, full: [], gentle: [] };
+  for (const { ways, gentleWays } of parts) {
+    const full = checkWays(ways, body, casting);
+    const isEased = !full.passes && gentleWays.length > 0;
+    fit.full.push(full);
+    fit.gentle.push(isEased ? checkWays(gentleWays, body, casting) : full);
+  }
+  return fit;
+}

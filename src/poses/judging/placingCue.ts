@@ -1,0 +1,28 @@
+import type { Body } from '../body/body';
+import type { Cue } from '../cues/cue';
+import { SWITCH_SIDES, TURN_TO } from '../cues/placing';
+import type { PoseDefinition } from '../definition';
+import { castingsOf } from './casting';
+import { allPass, fitPose } from './fitPose';
+
+export const isOutOfStance = ({ stance }: PoseDefinition, { attitude }: Body): boolean =>
+  attitude !== null && stance.ruledOutBy.includes(attitude);
+
+const isOnOtherSide = (pose: PoseDefinition, body: Body): boolean =>
+  pose.side !== null &&
+  pose.sideIsChecked &&
+  castingsOf(pose, body, true).some((casting) =>
+    allPass(fitPose(pose, body, casting).gentle),
+  );
+
+/** What to put right before any angle, for a body that fits neither form. */
+export function placingCue(pose: PoseDefinition, body: Body): Cue | null {
+  if (isOnOtherSide(pose, body)) {
+    return SWITCH_SIDES;
+  }
+  if (body.view && body.view !== pose.view) {
+    return TURN_TO[pose.view];
+  }
+  const { id, line } = pose.stance;
+  return isOutOfStance(pose, body) ? { id, text: line, joint: null } : null;
+}

@@ -1,0 +1,40 @@
+import { anyWay, knee, shin, thigh, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { anyOf, shape, whenSeen } from '../authoring/rules';
+import { seated } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+
+export const easySeat = definePose({
+  id: 'easy-seat',
+  name: 'Easy Seat',
+  sanskritName: 'Sukhasana',
+  view: 'front',
+  onFloor: false,
+  difficulty: 1,
+  idealDurationSec: 60,
+  kind: 'resting',
+  stance: seated,
+  wayIn: ['Cross your legs, on a cushion if you like', 'Sit tall and rest your hands'],
+  rules: {
+    trunk: shape(anyWay(trunk), 0, 24, spine.sitTall),
+    // Tight hips hold the knees high.
+    knees: anyOf(
+      shape(anyWay(thigh('both')), 102, 30, legs.cross),
+      shape(anyWay(thigh('both')), 65, 20, legs.cross),
+    ),
+    shins: [
+      whenSeen(shape(knee('both'), 26, 30, legs.cross)),
+      whenSeen(shape(anyWay(shin('both')), 102, 30, legs.cross)),
+    ],
+  },
+  essence: ['shins'],
+  figure: {
+    trunk: 0,
+    head: 0,
+    leftArm: [-166, -132],
+    rightArm: [166, 132],
+    leftLeg: [-80, 104],
+    rightLeg: [80, -104],
+  },
+});

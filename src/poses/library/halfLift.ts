@@ -1,0 +1,54 @@
+import { feetApart, knee, leg, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape, whenSeen } from '../authoring/rules';
+import { standing } from '../authoring/stances';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+import { KNEES_UNLOCKED } from './shared/cautions';
+
+export const halfLift = definePose({
+  id: 'half-lift',
+  name: 'Half Lift',
+  sanskritName: 'Ardha Uttanasana',
+  view: 'side',
+  onFloor: false,
+  difficulty: 1,
+  idealDurationSec: 15,
+  stance: standing,
+  wayIn: [
+    'Bring your hands to your shins',
+    'Reach your chest forward, with a long, flat back',
+  ],
+  caution: KNEES_UNLOCKED,
+  rules: {
+    back: depth(trunk, 102, 28, { under: spine.fold, over: spine.liftChest }),
+    knees: depth(knee('both'), 168, 30, legs.lengthen),
+    hips: shape(leg('both'), 174, 24, spine.hipsOverFeet),
+    feet: whenSeen(shape(feetApart, 0, 30, legs.feetSideBySide)),
+  },
+  essence: ['back'],
+  figure: {
+    trunk: 95,
+    bend: -8,
+    head: 84,
+    leftArm: [-141, -141],
+    rightArm: [-146, -146],
+    leftLeg: [172, 178],
+    rightLeg: [172, 178],
+  },
+  gentle: {
+    line: 'Bend your knees and rest your hands on your thighs',
+    rules: {
+      back: depth(trunk, 72, 20, { under: spine.handsDownLegs, over: spine.liftChest }),
+      knees: depth(knee('both'), 138, 24, legs.lengthen),
+    },
+    figure: {
+      trunk: 68,
+      head: 66,
+      leftArm: [-150, -176],
+      rightArm: [-150, -176],
+      leftLeg: [155, -168],
+      rightLeg: [155, -168],
+    },
+  },
+});

@@ -1,0 +1,68 @@
+import { elbow, forearm, hipHeight, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape } from '../authoring/rules';
+import { onAllFours } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { spine } from '../cues/spine';
+import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
+
+export const lowPlank = definePose({
+  id: 'low-plank',
+  name: 'Low Plank',
+  sanskritName: 'Chaturanga Dandasana',
+  view: 'side',
+  onFloor: true,
+  difficulty: 3,
+  idealDurationSec: 10,
+  stance: onAllFours,
+  wayIn: ['From plank, bend your elbows and lower halfway'],
+  caution: 'Keep your elbows close to your ribs',
+  rules: {
+    hips: hipsInLine,
+    forearms: shape(forearm('both'), 172, 30, arms.elbowsOverWrists),
+    slope: shape(trunk, 82, 26, { under: spine.hipsHigher, over: spine.hipsLower }),
+    elbows: depth(elbow('both'), 86, 30, {
+      under: spine.liftShoulders,
+      over: arms.bendElbows,
+    }),
+    legs: [
+      kneesUp,
+      depth(hipHeight('ankle', 'wrist'), 18, 12, {
+        under: spine.hipsOffMat,
+        over: spine.hipsLower,
+      }),
+    ],
+  },
+  essence: ['legs'],
+  figure: {
+    trunk: 84,
+    head: 80,
+    leftArm: [-100, 178],
+    rightArm: [-100, 178],
+    leftLeg: [-104, -104],
+    rightLeg: [-104, -104],
+  },
+  gentle: {
+    line: 'Rest your knees down, and lower only a little',
+    rules: {
+      elbows: depth(elbow('both'), 126, 24, {
+        under: spine.liftShoulders,
+        over: arms.bendElbowsALittle,
+      }),
+      legs: kneesDown(
+        depth(hipHeight('knee', 'wrist'), 30, 19, {
+          under: spine.hipsOffMat,
+          over: spine.hipsLower,
+        }),
+      ),
+    },
+    figure: {
+      trunk: 60,
+      head: 62,
+      leftArm: [-134, 172],
+      rightArm: [-134, 172],
+      leftLeg: [-121, -90],
+      rightLeg: [-121, -90],
+    },
+  },
+});

@@ -1,0 +1,21 @@
+import { hipLine, knee } from '../../authoring/angles';
+import { anyOf, depth, safety, type WrittenRule } from '../../authoring/rules';
+import { legs } from '../../cues/legs';
+import { spine } from '../../cues/spine';
+
+/** Lowering the hips is no way out of hands and knees. */
+const fromAllFours = { angle: knee('both'), underDeg: 115, cue: legs.stepBackIntoLine };
+
+export const hipsInLine = safety(hipLine('both'), 176, 26, {
+  under: { ...spine.lowerHips, detour: fromAllFours },
+  over: spine.liftHips,
+});
+
+export const kneesUp = depth(knee('both'), 176, 18, legs.liftKnees);
+
+/** With the feet down or in the air. */
+export const kneesDown = (...also: WrittenRule[]) =>
+  anyOf(
+    [depth(knee('both'), 142, 28, legs.kneesDown), ...also],
+    [depth(knee('both'), 85, 30, legs.kneesDown), ...also],
+  );

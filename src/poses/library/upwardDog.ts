@@ -1,0 +1,60 @@
+import { arm, behind, elbow, knee, leg, neck, trunk } from '../authoring/angles';
+import { definePose } from '../authoring/definePose';
+import { depth, shape, tip } from '../authoring/rules';
+import { onAllFours } from '../authoring/stances';
+import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
+import { spine } from '../cues/spine';
+
+export const upwardDog = definePose({
+  id: 'upward-dog',
+  name: 'Upward Dog',
+  sanskritName: 'Urdhva Mukha Svanasana',
+  view: 'side',
+  onFloor: true,
+  difficulty: 2,
+  idealDurationSec: 15,
+  stance: onAllFours,
+  wayIn: [
+    'With your legs long, lower your hips',
+    'Press into your hands and lift your chest',
+  ],
+  caution: 'Stay low if your back pinches',
+  rules: {
+    legs: [
+      shape(behind(leg('both')), 96, 18, { under: legs.feetDown, over: spine.hipsLower }),
+      shape(knee('both'), 172, 28, legs.stretchOut),
+    ],
+    hands: shape(arm('both'), 178, 30, arms.shouldersOverHands),
+    lift: depth(trunk, 26, 28, { under: spine.lowerChest, over: spine.chestOffMat }),
+    elbows: depth(elbow('both'), 174, 26, arms.pressUp),
+    head: tip(neck, 162, 30, { under: spine.neckLong, over: spine.lookAhead }),
+  },
+  essence: ['lift'],
+  figure: {
+    trunk: 30,
+    bend: -50,
+    head: 10,
+    leftArm: [180, 180],
+    rightArm: [172, 172],
+    leftLeg: [-101, -96],
+    rightLeg: [-101, -96],
+  },
+  gentle: {
+    line: 'Rest your thighs down, and keep your elbows soft',
+    isAlwaysOpen: true,
+    rules: {
+      lift: depth(trunk, 52, 12, { under: spine.settleChest, over: spine.chestOffMat }),
+      elbows: depth(elbow('both'), 125, 30, arms.pressUp),
+    },
+    figure: {
+      trunk: 40,
+      bend: -50,
+      head: 20,
+      leftArm: [-160, 125],
+      rightArm: [-160, 125],
+      leftLeg: [-95, -90],
+      rightLeg: [-95, -90],
+    },
+  },
+});
