@@ -5,6 +5,7 @@ import { LANDMARKS_OUTPUTS } from '../../src/vision/readLandmarks';
 import { adaptFinder } from './adaptFinder';
 import { buildSampler } from './buildSampler';
 import { STOCK_MODELS } from './modelFiles';
+import { narrowLandmarks } from './narrowLandmarks';
 import { readModel, type Model } from './tflite';
 import { trimModel } from './trimModel';
 
@@ -15,6 +16,6 @@ export function buildModels(): Record<ModelName, Model> {
     sampler: buildSampler({ isSoft: false }),
     softSampler: buildSampler({ isSoft: true }),
     finder: trimModel(adaptFinder(finder), Object.values(FINDER_OUTPUTS)),
-    landmarks: trimModel(landmarks, Object.values(LANDMARKS_OUTPUTS)),
+    landmarks: trimModel(narrowLandmarks(landmarks), Object.values(LANDMARKS_OUTPUTS)),
   };
 }

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { compileModel } from '../../dev/litert/compileModel';
 import { FINDER_OUTPUTS, FINDER_SIDE } from '../../src/vision/readFinder';
-import { LANDMARKS_OUTPUTS } from '../../src/vision/readLandmarks';
 import { SAMPLE_SIDE } from '../../src/vision/sampling/samplerTensors';
 import { loadModel } from '../media/loadPoseModels';
 import { STOCK_MODELS } from './modelFiles';
@@ -13,7 +12,7 @@ const bytesOf = ({ buffer, byteOffset, byteLength }) =>
 
 describe.each([
   ['finder', FINDER_SIDE, Object.values(FINDER_OUTPUTS)],
-  ['landmarks', SAMPLE_SIDE, Object.values(LANDMARKS_OUTPUTS)],
+  ['landmarks', SAMPLE_SIDE, [39 * 5, 1, 64 * 64 * 39]],
 ])('the trimmed %s model', (name, side, lengths) => {
   const stock = readFileSync(STOCK_MODELS[name]);
   const trimmed = writeModel(trimModel(readModel(stock), lengths));

@@ -5,15 +5,15 @@ import type { Point } from './poseFrame';
 import { pickOutput, sigmoid } from './poseModels';
 import { SAMPLE_SIDE } from './sampling/samplerTensors';
 
-const LANDMARK_COUNT = 39;
+/** The 17 keypoints, the hips and the crown: scripts/models cuts BlazePose's others. */
+const LANDMARK_COUNT = 19;
 /** x, y, z, visibility, presence. */
 const VALUES_PER_LANDMARK = 5;
-/** BlazePose's numbers for the 17 keypoints, in their order. */
-const LANDMARKS = [0, 2, 5, 7, 8, 11, 12, 13, 14, 15, 16, 23, 24, 25, 26, 27, 28];
+const LANDMARKS = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13, 14, 15, 16];
 /** In a flipped crop, the model takes left for right. */
-const FLIPPED_LANDMARKS = [0, 5, 2, 8, 7, 12, 11, 14, 13, 16, 15, 24, 23, 26, 25, 28, 27];
-const HIPS_LANDMARK = 33;
-const CROWN_LANDMARK = 34;
+const FLIPPED_LANDMARKS = [0, 2, 1, 4, 3, 6, 5, 8, 7, 10, 9, 12, 11, 14, 13, 16, 15];
+const HIPS_LANDMARK = 17;
+const CROWN_LANDMARK = 18;
 
 const HEATMAP_SIDE = 64;
 const HEAT_REACH_CELLS = 5;

@@ -82,7 +82,7 @@ describe('reading a body', () => {
     const camera = startCamera();
     camera.show(MOUNTAIN);
     jest.spyOn(camera.models, 'landmarks').mockReturnValueOnce([new Float32Array(51)]);
-    expect(() => camera.show(MOUNTAIN)).toThrow('no output of 195 numbers');
+    expect(() => camera.show(MOUNTAIN)).toThrow('no output of 95 numbers');
     expect(worstError(camera.show(MOUNTAIN), MOUNTAIN)).toBeLessThan(EXACT_PX);
   });
 });

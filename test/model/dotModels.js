@@ -4,17 +4,8 @@ import { rgbaPixels } from '../../dev/litert/rgbaPixels';
 import { middleOf } from './keypoints';
 import { HEIGHT, WIDTH } from './stances';
 
-const LEFT_RIGHT_PAIRS = [
-  [2, 5],
-  [7, 8],
-  [11, 12],
-  [13, 14],
-  [15, 16],
-  [23, 24],
-  [25, 26],
-  [27, 28],
-];
-const [NOSE, LEFT_SHOULDER, RIGHT_SHOULDER, HIPS, CROWN] = [0, 11, 12, 33, 34];
+const LEFT_RIGHT_PAIRS = [1, 3, 5, 7, 9, 11, 13, 15].map((left) => [left, left + 1]);
+const [NOSE, LEFT_SHOULDER, RIGHT_SHOULDER, HIPS, CROWN] = [0, 5, 6, 17, 18];
 const LANDMARKS = [NOSE, ...LEFT_RIGHT_PAIRS.flat(), HIPS, CROWN];
 const SIDE = 256;
 const DOT_RADIUS = 4;
@@ -23,7 +14,7 @@ const INVENTED = { x: 128, y: 240 };
 
 const logit = (chance) => Math.log(chance / (1 - chance));
 
-/** A dot's green marks it as one, and its red is its BlazePose number. */
+/** A dot's green marks it as one, and its red is its landmark's number. */
 export function drawDots(points, width = WIDTH, height = HEIGHT) {
   const data = new Uint8Array(width * height * 4);
   const dots = [...points];
@@ -107,7 +98,7 @@ function placeLandmarks(input, script, [heatmap, presence, values]) {
     for (let row = Math.floor(y / 4) - 2; row <= y / 4 + 3; row++) {
       for (let column = Math.floor(x / 4) - 2; column <= x / 4 + 3; column++) {
         const fade = Math.exp(-(Math.hypot(column - x / 4, row - y / 4) ** 4) / 12);
-        heatmap[(row * 64 + column) * 39 + landmark] = logit(heat * fade);
+        heatmap[(row * 64 + column) * 19 + landmark] = logit(heat * fade);
       }
     }
   }
@@ -123,7 +114,7 @@ export function createDotModels() {
     guessError: 0,
     swapsSides: false,
   };
-  const reusedOutputs = [64 * 64 * 39, 1, 195].map((length) => new Float32Array(length));
+  const reusedOutputs = [64 * 64 * 19, 1, 95].map((length) => new Float32Array(length));
   const square = new Float32Array(SIDE * SIDE * 3);
   const runs = [];
   return {
