@@ -7,7 +7,7 @@ const STRAY_WORD = { cost: 100, slips: 0, letters: 0 };
 /** With fewer letters to each slip, everyday words would pass for names. */
 const LETTERS_PER_SLIP = { wholeName: 4, partOfName: 5 };
 /** This much of a name excuses a stray word. 'Standing Split' is no forward fold. */
-const TELLING_LETTERS = 10;
+const TELLING_LETTERS = 9;
 /** 'Tadasan' is the whole of Tadasana. */
 const WHOLE_SHARE = 0.85;
 
