@@ -32,12 +32,10 @@ function checkFaults({ clip, pose }: Scene, observations: Observation[]): Check[
     const said = observations
       .filter((seen) => isDuring([span[0] - 2 * SETTLING_SEC, span[1]], seen))
       .flatMap((seen) => seen.said);
-    const corrected = pose.cues
-      .flatMap((cue) => [cue, cue.both ?? cue])
-      .some(
-        ({ id, text }) =>
-          mendingCueIds(clip.pose, fault).includes(id) && said.includes(text),
-      );
+    const corrected = pose.cues.some(
+      ({ id, text }) =>
+        mendingCueIds(clip.pose, fault).includes(id) && said.includes(text),
+    );
     const counted = observations.some((seen, index) => {
       const next = observations[index + 1];
       return (

@@ -1,6 +1,6 @@
 import type { Body } from '../../../src/poses/body/body';
 import { measureBody } from '../../../src/poses/body/measureBody';
-import type { LibraryEntry } from '../../../src/poses/definition';
+import type { FormName, LibraryEntry } from '../../../src/poses/definition';
 import { isMovingOn } from '../../../src/poses/gesture/isMovingOn';
 import type { Judgement } from '../../../src/poses/judging/judgement';
 import { judgePose } from '../../../src/poses/judging/judgePose';
@@ -10,30 +10,32 @@ import type { PoseFrame } from '../../../src/vision/poseFrame';
 export interface Verdict {
   frame: PoseFrame;
   /** Each library entry that the photo passes as, and the id of the tip that it would earn. */
-  passes: { id: string; form: 'full' | 'gentle'; tip: string | null }[];
+  passes: { id: string; form: FormName; tip: string | null }[];
   /** What keeps it from its own pose, if anything does. */
   reason: string;
   showsGesture: boolean;
 }
 
-const merit = ({ matched, precision }: Judgement) => (matched ? 2 : 0) + precision;
+const merit = ({ matched, form, precision }: Judgement) =>
+  (matched ? { full: 4, gentle: 2 }[form] : 0) + precision;
 
-const judgeEntry = ({ sides }: LibraryEntry, body: Body) =>
-  sides
-    .map((pose) => judgePose(pose, body))
+function judgeEntry({ id, sides }: LibraryEntry, body: Body) {
+  const { pose, matched, form, correction } = sides
+    .map((side) => ({ pose: side, ...judgePose(side, body, { gentleIsOpen: true }) }))
     .reduce((a, b) => (merit(b) > merit(a) ? b : a));
+  // An open gentle form withholds some tips, and someone in full form never opens it.
+  const tip = matched ? judgePose(pose, body).tips[0] : undefined;
+  return { id, matched, form, correction, tip: tip?.id ?? null };
+}
 
-/** Holds a frame against every pose, on its better side. */
+/** Holds a frame against every pose, in either form and on its better side. */
 export function judgePhoto(label: string, frame: PoseFrame): Verdict {
   const body = measureBody(frame);
-  const judged = LIBRARY.map((entry) => ({ id: entry.id, ...judgeEntry(entry, body) }));
-  const own = judged.find(({ id }) => id === label);
+  const judged = LIBRARY.map((entry) => judgeEntry(entry, body));
   return {
     frame,
-    passes: judged
-      .filter(({ matched }) => matched)
-      .map(({ id }) => ({ id, form: 'full', tip: null })),
-    reason: own?.correction?.text ?? 'not seen',
+    passes: judged.filter(({ matched }) => matched),
+    reason: judged.find(({ id }) => id === label)?.correction?.id ?? 'not seen',
     showsGesture: isMovingOn(body),
   };
 }

@@ -1,23 +1,25 @@
 /** By pose and labelled fault, only the cues that would really mend it. */
 export const MENDING_CUES: Record<string, Record<string, string[]>> = {
   chair: {
-    'arms dropped': ['reach-arms-higher'],
-    'chest too low': ['lift-chest'],
-    'knees barely bent': ['bend-knees-and-sit-back'],
+    'arms dropped': ['lift-chest-and-arms', 'arms-up-or-on-thighs'],
+    'chest too low': ['lift-chest', 'lift-chest-and-arms'],
+    'knees barely bent': ['sit-lower'],
   },
   mountain: {
-    'arms held out': ['rest-arms-by-sides'],
-    'feet too wide': ['bring-feet-under-you'],
+    'arms held out': ['arms-by-sides'],
+    'feet too wide': ['feet-under-hips'],
+    'head tilted': ['head-level'],
   },
   'warrior-2': {
     'arms drooping': [
-      'lift-arm-to-shoulder-height-both',
-      'lift-arm-to-shoulder-height-left',
-      'lift-arm-to-shoulder-height-right',
+      'lift-arms-level',
+      'lift-arms-level-left',
+      'lift-arms-level-right',
+      'arms-level-or-on-hips',
     ],
-    'back knee bent': ['straighten-leg-left', 'straighten-leg-right'],
-    'stance too shallow': ['bend-knee-more-left', 'bend-knee-more-right'],
-    'torso leaning over the front leg': ['bring-chest-upright'],
+    'back knee bent': ['straighten-back-leg'],
+    'stance too shallow': ['step-wider', 'bend-knee', 'knee-over-ankle'],
+    'torso leaning over the front leg': ['chest-upright'],
   },
 };
 

@@ -1,4 +1,5 @@
 import { bodyFrame, poseBody } from '../../../dev/body';
+import { buildOutline } from '../../../src/poses/drawing/buildOutline';
 import { findPose } from '../../../src/poses/library';
 import { judgePhoto } from './judgePhoto';
 import { scorePhotos } from './scorePhotos';
@@ -46,13 +47,21 @@ test('a photo is mistaken once however many poses take it, and never by its own 
 });
 
 test('either form is accepted, and only the full one can be tipped', () => {
-  const plank = (form, tip) => ({ label: 'plank', passes: [{ id: 'plank', form, tip }] });
-  const { figures } = scorePhotos([
-    plank('full', null),
-    plank('full', 'hips'),
-    plank('gentle', 'hips'),
-    passing('plank'),
-  ]);
+  const warrior = findPose('warrior-2-left');
+  const leaning = (form, trunk) => ({
+    outline: buildOutline({
+      ...warrior,
+      figure: { ...warrior.figure, ...form.figure, trunk },
+    }),
+  });
+  const { figures } = scorePhotos(
+    [
+      warrior,
+      leaning(warrior, -14),
+      leaning(warrior.gentle, -14),
+      leaning(warrior, -40),
+    ].map((drawn) => photo('warrior-2', drawn)),
+  );
   expect(figures).toMatchObject({
     accepted: { value: 0.75 },
     fullForm: { value: 0.5 },
