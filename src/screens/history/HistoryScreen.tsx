@@ -66,7 +66,7 @@ export function HistoryScreen({ navigation }: TabProps<'History'>) {
             title="Your practices will appear here."
             body={
               hasSetAside
-                ? "Some data that couldn't be opened is still set aside on this phone. Clear all erases it."
+                ? "Some data that couldn't be opened is set aside on this phone."
                 : 'They are kept only on this phone.'
             }
           />

@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Row } from '../../components/ui/Row';
 import { Section } from '../../components/ui/Section';
@@ -28,7 +29,8 @@ export const LogRow = memo(({ log, above, dates, onOpen }: Props) => {
     log.practisedSec === undefined
       ? `${duration(elapsedSec(log))} elapsed`
       : duration(log.practisedSec);
-  const captions = [`${time(log)} · ${length}`, `${completedShare(log)} completed`];
+  const start = `${time(log)} · `;
+  const completed = `${completedShare(log)} completed`;
   const score = averageScore(log.results);
   const row = (
     <SwipeToRemove verb="Delete" name={name} onRemove={remove}>
@@ -46,13 +48,15 @@ export const LogRow = memo(({ log, above, dates, onOpen }: Props) => {
           </Tile>
         }
         trailing={<ScoreRing score={score} scale="small" />}
-        aria-label={[name, ...captions, spokenScore(score)].join(', ')}
+        aria-label={[name, start + length, completed, spokenScore(score)].join(', ')}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={remove}
       >
-        <AppText variant="caption" tone="softInk">
-          {captions.join('\n')}
-        </AppText>
+        <View style={styles.wrapping}>
+          <Caption text={start} />
+          <Caption text={length} />
+        </View>
+        <Caption text={completed} />
       </Row>
     </SwipeToRemove>
   );
@@ -61,4 +65,14 @@ export const LogRow = memo(({ log, above, dates, onOpen }: Props) => {
   ) : (
     <Section title={month(log)}>{row}</Section>
   );
+});
+
+const Caption = ({ text }: { text: string }) => (
+  <AppText variant="caption" tone="softInk">
+    {text}
+  </AppText>
+);
+
+const styles = StyleSheet.create({
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -4,7 +4,7 @@ import { size, usePalette } from '../../theme';
 
 const SIZES = {
   small: { side: size.tile, width: 4, variant: 'label' },
-  large: { side: 108, width: 8, variant: 'cue' },
+  large: { side: 96, width: 8, variant: 'cue' },
 } as const;
 
 /** Any larger, and "100" doesn't fit in the ring. */
