@@ -3,8 +3,7 @@ import type { Session, SessionItem } from '../slices/sessions';
 import type { Settings } from '../slices/settings';
 import type { Kind, RecordOf } from './format';
 
-// Plain predicates rather than yup: eight years of practice hold 90,000 results, and
-// every one is checked at launch.
+// Plain predicates rather than yup, since every record is checked at launch.
 type Check = (value: unknown) => boolean;
 
 const isObject = (value: unknown): value is object =>
@@ -40,6 +39,7 @@ function shape<T>(checks: Record<keyof T, Check>) {
 }
 
 const rate = between(0.5, 1.5);
+const percent = between(0, 100);
 const amount = between(0, Number.MAX_SAFE_INTEGER);
 
 const SETTING_CHECKS: Record<string, Check> = {
@@ -50,6 +50,22 @@ const SETTING_CHECKS: Record<string, Check> = {
   overlayOn: flag,
   safetyAcceptedAt: orNull(date),
 } satisfies Record<keyof Settings, Check>;
+
+/** Eight years of practice hold 90,000 results, and `shape` is too slow for so many. */
+function isResult(value: unknown): boolean {
+  const result = (value ?? {}) as Record<keyof PoseResult, unknown>;
+  const { status, gentle = false, cueId = '', longestHoldSec = 0 } = result;
+  return (
+    text(result.poseId) &&
+    amount(result.targetSec) &&
+    amount(result.heldSec) &&
+    percent(result.score) &&
+    (status === 'completed' || status === 'skipped' || status === 'stopped') &&
+    flag(gentle) &&
+    text(cueId) &&
+    amount(longestHoldSec)
+  );
+}
 
 export const isRecord: { [K in Kind]: (value: unknown) => value is RecordOf[K] } = {
   settings: (value): value is Partial<Settings> =>
@@ -75,18 +91,7 @@ export const isRecord: { [K in Kind]: (value: unknown) => value is RecordOf[K] }
     startedAt: date,
     endedAt: date,
     speed: rate,
-    results: listOf(
-      shape<PoseResult>({
-        poseId: text,
-        targetSec: amount,
-        heldSec: amount,
-        score: between(0, 100),
-        status: oneOf('completed', 'skipped', 'stopped'),
-        gentle: optional(flag),
-        cueId: optional(text),
-        longestHoldSec: optional(amount),
-      }),
-    ),
+    results: listOf(isResult),
     poseCount: optional(amount),
     practisedSec: optional(amount),
   }),
