@@ -1,8 +1,7 @@
 import {
-  AXIS_TERMS,
-  MAP_LENGTH,
   PATCH_PIXELS,
   SAMPLE_SIDE,
+  TERMS,
 } from '../../src/vision/sampling/samplerTensors';
 import { editGraph, TYPE, type GraphEditor } from './editGraph';
 import type { Model } from './tflite';
@@ -12,62 +11,67 @@ const LEVELS = {
   type: TYPE.uint8,
   quantization: { scale: Float32Array.of(1 / 255), zeroPoint: BigInt64Array.of(0n) },
 };
-const BLUR = [1, 2, 1, 2, 4, 2, 1, 2, 1].map((weight) => weight / 16);
+/** What a 3×3 binomial blur adds to a sample. */
+const BLUR_CHANGE = [1, 2, 1, 2, 4 - 16, 2, 1, 2, 1].map((weight) => weight / 16);
 const FOUR_CHANNELS = [1, SAMPLE_SIDE, SAMPLE_SIDE, 4];
 
-/** The number of the patch's pixel under each cell of a grid over the crop. */
-function locatePixels(
-  { tensor, constant, apply }: GraphEditor,
-  map: number,
-  side: number,
-) {
-  const grid = [1, side, side];
-  const centres = Float32Array.from({ length: side }, (_, cell) => (cell + 0.5) / side);
-  const [row, column] = [[side], [1, side, 1]];
-  const [rightwards, downwards] = [constant(centres, row), constant(centres, column)];
-  const termAt = (at: number) => apply('gather', [map, constant(Int32Array.of(at))], [1]);
+interface SamplerEditor extends GraphEditor {
+  term: (name: (typeof TERMS)[number]) => number;
+}
 
-  const [x, y] = [0, AXIS_TERMS.length].map((axis) => {
-    const term = (name: (typeof AXIS_TERMS)[number]) =>
-      termAt(axis + AXIS_TERMS.indexOf(name));
-    const across = apply('multiply', [rightwards, term('across')], row);
-    const down = apply('multiply', [downwards, term('down')], column);
-    const starts = apply('add', [down, term('start')], column);
+/** The number of the patch's pixel under each cell of a grid over the crop. */
+function locatePixels({ tensor, constant, apply, term }: SamplerEditor, side: number) {
+  const grid = [1, side, side];
+  const row = [side];
+  const column = [1, side, 1];
+  const centres = Float32Array.from({ length: side }, (_, cell) => (cell + 0.5) / side);
+  const rightwards = constant(centres);
+  const downwards = apply(
+    'reshape',
+    [rightwards, constant(Int32Array.from(column))],
+    column,
+  );
+
+  const steps = (['x', 'y'] as const).map((axis) => {
+    const across = apply('multiply', [rightwards, term(`${axis}Across`)], row);
+    const down = apply('multiply', [downwards, term(`${axis}Down`)], column);
+    const starts = apply('add', [down, term(`${axis}Start`)], column);
     // Whatever lies beyond the patch lands on its black border.
     const place = apply('addNotBelowZero', [starts, across], grid);
-    const bounded = apply('minimum', [place, term('limit')], grid);
-    return apply('multiply', [apply('floor', [bounded], grid), term('stride')], grid);
+    const bounded = apply('minimum', [place, term(`${axis}Limit`)], grid);
+    const whole = apply('floor', [bounded], grid);
+    return apply('multiply', [whole, term(`${axis}Stride`)], grid);
   });
-  const index = apply(
-    'add',
-    [apply('add', [x!, y!], grid), termAt(MAP_LENGTH - 1)],
-    grid,
-  );
+  const index = apply('add', [apply('add', steps, grid), term('corner')], grid);
   return apply('cast', [index], tensor(grid, { type: TYPE.int32 }));
 }
 
-/** Averages four pixels for each sample, and blurs the samples a little. */
-function soften({ tensor, constant, apply }: GraphEditor, bytes: number) {
+/** Averages four pixels for each sample, and blurs the samples as much as is asked. */
+function soften({ tensor, constant, apply, term }: SamplerEditor, bytes: number) {
   const means = apply('halve', [bytes], tensor(FOUR_CHANNELS, LEVELS));
-  const weights = Float32Array.from(BLUR.flatMap((weight) => Array(4).fill(weight)));
-  const filter = [constant(weights, [1, 3, 3, 4]), constant(new Float32Array(4))];
   const levels = apply('dequantize', [means], FOUR_CHANNELS);
-  return apply('filterChannels', [levels, ...filter], FOUR_CHANNELS);
+  const weights = Float32Array.from(BLUR_CHANGE.flatMap((each) => Array(4).fill(each)));
+  const filter = [constant(weights, [1, 3, 3, 4]), constant(new Float32Array(4))];
+  const change = apply('filterChannels', [levels, ...filter], FOUR_CHANNELS);
+  const wanted = apply('multiply', [change, term('blur')], FOUR_CHANNELS);
+  return apply('add', [levels, wanted], FOUR_CHANNELS);
 }
 
 /** The graph that turns what `planSample` prepares into a pose model's input. */
 export function buildSampler({ isSoft }: { isSoft: boolean }): Model {
   const graph = { tensors: [], operators: [] };
   const model = { version: 3, operatorCodes: [], graphs: [graph], buffers: [{}] };
-  const editor = editGraph(model);
-  const { tensor, constant, apply } = editor;
+  const { tensor, constant, apply } = editGraph(model);
 
   const patch = tensor([PATCH_PIXELS, 4], { name: 'patch', ...LEVELS });
-  const map = tensor([MAP_LENGTH], { name: 'map' });
+  const terms = tensor([TERMS.length], { name: 'terms' });
   const mix = tensor([4, 3], { name: 'mix' });
+  const term: SamplerEditor['term'] = (name) =>
+    apply('gather', [terms, constant(Int32Array.of(TERMS.indexOf(name)))], [1]);
+  const editor = { tensor, constant, apply, term };
 
   const side = isSoft ? 2 * SAMPLE_SIDE : SAMPLE_SIDE;
-  const indices = locatePixels(editor, map, side);
+  const indices = locatePixels(editor, side);
   const bytes = apply('gather', [patch, indices], tensor([1, side, side, 4], LEVELS));
   const levels = isSoft
     ? soften(editor, bytes)
@@ -77,6 +81,9 @@ export function buildSampler({ isSoft }: { isSoft: boolean }): Model {
   const white = constant(Float32Array.of(1));
   const sample = apply('minimum', [colours, white], tensor(rgb, { name: 'sample' }));
 
-  const ends = { inputs: Int32Array.of(patch, map, mix), outputs: Int32Array.of(sample) };
+  const ends = {
+    inputs: Int32Array.of(patch, terms, mix),
+    outputs: Int32Array.of(sample),
+  };
   return { ...model, graphs: [{ ...graph, ...ends }] };
 }

@@ -26,6 +26,7 @@ export const OPERATORS = {
   dequantize: { code: 6 },
   floor: { code: 8 },
   multiply: { code: 18, optionsType: 21, options: {} },
+  reshape: { code: 22 },
   resize: { code: 23, version: 3, optionsType: 15, options: { halfPixelCentres: 1 } },
   gather: { code: 36, optionsType: 23, options: {} },
   cast: { code: 53 },

@@ -34,15 +34,15 @@ export function drawDots(points, width = WIDTH, height = HEIGHT) {
 }
 
 /** The sampler graph's arithmetic, but it leaves colours alone: they name the dots. */
-function sample([patch, map], square) {
+function sample([patch, terms], square) {
   const { floor, min, max } = Math;
   const along = (axis, across, down) => {
-    const place = map[axis] + across * map[axis + 1] + down * map[axis + 2];
-    return floor(min(max(place, 0), map[axis + 3])) * map[axis + 4];
+    const place = terms[axis] + across * terms[axis + 1] + down * terms[axis + 2];
+    return floor(min(max(place, 0), terms[axis + 3])) * terms[axis + 4];
   };
   for (let at = 0, down = 0.5 / SIDE; down < 1; down += 1 / SIDE) {
     for (let across = 0.5 / SIDE; across < 1; across += 1 / SIDE, at += 3) {
-      const pixel = along(0, across, down) + along(5, across, down) + map[10];
+      const pixel = along(0, across, down) + along(5, across, down) + terms[10];
       square[at] = patch[pixel * 4] / 255;
       square[at + 1] = patch[pixel * 4 + 1] / 255;
     }

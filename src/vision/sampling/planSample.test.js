@@ -136,7 +136,7 @@ test('a glint in a dim picture stays white', async () => {
 });
 
 test('grain is cut by more than half, and an edge stays where it is', async () => {
-  const halves = paint(320, 320, (x) => Array(4).fill(x < 160 ? 60 : 200));
+  const halves = paint(480, 320, (x) => Array(4).fill(x < 160 ? 60 : 200));
   const row = middleRow(await sample(dimmed(halves, { noise: 15 }), MIDDLE));
   const light = row.slice(row.length / 2 + 6).map((value) => value * 255 - 200);
   expect(Math.hypot(...light) / Math.sqrt(light.length)).toBeLessThan(6);

@@ -10,6 +10,8 @@ const MIN_HIGHLIGHT = 160;
 const MAX_GAIN = 6;
 /** From about here, softening helps more than it blurs. The gap stops a flicker. */
 const GRAIN = { softenAbove: 2.5, sharpenBelow: 1.6 };
+/** In a crop above this share of the picture, a body is too small to bear a full blur. */
+const LARGE_CROP = 2 / 3;
 
 export interface Sampling {
   bytes: Uint8Array<ArrayBuffer>;
@@ -21,7 +23,8 @@ export function createSampling(): Sampling {
   return { bytes: new Uint8Array(PATCH_PIXELS * 4), isGrainy: false };
 }
 
-function mapOnto(patch: Patch, crop: Crop) {
+/** In the order of `TERMS`. */
+function listTerms(patch: Patch, crop: Crop, blur: number) {
   'worklet';
   const start = pointInPicture(crop, 0, 0);
   const across = pointInPicture(crop, 1, 0);
@@ -34,7 +37,7 @@ function mapOnto(patch: Patch, crop: Crop) {
   const x = [...place('x', patch.left, 1), patch.columns + 1, patch.strideX];
   const y = [...place('y', patch.top, patch.rowStep), patch.rows + 1, patch.strideY];
   // A NaN would become an index outside the patch, which fails the run.
-  return new Float32Array([...x, ...y, patch.corner]).map((term) =>
+  return new Float32Array([...x, ...y, patch.corner, blur]).map((term) =>
     Number.isFinite(term) ? term : 0,
   );
 }
@@ -57,8 +60,14 @@ export function planSample(sampling: Sampling, pixels: Pixels, crop: Crop): Mode
   const gain = Math.min(Math.max(MIN_HIGHLIGHT / highlight, 1), MAX_GAIN);
   sampling.isGrainy =
     grain * gain > (sampling.isGrainy ? GRAIN.sharpenBelow : GRAIN.softenAbove);
+  const largeSide = LARGE_CROP * Math.max(pixels.width, pixels.height);
+  const blur = Math.min(largeSide / crop.side, 1) ** 2;
   return {
     model: sampling.isGrainy ? 'softSampler' : 'sampler',
-    inputs: [sampling.bytes, mapOnto(patch, crop), mixColours(pixels.order, gain)],
+    inputs: [
+      sampling.bytes,
+      listTerms(patch, crop, blur),
+      mixColours(pixels.order, gain),
+    ],
   };
 }
