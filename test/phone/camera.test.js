@@ -88,6 +88,20 @@ describe.each(SYSTEMS)('on %s', (os) => {
     expect(sideways).toEqual([false, true, false]);
   });
 
+  test('a turn of the screen that was missed while away is read on return', async () => {
+    const { sideways, update } = await showCamera();
+    act(() => turn('device', 'left'));
+    await pass(2000);
+    expect(sideways.at(-1)).toBe(true);
+
+    await update({ active: false });
+    // Rotation is unlocked in Control Centre, and no event tells of the turn.
+    camera.orientations.interface = 'left';
+    await update({ active: true });
+    await pass(5000);
+    expect([sideways.at(-1), camera.outputOrientation]).toEqual([false, 'left']);
+  });
+
   test.each([true, false])("passes on the user's answer of %s", async (userAllows) => {
     Object.assign(camera, { permission: 'not-determined', userAllows });
     const { permission } = createCamera();

@@ -57,7 +57,8 @@ export function CameraView({
       // Otherwise the preview's wish for a full screen of pixels sets the size on iOS.
       constraints={[{ resolutionBias: detector.output }]}
       mirrorMode={mirrorMode}
-      orientationSource="interface"
+      // iOS misses a turn made while the app is inactive, so each start reads it afresh.
+      orientationSource={active ? 'interface' : 'custom'}
       resizeMode="contain"
       // Android's default surface can't be clipped or faded with the views round it.
       implementationMode="compatible"

@@ -7,7 +7,8 @@ const TURN_MS = 1500;
 /** Whether the phone has been turned and the screen, and so the picture, has not. */
 export function useSideways(watching: boolean): boolean {
   const device = useOrientation(watching ? 'device' : undefined);
-  const screen = useOrientation('interface');
+  // iOS misses a turn made while the app is inactive, so each start reads it afresh.
+  const screen = useOrientation(watching ? 'interface' : undefined);
   const apart = device !== undefined && screen !== undefined && device !== screen;
   const [sideways, setSideways] = useState(false);
 

@@ -101,14 +101,17 @@ export const CameraFactory = {
   createOrientationManager(source) {
     let subscription;
     return {
-      get currentOrientation() {
-        return camera.orientations[source];
-      },
+      currentOrientation: undefined,
       startOrientationUpdates(listener) {
         if (source === 'device' && camera.positions.length === 0) {
           throw new Error('The simulator has no accelerometer');
         }
-        subscription = listen(source, listener);
+        const report = (orientation) => {
+          this.currentOrientation = orientation;
+          listener(orientation);
+        };
+        subscription = listen(source, report);
+        report(camera.orientations[source]);
       },
       stopOrientationUpdates: () => subscription.remove(),
     };
