@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { CameraFault } from '../../services/camera';
 import { useServices } from '../../services/services';
+import { useModel } from './useModel';
 
 export type CameraProblem = 'permission' | Exclude<CameraFault, 'interrupted'>;
 
@@ -8,22 +9,12 @@ export type CameraProblem = 'permission' | Exclude<CameraFault, 'interrupted'>;
 export function useCameraAccess() {
   const { camera, onForegroundChange } = useServices();
   const [granted, setGranted] = useState<boolean | null>(null);
-  const [loaded, setLoaded] = useState(false);
   const [fault, setFault] = useState<CameraProblem | null>(null);
-
-  const retry = useCallback(() => {
-    setFault(null);
-    setLoaded(false);
-    camera.detector.load().then(
-      () => setLoaded(true),
-      () => setFault('detection'),
-    );
-  }, [camera]);
+  const { model, reload } = useModel();
 
   useEffect(() => {
     void camera.permission.request().then(setGranted);
-    retry();
-  }, [camera, retry]);
+  }, [camera]);
 
   // The prompt itself takes the foreground, and its own answer is the one to trust.
   const answered = granted !== null;
@@ -48,6 +39,13 @@ export function useCameraAccess() {
     [camera],
   );
 
-  const problem = granted === false ? 'permission' : fault;
-  return { problem, isReady: answered && loaded && !problem, retry, reportFault };
+  function retry() {
+    setFault(null);
+    reload();
+  }
+
+  const failure = model === 'failed' ? 'detection' : fault;
+  const problem = granted === false ? 'permission' : failure;
+  const isReady = answered && model === 'ready' && !problem;
+  return { problem, isReady, retry, reportFault };
 }
