@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Services } from '../../src/services/services';
+import { MotionSensor } from './MotionSensor';
 import { webcam } from './webcam';
 import { webVoice } from './webVoice';
 
 export const browserServices: Services = {
   camera: webcam,
+  GravitySensor: MotionSensor,
   voice: webVoice,
   storage: AsyncStorage,
   now: () => performance.now(),

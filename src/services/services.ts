@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, type ComponentType } from 'react';
 import type { Camera } from './camera';
+import type { GravitySensorProps } from './gravity';
 import type { Unsubscribe } from '../createSignal';
 
 export interface Voice {
@@ -23,6 +24,8 @@ export interface KeyValueStorage {
 /** Everything the app needs from the device. An entry point hands these to App. */
 export interface Services {
   camera: Camera;
+  /** Draws nothing, and runs the sensor only while it is mounted. */
+  GravitySensor: ComponentType<GravitySensorProps>;
   voice: Voice;
   storage: KeyValueStorage;
   /** Milliseconds on a monotonic clock. */

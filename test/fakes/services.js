@@ -1,5 +1,6 @@
 import { createSignal } from '../../src/createSignal';
 import { createFakeCamera } from './camera';
+import { createFakeGravitySensor } from './gravity';
 import { createFakeStorage } from './storage';
 import { createFakeVoice } from './voice';
 
@@ -8,6 +9,7 @@ export function createFakeServices(overrides) {
   const foreground = createSignal();
   const services = {
     camera: createFakeCamera(),
+    GravitySensor: createFakeGravitySensor(),
     voice: createFakeVoice(),
     storage: createFakeStorage(),
     now: () => jest.now(),

@@ -7,6 +7,7 @@ import { trigger } from 'react-native-haptic-feedback';
 import type { Services } from '../services';
 import { createCamera } from './createCamera';
 import { createVoice } from './createVoice';
+import { GravitySensor } from './GravitySensor';
 import { now } from './now';
 import { onForegroundChange } from './onForegroundChange';
 
@@ -14,6 +15,7 @@ export function createPhoneServices(): Services {
   return {
     voice: createVoice(),
     camera: createCamera(),
+    GravitySensor,
     storage: AsyncStorage,
     now,
     lightTap: () => trigger('impactLight'),

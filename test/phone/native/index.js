@@ -3,6 +3,7 @@
 import { DeviceEventEmitter, Image, NativeModules, Platform } from 'react-native';
 import { resetCamera } from './camera';
 import { deviceModules, resetDevice } from './device';
+import { fitGravitySensor } from './gravity';
 import { resetSpeech, RNSpeech } from './speech';
 import { resetTflite } from './tflite';
 
@@ -29,6 +30,7 @@ jest.mock('react-native-nitro-modules', () => {
 jest.mock('react-native-fast-tflite', () => require('./tflite'));
 
 Object.assign(NativeModules, deviceModules, { RNSpeech });
+fitGravitySensor();
 
 export const SYSTEMS = ['android', 'ios'];
 

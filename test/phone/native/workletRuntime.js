@@ -58,7 +58,8 @@ export const worklets = {
   },
 
   scheduleOnRN: Object.assign(
-    (guard, ...args) => remoteFunctions.get(guard)(...JSON.parse(JSON.stringify(args))),
+    (guard, ...args) =>
+      (remoteFunctions.get(guard) ?? guard)(...JSON.parse(JSON.stringify(args))),
     { [NATIVE]: true },
   ),
 
