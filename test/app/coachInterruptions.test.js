@@ -65,6 +65,39 @@ test('a model that won\'t load gives "Pose detection unavailable" and a retry', 
   expect(timerReads()).toBe('30 seconds left, waiting');
 });
 
+describe('a model load that hangs', () => {
+  async function waitForModel() {
+    const camera = createFakeCamera();
+    const firstLoad = {};
+    camera.detector.load.mockReturnValueOnce(
+      new Promise((resolve, reject) => Object.assign(firstLoad, { resolve, reject })),
+    );
+    await startSession(['mountain'], { camera });
+    await wait(14_000);
+    expect(screen.getByText('Getting ready…')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Loading pose detection')).toBeOnTheScreen();
+
+    await wait(1000);
+    expect(screen.getByText('Pose detection unavailable')).toBeOnTheScreen();
+    return { camera, firstLoad };
+  }
+
+  test('can be tried again, and then does no harm by failing', async () => {
+    const { camera, firstLoad } = await waitForModel();
+    await tap('Try again');
+    await happen(() => firstLoad.reject(new Error('Out of memory')));
+
+    expect(camera.isOn()).toBe(true);
+  });
+
+  test('is used if it ends after all', async () => {
+    const { camera, firstLoad } = await waitForModel();
+    await happen(firstLoad.resolve);
+
+    expect(camera.isOn()).toBe(true);
+  });
+});
+
 test("a camera that won't start says so, and one tap tries again", async () => {
   const { camera } = await startSession(['mountain']);
   await happen(() => camera.view.onFault('unavailable'));

@@ -1,28 +1,30 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import type { StackProps } from '../../navigation/routes';
 import { isLive, type Control } from '../../practice/state';
 import type { CameraFault } from '../../services/camera';
 import { useServices } from '../../services/services';
-import { PaletteContext, palettes, space } from '../../theme';
+import { PaletteContext, palettes } from '../../theme';
 import { Interlude } from './Interlude';
-import { LivePanel } from './LivePanel';
-import { Picture } from './Picture';
-import { SetupPanel } from './SetupPanel';
+import { CueText } from './panel/CueText';
+import { LivePanel } from './panel/LivePanel';
+import { Panel } from './panel/Panel';
+import { SetupPanel } from './panel/SetupPanel';
+import { usePanelLayout } from './panel/usePanelLayout';
+import { Picture } from './picture/Picture';
 import { useCameraAccess } from './useCameraAccess';
 import { useCoach } from './useCoach';
 import { useFinish } from './useFinish';
-import { usePanelLayout } from './usePanelLayout';
 
 /** Camera setup and Live practice: two panels that take turns beside one picture. */
 export function CoachScreen(props: StackProps<'Coach'>) {
   const { camera } = useServices();
   const { problem, isReady, retry, reportFault } = useCameraAccess();
   const { coach, display } = useCoach(props.route.params.items, isReady);
-  const { landscape, panel } = usePanelLayout();
+  const { landscape } = usePanelLayout();
   const [askingToStop, setAskingToStop] = useState(false);
   const { state, hasBegun } = display;
 
@@ -47,7 +49,7 @@ export function CoachScreen(props: StackProps<'Coach'>) {
 
   function besidePicture() {
     if (state === 'finished') {
-      return null;
+      return hasBegun && <Panel cue={<CueText cue={display.cue} />} />;
     }
     if (problem) {
       const mend = problem === 'permission' ? camera.permission.openSettings : retry;
@@ -57,14 +59,10 @@ export function CoachScreen(props: StackProps<'Coach'>) {
       const reason = display.pauseReason ?? 'paused';
       return <Interlude reason={reason} onAction={() => press('resume')} {...stopping} />;
     }
-    return (
-      <View style={[styles.panel, panel]} testID="panel">
-        {isLive(state) ? (
-          <LivePanel display={display} onControl={press} />
-        ) : (
-          <SetupPanel display={display} {...stopping} />
-        )}
-      </View>
+    return isLive(state) ? (
+      <LivePanel display={display} onControl={press} />
+    ) : (
+      <SetupPanel display={display} {...stopping} />
     );
   }
 
@@ -76,6 +74,13 @@ export function CoachScreen(props: StackProps<'Coach'>) {
           <View style={styles.picture}>
             {isReady && state !== 'finished' && (
               <Picture coach={coach} display={display} onFault={onFault} />
+            )}
+            {!isReady && !problem && (
+              <ActivityIndicator
+                size="large"
+                color={palettes.dark.primary}
+                aria-label="Loading pose detection"
+              />
             )}
           </View>
           {besidePicture()}
@@ -96,6 +101,5 @@ export function CoachScreen(props: StackProps<'Coach'>) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palettes.dark.page },
   sideBySide: { flexDirection: 'row' },
-  picture: { flex: 1 },
-  panel: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
+  picture: { flex: 1, justifyContent: 'center' },
 });

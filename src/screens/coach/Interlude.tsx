@@ -57,8 +57,9 @@ export function Interlude({ reason, stopLabel, onAction, onStop }: Props) {
       <Screen
         footer={
           <>
-            <Button label={action} onPress={onAction} />
             <Button kind="secondary" label={stopLabel} onPress={onStop} />
+            {/* Last, so that Resume is where Pause was. */}
+            <Button label={action} onPress={onAction} />
           </>
         }
       >

@@ -2,18 +2,17 @@ import { memo, useEffect } from 'react';
 import Animated, {
   useAnimatedProps,
   useDerivedValue,
-  useFrameCallback,
-  useReducedMotion,
   useSharedValue,
   type DerivedValue,
 } from 'react-native-reanimated';
 import Svg, { Path, type PathProps } from 'react-native-svg';
-import type { Coach } from '../../practice/createCoach';
-import { stage } from '../../theme';
-import type { Point } from '../../vision/poseFrame';
+import type { Coach } from '../../../practice/createCoach';
+import { stage } from '../../../theme';
+import type { Point } from '../../../vision/poseFrame';
 import { fitPicture, placeOnPicture } from './fitPicture';
 import { skeletonPaths } from './skeletonPaths';
-import { glide, skeletonPoints, type SkeletonPoints } from './skeletonPoints';
+import { skeletonPoints, type SkeletonPoints } from './skeletonPoints';
+import { useGlide } from './useGlide';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
@@ -51,15 +50,8 @@ interface Props {
 export const Skeleton = memo(({ coach, frameAspect, mirrored }: Props) => {
   const { width, height } = fitPicture(CANVAS, frameAspect);
   const target = useSharedValue<SkeletonPoints>([]);
-  const shown = useSharedValue<SkeletonPoints>([]);
-  const reducedMotion = useReducedMotion();
-  const paths = useDerivedValue(() =>
-    skeletonPaths((reducedMotion ? target : shown).get()),
-  );
-
-  useFrameCallback(({ timeSincePreviousFrame }) => {
-    shown.set(glide(shown.get(), target.get(), timeSincePreviousFrame ?? 0));
-  }, !reducedMotion);
+  const shown = useGlide(target);
+  const paths = useDerivedValue(() => skeletonPaths(shown.get()));
 
   useEffect(() => {
     const place = (point: Point) => placeOnPicture(point, { width, height }, mirrored);

@@ -1,4 +1,4 @@
-import type { Point } from '../../vision/poseFrame';
+import type { Point } from '../../../vision/poseFrame';
 
 interface Size {
   width: number;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { Icon } from '../../components/ui/Icon';
-import { radius, space, stage, usePalette } from '../../theme';
+import { AppText } from '../../../components/ui/AppText';
+import { Icon } from '../../../components/ui/Icon';
+import { radius, space, stage, usePalette } from '../../../theme';
 
 export function OutOfViewBanner() {
   const palette = usePalette();

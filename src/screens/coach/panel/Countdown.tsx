@@ -1,29 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { AppText } from '../../components/ui/AppText';
-import type { Display } from '../../practice/display';
-import { stage, type, usePalette } from '../../theme';
+import { AppText } from '../../../components/ui/AppText';
+import type { Display } from '../../../practice/display';
+import { stage, usePalette } from '../../../theme';
+import { COUNTDOWN_SIZE } from './usePanelLayout';
 
 const RING_WIDTH = 7;
 const RESTING_SCALE = 0.85;
 
-function wording({ state, secondsLeft, startsInSec }: Display) {
+function wording({ counting, secondsLeft, startsInSec }: Display) {
   if (startsInSec !== null) {
     return { status: 'starts in', label: `Starts in ${startsInSec} seconds` };
   }
-  const status = state === 'holding' ? 'counting' : 'waiting';
+  const status = counting ? 'counting' : 'waiting';
   return { status, label: `${secondsLeft} seconds left, ${status}` };
 }
 
 /** A solid disc while time counts and hollow while it doesn't, to be read from afar. */
-export function Countdown({ display, size }: { display: Display; size: number }) {
+export function Countdown({ display }: { display: Display }) {
   const palette = usePalette();
-  const counting = display.state === 'holding';
+  const { counting } = display;
   const seconds = display.startsInSec ?? display.secondsLeft;
   const { status, label } = wording(display);
-  const fontSize =
-    seconds < 100 ? Math.max(type.number.fontSize, size / 2) : type.number.fontSize;
   const swell = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(counting ? 1 : RESTING_SCALE) }],
   }));
@@ -31,27 +30,20 @@ export function Countdown({ display, size }: { display: Display; size: number })
   return (
     <View accessible role="timer" aria-label={label}>
       <CircularProgress
-        size={size}
+        size={COUNTDOWN_SIZE}
         width={RING_WIDTH}
         rotation={0}
         fill={(100 * display.secondsLeft) / display.step.targetSec}
         tintColor={counting ? stage.good : palette.outline}
         backgroundColor={palette.divider}
       />
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          counting && styles.disc,
-          { borderRadius: size / 2 },
-          swell,
-        ]}
-      />
+      <Animated.View style={[StyleSheet.absoluteFill, counting && styles.disc, swell]} />
       <View style={[StyleSheet.absoluteFill, styles.face]}>
         <AppText
           variant="label"
           tone={counting ? 'page' : 'softInk'}
           allowFontScaling={false}
-          style={{ fontSize: size / 9, lineHeight: size / 8 }}
+          style={styles.status}
         >
           {status}
         </AppText>
@@ -59,7 +51,7 @@ export function Countdown({ display, size }: { display: Display; size: number })
           variant="number"
           tone={counting ? 'page' : 'ink'}
           allowFontScaling={false}
-          style={{ fontSize, lineHeight: fontSize * 1.1 }}
+          style={seconds < 100 ? styles.twoDigits : styles.threeDigits}
         >
           {seconds}
         </AppText>
@@ -69,6 +61,14 @@ export function Countdown({ display, size }: { display: Display; size: number })
 }
 
 const styles = StyleSheet.create({
-  disc: { margin: RING_WIDTH + 3, backgroundColor: stage.good },
-  face: { alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    margin: RING_WIDTH + 3,
+    borderRadius: COUNTDOWN_SIZE / 2,
+    backgroundColor: stage.good,
+  },
+  // Raised, so that the digits lie across the widest part of the disc.
+  face: { alignItems: 'center', justifyContent: 'center', paddingBottom: 8 },
+  status: { fontSize: 14, lineHeight: 16 },
+  twoDigits: { fontSize: 64, lineHeight: 68 },
+  threeDigits: { letterSpacing: -3 },
 });

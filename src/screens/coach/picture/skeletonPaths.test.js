@@ -4,10 +4,10 @@ import {
   nobody,
   setUpPractice,
   withFault,
-} from '../../../test/practise';
-import { KEYPOINT_INDEX } from '../../vision/poseFrame';
+} from '../../../../test/practise';
+import { KEYPOINT_INDEX } from '../../../vision/poseFrame';
 import { skeletonPaths } from './skeletonPaths';
-import { glide, skeletonPoints } from './skeletonPoints';
+import { skeletonPoints } from './skeletonPoints';
 
 const POSE = 'warrior-2-left';
 const NOTHING = { body: '', good: '', off: '', ring: '' };
@@ -33,8 +33,8 @@ test('good form has green joints alone, and a fault rings the joint that the cue
   });
 
   run.show(withFault(POSE), 1000);
-  expect(pointsOf(run).findIndex(({ mark }) => mark === 'fix')).toBe(
-    KEYPOINT_INDEX[run.current().caption.joint],
+  expect(pointsOf(run).findIndex(({ isRinged }) => isRinged)).toBe(
+    KEYPOINT_INDEX[run.current().sight.judgement.correction.joint],
   );
   expect(draw(run).ring.match(/M/g)).toHaveLength(1);
 });
@@ -48,14 +48,4 @@ test.each([
   happen(run);
 
   expect(draw(run)).toEqual(NOTHING);
-});
-
-test('a point glides to its target and never past it, and a new one appears in place', () => {
-  const at = (x) => ({ x, y: 0, mark: 'good' });
-  const reached = [0, 16, 66, 5000].map((ms) =>
-    Math.round(glide([at(0)], [at(100)], ms)[0].x),
-  );
-
-  expect(reached).toEqual([0, 27, 73, 100]);
-  expect(glide([null, at(0)], [at(100), null], 16)).toEqual([at(100), null]);
 });

@@ -1,11 +1,12 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Coach } from '../../practice/createCoach';
-import type { Display } from '../../practice/display';
-import { isLive, isWatching } from '../../practice/state';
-import type { CameraFault } from '../../services/camera';
-import { useServices } from '../../services/services';
-import { useAppSelector } from '../../store/hooks';
+import type { Coach } from '../../../practice/createCoach';
+import type { Display } from '../../../practice/display';
+import { isLive, isWatching } from '../../../practice/state';
+import type { CameraFault } from '../../../services/camera';
+import { tiltOf, type Gravity } from '../../../services/gravity';
+import { useServices } from '../../../services/services';
+import { useAppSelector } from '../../../store/hooks';
 import { fitPicture } from './fitPicture';
 import { FramingGuide } from './FramingGuide';
 import { OutOfViewBanner } from './OutOfViewBanner';
@@ -19,11 +20,15 @@ interface Props {
 
 /** The whole camera frame, and what is drawn over it. */
 export function Picture({ coach, display, onFault }: Props) {
-  const { camera } = useServices();
+  const { camera, GravitySensor } = useServices();
   const { cameraFacing, overlayOn } = useAppSelector((state) => state.settings);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const onSidewaysChange = useCallback(
     (sideways: boolean) => coach.send({ type: 'turned', sideways }),
+    [coach],
+  );
+  const onGravity = useCallback(
+    (gravity: Gravity) => coach.send({ type: 'tilted', tilt: tiltOf(gravity) }),
     [coach],
   );
   const watching = isWatching(display.state);
@@ -39,11 +44,12 @@ export function Picture({ coach, display, onFault }: Props) {
           active={watching}
           facing={cameraFacing}
           maxInferencesPerSec={display.inferencesPerSec}
-          steadyHold={display.state === 'holding'}
+          steadyHold={display.steadyHold}
           onFault={onFault}
           onSidewaysChange={onSidewaysChange}
         />
       </View>
+      {watching && <GravitySensor onReading={onGravity} />}
       {watching && frameAspect !== null && (
         <View style={fitPicture(room, frameAspect)} testID="picture">
           {overlayOn && (

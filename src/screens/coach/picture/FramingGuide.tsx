@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
-import { radius, space, stage } from '../../theme';
+import { AppText } from '../../../components/ui/AppText';
+import { radius, space, stage } from '../../../theme';
 
-const COUNT_SIZE = 168;
+const COUNT_SIZE = 144;
 
 /** Dashed until the body is in frame, then solid round the count-in. */
 export function FramingGuide({ count }: { count: number | null }) {
