@@ -71,6 +71,9 @@ export const hipHeight = (from: 'knee' | 'ankle', to: 'elbow' | 'wrist'): Angle 
 export const handToHip = at('wrist', 'shoulder', 'hip');
 export const handToFoot = at('wrist', 'shoulder', 'ankle');
 
+/** The same gap, seen from the hip. */
+export const handsFromFeet = at('wrist', 'hip', 'ankle');
+
 /** 90 with both feet on the floor. */
 export const ankleToAnkle: Angle = {
   from: 'plumb',

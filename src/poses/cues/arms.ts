@@ -39,6 +39,7 @@ export const arms = {
   forearmsDown: guide('forearms-down', 'Rest on your forearms', 'left_elbow'),
   shouldersOverHands: align('shoulders-over-hands', 'Bring your shoulders over your hands', 'left_shoulder'),
   handsUnderShoulders: guide('hands-under-shoulders', 'Bring your hands under your shoulders', 'left_wrist'),
+  handsTowardsFeet: guide('hands-towards-feet', 'Bring your hands towards your feet', 'left_wrist'),
   walkHandsForward: guide('walk-hands-forward', 'Walk your hands forward', 'left_wrist'),
 
   reachUp: (side: Side) => deepen('reach-arm-up', `Reach your ${side} arm straight up`, `${side}_elbow`),

@@ -4,7 +4,7 @@ import type { Casting } from './casting';
 import { isHand, measureAngle, type Measure } from './measureAngle';
 
 /** Below this, a limb that is less clear than its twin may be the model's guess. */
-const PLAINLY_SEEN = 0.7;
+const PLAINLY_SEEN = 0.65;
 
 export interface RuleCheck {
   rule: AngleRule;

@@ -2,7 +2,7 @@ import type { Body } from '../body/body';
 import type { FormName, PoseDefinition } from '../definition';
 import type { AngleRule } from '../rule';
 import type { Casting } from './casting';
-import { checkRules, type Checked } from './checkRules';
+import { checkRules, isPrecise, type Checked } from './checkRules';
 
 /** How each of a pose's parts fares in each form, in one casting. */
 export interface Fit extends Record<FormName, Checked[]> {
@@ -10,6 +10,9 @@ export interface Fit extends Record<FormName, Checked[]> {
 }
 
 export const allPass = (parts: Checked[]): boolean => parts.every(({ passes }) => passes);
+
+const isExact = ({ passes, checks }: Checked) =>
+  passes && checks.every(({ strain }) => isPrecise(strain));
 
 /** The way that passes, or else the first, which is the one to correct towards. */
 function checkWays(
@@ -33,9 +36,10 @@ export function fitPose({ parts }: PoseDefinition, body: Body, casting: Casting)
   const fit: Fit = { casting, full: [], gentle: [] };
   for (const { ways, gentleWays } of parts) {
     const full = checkWays(ways, body, casting);
-    const isEased = !full.passes && gentleWays.length > 0;
+    const mayEase = gentleWays.length > 0 && !isExact(full);
+    const eased = mayEase ? checkWays(gentleWays, body, casting) : full;
     fit.full.push(full);
-    fit.gentle.push(isEased ? checkWays(gentleWays, body, casting) : full);
+    fit.gentle.push(!full.passes || isExact(eased) ? eased : full);
   }
   return fit;
 }

@@ -26,6 +26,9 @@ const byUrgency = (a: RuleCheck, b: RuleCheck) =>
 const isBehindTwin = ({ points, view }: Body, { name, sight }: BodyPoint) =>
   sight === 'hidden' && view !== 'front' && pointOf(points, TWIN[name]).sight === 'seen';
 
+const needsEasing = ({ parts }: PoseDefinition, { full }: Fit) =>
+  parts.some(({ gentleWays }, index) => gentleWays.length > 0 && !full[index]?.passes);
+
 function hasLetGo({ parts }: PoseDefinition, { gentle }: Fit): boolean {
   const essential = gentle.filter((_, index) => parts[index]?.isEssential);
   return essential.length > 0 && essential.every(({ checks }) => checks.some(fails));
@@ -39,7 +42,8 @@ export function judgePose(
   const fit = chooseFit(pose, body, previous?.casting);
   const { casting } = fit;
   const isOpen = pose.gentle !== null && (gentleIsOpen || pose.gentle.isAlwaysOpen);
-  const parts = isOpen ? fit.gentle : fit.full;
+  const form = isOpen && needsEasing(pose, fit) ? 'gentle' : 'full';
+  const parts = fit[form];
   const matched = allPass(parts);
   const fitsAForm = allPass(fit.gentle);
   const checks = parts.flatMap((part) => part.checks);
@@ -72,7 +76,7 @@ export function judgePose(
   const missed = correction ? outOfView : unseen;
   return {
     matched,
-    form: parts.some((part, index) => part !== fit.full[index]) ? 'gentle' : 'full',
+    form,
     isInGentleForm: fitsAForm && !allPass(fit.full),
     hasLeftPose:
       !fitsAForm &&

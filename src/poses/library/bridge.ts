@@ -18,8 +18,8 @@ export const bridge = definePose({
   caution: "Look up, and don't turn your head to the screen",
   wayOut: 'Roll down slowly',
   rules: {
-    feet: shape(knee('both'), 74, 30, { under: legs.walkFeetOut, over: legs.walkFeetIn }),
-    feetDown: shape(leg('both'), 120, 30, {
+    feet: shape(knee('both'), 75, 30, { under: legs.walkFeetOut, over: legs.walkFeetIn }),
+    feetDown: shape(leg('both'), 118, 30, {
       under: legs.feetDown,
       over: spine.hipsLower,
     }),

@@ -1,10 +1,11 @@
-import { arm, behind, feetApart, shin, thigh, trunk } from '../authoring/angles';
+import { arm, behind, shin, thigh, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
-import { anyOf, depth, safety, shape, whenSeen } from '../authoring/rules';
+import { anyOf, depth, safety } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
+import { feetSideBySide } from './shared/bothFeet';
 import { handsAtHeart } from './shared/hands';
 
 export const chair = definePose({
@@ -23,20 +24,21 @@ export const chair = definePose({
       over: legs.sitLower,
     }),
     chest: safety(trunk, 26, 28, { under: spine.tipForward, over: spine.liftChest }),
-    feet: whenSeen(shape(feetApart, 0, 30, legs.feetSideBySide)),
+    feet: feetSideBySide,
     seat: depth(thigh('both'), 120, 26, { under: spine.hipsHigher, over: legs.sitLower }),
-    arms: depth(arm('both'), 26, 30, {
-      under: arms.besideEars,
-      over: arms.liftWithChest,
-    }),
+    arms: anyOf(
+      depth(arm('both'), 26, 30, { under: arms.besideEars, over: arms.liftWithChest }),
+      // Open shoulders take the arms behind the ears.
+      depth(behind(arm('both')), 5, 20, arms.besideEars),
+    ),
   },
   essence: ['seat'],
   figure: {
     trunk: 30,
     bend: -16,
-    head: 4,
-    leftArm: [50, 44],
-    rightArm: [61, 55],
+    head: -8,
+    leftArm: [34, 28],
+    rightArm: [43, 37],
     leftLeg: [118, -154],
     rightLeg: [115, -160],
   },
@@ -49,16 +51,16 @@ export const chair = definePose({
       }),
       arms: anyOf(
         depth(arm('both'), 175, 30, arms.upOrOnThighs),
-        depth(arm('both'), 84, 28, arms.upOrOnThighs),
+        depth(arm('both'), 86, 30, arms.upOrOnThighs),
         handsAtHeart,
       ),
     },
     figure: {
-      trunk: 26,
+      trunk: 32,
       bend: -8,
       head: 10,
-      leftArm: [-160, 150],
-      rightArm: [-168, 150],
+      leftArm: [-176, 174],
+      rightArm: [176, 168],
       leftLeg: [146, -162],
       rightLeg: [143, -166],
     },

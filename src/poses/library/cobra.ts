@@ -1,9 +1,10 @@
-import { behind, hipHeight, knee, leg, neck, trunk } from '../authoring/angles';
+import { behind, hipHeight, knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
-import { depth, shape, tip } from '../authoring/rules';
+import { anyOf, depth, shape } from '../authoring/rules';
 import { onFront } from '../authoring/stances';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
+import { longNeck, uprightChest } from './shared/backbend';
 
 export const cobra = definePose({
   id: 'cobra',
@@ -18,13 +19,16 @@ export const cobra = definePose({
   caution: 'Stay low if your back pinches',
   wayOut: 'Lower down slowly',
   rules: {
-    hips: shape(hipHeight('ankle', 'wrist'), 5, 16, spine.hipsDown),
+    hips: shape(hipHeight('ankle', 'wrist'), 5, 12, spine.hipsDown),
     legs: [
       shape(behind(leg('both')), 92, 24, { under: legs.feetDown, over: spine.hipsDown }),
       shape(knee('both'), 170, 30, legs.stretchOut),
     ],
-    lift: depth(trunk, 38, 30, { under: spine.lowerChest, over: spine.chestOffMat }),
-    head: tip(neck, 162, 30, { under: spine.neckLong, over: spine.lookAhead }),
+    lift: anyOf(
+      depth(trunk, 38, 30, { under: spine.lowerChest, over: spine.chestOffMat }),
+      uprightChest,
+    ),
+    head: longNeck,
   },
   essence: ['lift'],
   figure: {
@@ -41,17 +45,17 @@ export const cobra = definePose({
     isAlwaysOpen: true,
     rules: {
       lift: [
-        depth(trunk, 72, 11, { under: spine.settleChest, over: spine.chestOffMat }),
+        depth(trunk, 72, 11, { under: spine.lowerChest, over: spine.chestOffMat }),
         // Only the hips tell so low a Cobra from a plank.
         depth(hipHeight('ankle', 'wrist'), 3, 6, spine.hipsDown),
       ],
     },
     figure: {
-      trunk: 72,
+      trunk: 70,
       bend: -30,
       head: 56,
-      leftArm: [-84, 128],
-      rightArm: [-84, 128],
+      leftArm: [-100, 118],
+      rightArm: [-100, 118],
       leftLeg: [-92, -90],
       rightLeg: [-92, -90],
     },

@@ -20,7 +20,7 @@ export const corpse = definePose({
   wayOut: 'Roll to one side, and sit up slowly',
   // The knees may be bent, or over a bolster.
   rules: {
-    back: shape(behind(trunk), 89, 16, spine.lieBack),
+    back: shape(behind(trunk), 89, 14, spine.lieBack),
     legs: shape(leg('both'), 92, 18, legs.stretchOut),
   },
   essence: ['back'],

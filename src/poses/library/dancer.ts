@@ -63,8 +63,8 @@ export const dancer = defineOneSidedPose((lead, other) => ({
       bend: -12,
       head: 0,
       leftArm: [84, 80],
-      rightArm: [-150, -150],
-      rightLeg: [-172, -28],
+      rightArm: [-146, -146],
+      rightLeg: [-165, -18],
     },
   },
 }));

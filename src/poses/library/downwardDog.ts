@@ -26,7 +26,7 @@ export const downwardDog = definePose({
   stance: onAllFours,
   wayIn: ['Tuck your toes, and lift your hips up and back'],
   rules: {
-    hips: shape(trunk, 138, 26, {
+    hips: shape(trunk, 137, 28, {
       under: spine.hipsUpAndBack,
       over: arms.walkHandsForward,
     }),

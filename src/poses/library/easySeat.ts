@@ -18,13 +18,14 @@ export const easySeat = definePose({
   wayIn: ['Cross your legs, on a cushion if you like', 'Sit tall and rest your hands'],
   rules: {
     trunk: shape(anyWay(trunk), 0, 24, spine.sitTall),
-    // Tight hips hold the knees high.
+    // Level, or low on a cushion, or held high by tight hips.
     knees: anyOf(
-      shape(anyWay(thigh('both')), 102, 30, legs.cross),
-      shape(anyWay(thigh('both')), 65, 20, legs.cross),
+      shape(anyWay(thigh('both')), 92, 30, legs.cross),
+      shape(anyWay(thigh('both')), 130, 16, legs.cross),
+      shape(anyWay(thigh('both')), 55, 18, legs.cross),
     ),
     shins: [
-      whenSeen(shape(knee('both'), 26, 30, legs.cross)),
+      whenSeen(shape(knee('both'), 15, 30, legs.cross)),
       whenSeen(shape(anyWay(shin('both')), 102, 30, legs.cross)),
     ],
   },

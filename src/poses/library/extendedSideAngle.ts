@@ -57,10 +57,10 @@ export const extendedSideAngle = defineOneSidedPose((lead, other) => ({
       trunk: -42,
       bend: -10,
       head: -44,
-      leftArm: [178, -110],
+      leftArm: [158, -112],
       rightArm: [98, 178],
-      leftLeg: [-124, 180],
-      rightLeg: [143, 143],
+      leftLeg: [-128, 180],
+      rightLeg: [145, 145],
     },
   },
 }));

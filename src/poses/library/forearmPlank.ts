@@ -19,7 +19,7 @@ export const forearmPlank = definePose({
   rules: {
     hips: hipsInLine,
     forearms: shape(forearm('both'), 91, 24, arms.forearmsDown),
-    elbows: shape(behind(upperArm('both')), 170, 30, arms.elbowsUnderShoulders),
+    elbows: shape(behind(upperArm('both')), 168, 30, arms.elbowsUnderShoulders),
     // So near the floor, the hips can rest on it and still be almost in line.
     legs: [
       kneesUp,
@@ -34,7 +34,7 @@ export const forearmPlank = definePose({
     trunk: 84,
     head: 72,
     leftArm: [180, 90],
-    rightArm: [166, 90],
+    rightArm: [177, 90],
     leftLeg: [-106, -106],
     rightLeg: [-106, -106],
   },

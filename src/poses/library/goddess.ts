@@ -17,12 +17,12 @@ export const goddess = definePose({
   wayIn: ['Turn your toes out and bend your knees'],
   caution: 'Keep your knees pointing over your toes',
   rules: {
-    knees: safety(shinsToFloor, 90, 26, {
+    knees: safety(shinsToFloor, 91, 30, {
       under: legs.pressKneesOut,
       over: legs.feetUnderKnees,
     }),
     trunk: shape(anyWay(trunk), 0, 18, spine.upright),
-    seat: depth(anyWay(thigh('both')), 108, 30, {
+    seat: depth(anyWay(thigh('both')), 106, 30, {
       under: spine.hipsHigher,
       over: {
         ...legs.bendKnees,
@@ -43,7 +43,7 @@ export const goddess = definePose({
   gentle: {
     line: 'Bend your knees only a little, and stay tall',
     rules: {
-      seat: depth(knee('both'), 140, 23, {
+      seat: depth(knee('both'), 140, 26, {
         under: spine.hipsHigher,
         over: legs.bendKneesALittle,
       }),

@@ -1,9 +1,10 @@
-import { feetApart, knee, leg, trunk } from '../authoring/angles';
+import { knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
-import { depth, shape, whenSeen } from '../authoring/rules';
+import { depth, shape } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
+import { feetSideBySide } from './shared/bothFeet';
 import { KNEES_UNLOCKED } from './shared/cautions';
 
 export const halfLift = definePose({
@@ -24,7 +25,7 @@ export const halfLift = definePose({
     back: depth(trunk, 102, 28, { under: spine.fold, over: spine.liftChest }),
     knees: depth(knee('both'), 168, 30, legs.lengthen),
     hips: shape(leg('both'), 174, 24, spine.hipsOverFeet),
-    feet: whenSeen(shape(feetApart, 0, 30, legs.feetSideBySide)),
+    feet: feetSideBySide,
   },
   essence: ['back'],
   figure: {
@@ -40,13 +41,13 @@ export const halfLift = definePose({
     line: 'Bend your knees and rest your hands on your thighs',
     rules: {
       back: depth(trunk, 72, 20, { under: spine.handsDownLegs, over: spine.liftChest }),
-      knees: depth(knee('both'), 138, 24, legs.lengthen),
+      knees: depth(knee('both'), 138, 30, legs.lengthen),
     },
     figure: {
       trunk: 68,
       head: 66,
-      leftArm: [-150, -176],
-      rightArm: [-150, -176],
+      leftArm: [-142, -142],
+      rightArm: [-142, -142],
       leftLeg: [155, -168],
       rightLeg: [155, -168],
     },

@@ -30,7 +30,7 @@ export const halfMoon = defineOneSidedPose((lead, other) => ({
     standingLeg: standingLeg(lead),
     liftedKnee: whenSeen(shape(knee(other), 176, 26, legs.straightenBack(other))),
     liftedLeg: legLevel(other),
-    lean: depth(trunk, 100, 28, { under: spine.leanOver(lead), over: spine.liftChest }),
+    lean: depth(trunk, 102, 30, { under: spine.leanOver(lead), over: spine.liftChest }),
     chest: depth(chestTurn, 36, 16, spine.chestOpen),
     topArm: armStraightUp(other),
   },
@@ -48,7 +48,7 @@ export const halfMoon = defineOneSidedPose((lead, other) => ({
     line: `Use a block, with your ${other} hand on your hip`,
     rules: {
       liftedLeg: legLow(other),
-      lean: depth(trunk, 58, 28, { under: spine.leanOver(lead), over: spine.liftChest }),
+      lean: depth(trunk, 62, 30, { under: spine.leanOver(lead), over: spine.liftChest }),
       chest: depth(chestTurn, 22, 10, spine.chestOpen),
       topArm: topHandOnHip(other),
     },

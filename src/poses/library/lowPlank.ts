@@ -20,7 +20,7 @@ export const lowPlank = definePose({
   rules: {
     hips: hipsInLine,
     forearms: shape(forearm('both'), 172, 30, arms.elbowsOverWrists),
-    slope: shape(trunk, 82, 26, { under: spine.hipsHigher, over: spine.hipsLower }),
+    slope: shape(trunk, 75, 30, { under: spine.hipsHigher, over: spine.hipsLower }),
     elbows: depth(elbow('both'), 86, 30, {
       under: spine.liftShoulders,
       over: arms.bendElbows,
@@ -57,12 +57,12 @@ export const lowPlank = definePose({
       ),
     },
     figure: {
-      trunk: 60,
+      trunk: 58,
       head: 62,
-      leftArm: [-134, 172],
-      rightArm: [-134, 172],
-      leftLeg: [-121, -90],
-      rightLeg: [-121, -90],
+      leftArm: [-146, 166],
+      rightArm: [-146, 166],
+      leftLeg: [-124, -90],
+      rightLeg: [-124, -90],
     },
   },
 });

@@ -1,10 +1,11 @@
-import { anyWay, arm, feetApart, knee, leg, neck, trunk } from '../authoring/angles';
+import { anyWay, arm, feetApart, neck, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { anyOf, shape, tip } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
+import { onBothFeet } from './shared/bothFeet';
 import { KNEES_UNLOCKED } from './shared/cautions';
 import { handsAtHeart } from './shared/hands';
 
@@ -21,8 +22,7 @@ export const mountain = definePose({
   caution: KNEES_UNLOCKED,
   rules: {
     trunk: shape(anyWay(trunk), 0, 15, spine.standTall),
-    knees: shape(knee('both'), 176, 20, legs.straighten),
-    legs: shape(anyWay(leg('both')), 178, 22, legs.feetUnderHips),
+    legs: onBothFeet,
     arms: anyOf(shape(anyWay(arm('both')), 170, 28, arms.bySides), handsAtHeart),
     feet: tip(feetApart, 11, 28, legs.feetUnderHips),
     head: tip(anyWay(neck), 180, 15, spine.headLevel),

@@ -20,7 +20,7 @@ export const plank = definePose({
     hips: hipsInLine,
     hands: shape(arm('both'), 180, 24, arms.shouldersOverHands),
     elbows: shape(elbow('both'), 171, 30, arms.straighten),
-    slope: shape(trunk, 72, 28, { under: spine.hipsHigher, over: spine.hipsLower }),
+    slope: shape(trunk, 68, 30, { under: spine.hipsHigher, over: spine.hipsLower }),
     legs: kneesUp,
   },
   essence: ['hands'],

@@ -1,9 +1,11 @@
-import { feetApart, knee, leg, trunk } from '../authoring/angles';
+import { handsFromFeet, knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
-import { depth, shape, whenSeen } from '../authoring/rules';
+import { depth, shape } from '../authoring/rules';
 import { standing } from '../authoring/stances';
+import { arms } from '../cues/arms';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
+import { feetSideBySide } from './shared/bothFeet';
 import { KNEES_UNLOCKED } from './shared/cautions';
 
 export const standingForwardFold = definePose({
@@ -19,11 +21,12 @@ export const standingForwardFold = definePose({
   caution: KNEES_UNLOCKED,
   wayOut: 'Bend your knees and come up slowly',
   rules: {
-    fold: depth(trunk, 158, 28, { under: spine.fold, over: spine.comeUpALittle }),
+    fold: depth(trunk, 155, 30, { under: spine.fold, over: spine.comeUpALittle }),
     // Soft knees are good form.
     knees: depth(knee('both'), 166, 30, legs.lengthen),
-    hips: shape(leg('both'), 180, 26, spine.hipsOverFeet),
-    feet: whenSeen(shape(feetApart, 0, 30, legs.feetSideBySide)),
+    hips: shape(leg('both'), 180, 22, spine.hipsOverFeet),
+    hands: shape(handsFromFeet('both'), 21, 30, arms.handsTowardsFeet),
+    feet: feetSideBySide,
   },
   essence: ['fold'],
   figure: {

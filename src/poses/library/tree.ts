@@ -1,10 +1,9 @@
-import { anyWay, knee, leg, thigh, trunk } from '../authoring/angles';
+import { anyWay, behind, knee, leg, thigh, trunk } from '../authoring/angles';
 import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape, whenSeen } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { standingLeg } from './shared/oneLeg';
 
 export const tree = defineOneSidedPose((lead, other) => ({
   id: 'tree',
@@ -24,11 +23,13 @@ export const tree = defineOneSidedPose((lead, other) => ({
   otherSide: `Now balance on your ${lead} leg`,
   caution: 'Never rest the foot on your knee',
   rules: {
-    standingLeg: standingLeg(lead),
+    standingKnee: shape(knee(lead), 175, 28, legs.lengthenStanding(lead, lead)),
+    // To balance, the standing foot comes in under the midline.
+    standingFoot: shape(behind(leg(lead)), 175, 18, spine.hipsOverFoot(lead)),
     trunk: shape(anyWay(trunk), 2, 18, spine.standTall),
     // The lifted foot is often lost against the standing leg.
-    foot: whenSeen(shape(anyWay(leg(other)), 174, 28, legs.footToLeg(other))),
-    liftedKnee: depth(anyWay(thigh(other)), 126, 28, {
+    foot: whenSeen(shape(anyWay(leg(other)), 173, 30, legs.footToLeg(other))),
+    liftedKnee: depth(anyWay(thigh(other)), 125, 29, {
       under: legs.dropKnee(other),
       over: legs.openKnee(other),
     }),
@@ -53,6 +54,6 @@ export const tree = defineOneSidedPose((lead, other) => ({
         whenSeen(depth(knee(other), 132, 30, legs.heelToAnkle(other))),
       ],
     },
-    figure: { leftArm: [-160, 58], rightArm: [160, -58], rightLeg: [152, -142] },
+    figure: { leftArm: [-160, 58], rightArm: [160, -58], rightLeg: [155, -145] },
   },
 }));

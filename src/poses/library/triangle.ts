@@ -23,7 +23,7 @@ export const triangle = defineOneSidedPose((lead, other) => ({
   wayOut: 'Press into your feet to come up',
   rules: {
     knees: shape(knee('both'), 174, 26, legs.straighten),
-    feetDown: shape(ankleToAnkle, 90, 24, legs.feetDown),
+    feetDown: shape(ankleToAnkle, 90, 18, legs.feetDown),
     feet: depth(feetApart, 77, 30, { under: legs.stepWider, over: legs.stepCloser }),
     lean: depth(trunk, 76, 28, { under: spine.leanOver(lead), over: spine.liftChest }),
     topArm: armStraightUp(other),
@@ -41,7 +41,7 @@ export const triangle = defineOneSidedPose((lead, other) => ({
   gentle: {
     line: `Lean only a little, ${other} hand on your hip`,
     rules: {
-      feet: depth(feetApart, 50, 14, { under: legs.stepWider, over: legs.stepCloser }),
+      feet: depth(feetApart, 52, 18, { under: legs.stepWider, over: legs.stepCloser }),
       lean: depth(trunk, 42, 20, { under: spine.leanOver(lead), over: spine.liftChest }),
       topArm: topHandOnHip(other),
     },

@@ -1,10 +1,11 @@
-import { arm, behind, elbow, knee, leg, neck, trunk } from '../authoring/angles';
+import { arm, behind, elbow, hipHeight, knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
-import { depth, shape, tip } from '../authoring/rules';
+import { anyOf, depth, shape } from '../authoring/rules';
 import { onAllFours } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
+import { longNeck, uprightChest } from './shared/backbend';
 
 export const upwardDog = definePose({
   id: 'upward-dog',
@@ -22,13 +23,17 @@ export const upwardDog = definePose({
   caution: 'Stay low if your back pinches',
   rules: {
     legs: [
-      shape(behind(leg('both')), 96, 18, { under: legs.feetDown, over: spine.hipsLower }),
+      shape(behind(leg('both')), 96, 16, { under: legs.feetDown, over: spine.hipsLower }),
       shape(knee('both'), 172, 28, legs.stretchOut),
     ],
+    hips: shape(hipHeight('ankle', 'wrist'), 7, 10, spine.hipsLower),
     hands: shape(arm('both'), 178, 30, arms.shouldersOverHands),
-    lift: depth(trunk, 26, 28, { under: spine.lowerChest, over: spine.chestOffMat }),
+    lift: anyOf(
+      depth(trunk, 28, 24, { under: spine.lowerChest, over: spine.chestOffMat }),
+      uprightChest,
+    ),
     elbows: depth(elbow('both'), 174, 26, arms.pressUp),
-    head: tip(neck, 162, 30, { under: spine.neckLong, over: spine.lookAhead }),
+    head: longNeck,
   },
   essence: ['lift'],
   figure: {
@@ -44,8 +49,8 @@ export const upwardDog = definePose({
     line: 'Rest your thighs down, and keep your elbows soft',
     isAlwaysOpen: true,
     rules: {
-      lift: depth(trunk, 52, 12, { under: spine.settleChest, over: spine.chestOffMat }),
-      elbows: depth(elbow('both'), 125, 30, arms.pressUp),
+      lift: depth(trunk, 52, 12, { under: spine.lowerChest, over: spine.chestOffMat }),
+      elbows: depth(elbow('both'), 120, 30, arms.pressUp),
     },
     figure: {
       trunk: 40,

@@ -1,10 +1,10 @@
-import { anyWay, elbow, knee, leg, trunk, upperArm } from '../authoring/angles';
+import { anyWay, elbow, trunk, upperArm } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { arms } from '../cues/arms';
-import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
+import { onBothFeet } from './shared/bothFeet';
 
 export const upwardSalute = definePose({
   id: 'upward-salute',
@@ -18,8 +18,7 @@ export const upwardSalute = definePose({
   wayIn: ['Sweep both arms up beside your ears'],
   rules: {
     trunk: shape(anyWay(trunk), 0, 22, spine.standTall),
-    knees: shape(knee('both'), 176, 20, legs.straighten),
-    legs: shape(anyWay(leg('both')), 178, 22, legs.feetUnderHips),
+    legs: onBothFeet,
     arms: [
       depth(anyWay(upperArm('both')), 8, 26, arms.overhead),
       depth(elbow('both'), 170, 30, arms.overhead),

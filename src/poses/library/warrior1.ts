@@ -42,7 +42,7 @@ export const warrior1 = defineOneSidedPose((lead, other) => ({
       under: legs.liftBackKnee(other),
       over: legs.stepLonger,
     }),
-    arms: depth(anyWay(arm('both')), 8, 30, arms.overhead),
+    arms: depth(anyWay(arm('both')), 10, 30, arms.overhead),
   },
   essence: ['lunge'],
   figure: {
@@ -71,8 +71,8 @@ export const warrior1 = defineOneSidedPose((lead, other) => ({
     figure: {
       bend: -8,
       head: 0,
-      leftArm: [-142, 140],
-      rightArm: [-150, 146],
+      leftArm: [-132, 132],
+      rightArm: [-140, 140],
       leftLeg: [140, 180],
       rightLeg: [-152, -152],
     },

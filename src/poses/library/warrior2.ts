@@ -28,7 +28,7 @@ export const warrior2 = defineOneSidedPose((lead, other) => ({
     trunk: shape(trunk, 0, 21, spine.upright),
     lunge: deepLunge(lead),
     arms: [
-      depth(anyWay(arm('both')), 91, 26, {
+      depth(anyWay(arm('both')), 91, 28, {
         under: arms.lowerToLevel,
         over: arms.liftToLevel,
       }),

@@ -22,8 +22,7 @@ export const deepLunge = (side: Side, word: LegWord = side, step = legs.stepWide
     },
   });
 
-export const shallowLunge = (side: Side, word: LegWord = side) =>
-  depth(knee(side), 135, 23, {
-    under: spine.hipsHigher,
-    over: legs.bendKneeALittle(side, word),
-  });
+export function shallowLunge(side: Side, word: LegWord = side) {
+  const advice = { under: spine.hipsHigher, over: legs.bendKneeALittle(side, word) };
+  return [depth(knee(side), 136, 23, advice), depth(thigh(side), 138, 28, advice)];
+}
