@@ -19,7 +19,7 @@ export function measureBody({ keypoints, width, height }: PoseFrame): Body {
     name: keypoint.name,
     x: keypoint.x * width,
     y: keypoint.y * height,
-    confidence: keypoint.confidence,
+    confidence: keypoint.confidence <= 1 ? keypoint.confidence : 0,
     sight: sightOf(keypoint),
   }));
   const midline = midlineOf(points);

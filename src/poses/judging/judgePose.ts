@@ -6,12 +6,13 @@ import { SWITCH_SIDES } from '../cues/placing';
 import type { PoseDefinition } from '../definition';
 import { RULE_KINDS } from '../rule';
 import { fails, isPrecise, type RuleCheck } from './checkRules';
+import { chooseCorrection } from './chooseCorrection';
 import { chooseFit } from './chooseFit';
 import { cueFor } from './cueFor';
 import { allPass, type Fit } from './fitPose';
-import type { Correction, Judgement } from './judgement';
+import type { Judgement } from './judgement';
 import { markJoints } from './markJoints';
-import { isOutOfStance, placingCue } from './placingCue';
+import { isOutOfStance } from './placingCue';
 
 interface Context {
   gentleIsOpen?: boolean;
@@ -51,27 +52,15 @@ export function judgePose(
   const unseen = parts.flatMap((part) => part.unseen);
   const outOfView = unseen.filter((point) => !isBehindTwin(body, point));
 
-  function correct(): Correction | null {
-    const worst = strained.find(fails);
-    const isCorrectable = worst !== undefined || outOfView.length === 0;
-    const placing = isCorrectable && !fitsAForm ? placingCue(pose, body) : null;
-    if (placing) {
-      return { ...placing, kind: 'placing' };
-    }
-    if (!worst || outOfView.length > 0) {
-      return null;
-    }
-    const { id, text, joint } = cueFor(pose, body, casting, worst);
-    return { id, text, joint, kind: worst.rule.kind === 'depth' ? 'depth' : 'safety' };
-  }
-
   const suggest = (): Cue[] =>
     strained
       .map((check) => cueFor(pose, body, casting, check))
       .filter(({ purpose }) => purpose === 'align' || (purpose === 'deepen' && !isOpen))
       .filter((cue, index, cues) => cues.findIndex(({ id }) => id === cue.id) === index);
 
-  const correction = matched ? null : correct();
+  const correction = matched
+    ? null
+    : chooseCorrection(pose, body, fit, strained.find(fails), outOfView.length === 0);
   // On the way into a pose, a limb behind its twin is no reason to move the phone.
   const missed = correction ? outOfView : unseen;
   return {

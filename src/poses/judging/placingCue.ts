@@ -15,6 +15,15 @@ const isOnOtherSide = (pose: PoseDefinition, body: Body): boolean =>
     allPass(fitPose(pose, body, casting).gentle),
   );
 
+/** For someone who just stands side-on, so that one leg hides the other. */
+export const wayInCue = (
+  { wayIn }: PoseDefinition,
+  { attitude, view }: Body,
+): Cue | null =>
+  attitude === 'standing' && view === 'side'
+    ? { id: 'way-in', text: wayIn[wayIn.length - 1]!, joint: null }
+    : null;
+
 /** What to put right before any angle, for a body that fits neither form. */
 export function placingCue(pose: PoseDefinition, body: Body): Cue | null {
   if (isOnOtherSide(pose, body)) {

@@ -19,7 +19,7 @@ export const cobra = definePose({
   caution: 'Stay low if your back pinches',
   wayOut: 'Lower down slowly',
   rules: {
-    hips: shape(hipHeight('ankle', 'wrist'), 5, 12, spine.hipsDown),
+    hips: shape(hipHeight('ankle', 'wrist'), 4, 11, spine.hipsDown),
     legs: [
       shape(behind(leg('both')), 92, 24, { under: legs.feetDown, over: spine.hipsDown }),
       shape(knee('both'), 170, 30, legs.stretchOut),

@@ -64,7 +64,7 @@ export const dancer = defineOneSidedPose((lead, other) => ({
       head: 0,
       leftArm: [84, 80],
       rightArm: [-146, -146],
-      rightLeg: [-165, -18],
+      rightLeg: [-170, -27],
     },
   },
 }));

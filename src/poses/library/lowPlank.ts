@@ -20,7 +20,7 @@ export const lowPlank = definePose({
   rules: {
     hips: hipsInLine,
     forearms: shape(forearm('both'), 172, 30, arms.elbowsOverWrists),
-    slope: shape(trunk, 75, 30, { under: spine.hipsHigher, over: spine.hipsLower }),
+    slope: shape(trunk, 72, 30, { under: spine.hipsHigher, over: spine.hipsLower }),
     elbows: depth(elbow('both'), 86, 30, {
       under: spine.liftShoulders,
       over: arms.bendElbows,

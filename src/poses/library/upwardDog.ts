@@ -26,7 +26,7 @@ export const upwardDog = definePose({
       shape(behind(leg('both')), 96, 16, { under: legs.feetDown, over: spine.hipsLower }),
       shape(knee('both'), 172, 28, legs.stretchOut),
     ],
-    hips: shape(hipHeight('ankle', 'wrist'), 7, 10, spine.hipsLower),
+    hips: shape(hipHeight('ankle', 'wrist'), 7, 9, spine.hipsLower),
     hands: shape(arm('both'), 178, 30, arms.shouldersOverHands),
     lift: anyOf(
       depth(trunk, 28, 24, { under: spine.lowerChest, over: spine.chestOffMat }),
