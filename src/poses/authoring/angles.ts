@@ -44,6 +44,9 @@ export const anyWay = (angle: Angle): Angle => ({ ...angle, sign: undefined });
 /** 180 with the shoulders, hips and knees in line. Less is a pike and more is a sag. */
 export const hipLine = at('shoulder', 'hip', 'knee', 1);
 
+/** 180 with the whole body straight. Less is a backbend. */
+export const arch = behind(at('shoulder', 'hip', 'ankle')('both'));
+
 /** 180 with the head in line with the spine. Less is tipped back. */
 export const neck: Angle = { from: 'pelvis', joint: 'chest', to: 'head', sign: 1 };
 
@@ -70,9 +73,6 @@ export const hipHeight = (from: 'knee' | 'ankle', to: 'elbow' | 'wrist'): Angle 
 // The gap between a hand and a part, seen from the shoulder: 0 is touching it.
 export const handToHip = at('wrist', 'shoulder', 'hip');
 export const handToFoot = at('wrist', 'shoulder', 'ankle');
-
-/** The same gap, seen from the hip. */
-export const handsFromFeet = at('wrist', 'hip', 'ankle');
 
 /** 90 with both feet on the floor. */
 export const ankleToAnkle: Angle = {

@@ -1,4 +1,4 @@
-import { behind, hipHeight, knee, leg, trunk } from '../authoring/angles';
+import { arch, behind, hipHeight, knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { anyOf, depth, shape } from '../authoring/rules';
 import { onFront } from '../authoring/stances';
@@ -19,7 +19,7 @@ export const cobra = definePose({
   caution: 'Stay low if your back pinches',
   wayOut: 'Lower down slowly',
   rules: {
-    hips: shape(hipHeight('ankle', 'wrist'), 4, 11, spine.hipsDown),
+    hips: shape(hipHeight('ankle', 'wrist'), 5, 11, spine.hipsDown),
     legs: [
       shape(behind(leg('both')), 92, 24, { under: legs.feetDown, over: spine.hipsDown }),
       shape(knee('both'), 170, 30, legs.stretchOut),
@@ -46,8 +46,8 @@ export const cobra = definePose({
     rules: {
       lift: [
         depth(trunk, 72, 11, { under: spine.lowerChest, over: spine.chestOffMat }),
-        // Only the hips tell so low a Cobra from a plank.
-        depth(hipHeight('ankle', 'wrist'), 3, 6, spine.hipsDown),
+        // Only the arch tells so low a Cobra from a plank, or from a tilted phone.
+        depth(arch, 155, 17, { under: spine.lowerChest, over: spine.chestOffMat }),
       ],
     },
     figure: {

@@ -1,4 +1,4 @@
-import { handsFromFeet, knee, leg, trunk } from '../authoring/angles';
+import { handToFoot, knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { standing } from '../authoring/stances';
@@ -25,16 +25,16 @@ export const standingForwardFold = definePose({
     // Soft knees are good form.
     knees: depth(knee('both'), 166, 30, legs.lengthen),
     hips: shape(leg('both'), 180, 22, spine.hipsOverFeet),
-    hands: shape(handsFromFeet('both'), 21, 30, arms.handsTowardsFeet),
+    hands: depth(handToFoot('both'), 14, 30, arms.handsTowardsFeet),
     feet: feetSideBySide,
   },
   essence: ['fold'],
   figure: {
-    trunk: 141,
+    trunk: 146,
     bend: 76,
-    head: -168,
-    leftArm: [144, 155],
-    rightArm: [144, 155],
+    head: -158,
+    leftArm: [158, -128],
+    rightArm: [158, -128],
     leftLeg: [180, 180],
     rightLeg: [180, 180],
   },
@@ -45,14 +45,15 @@ export const standingForwardFold = definePose({
         under: spine.handsDownLegs,
         over: spine.comeUpALittle,
       }),
+      hands: depth(handToFoot('both'), 42, 28, arms.handsTowardsFeet),
       knees: depth(knee('both'), 135, 25, legs.lengthen),
     },
     figure: {
-      trunk: 108,
+      trunk: 112,
       bend: 30,
       head: 135,
-      leftArm: [-158, -150],
-      rightArm: [-158, -150],
+      leftArm: [-142, -136],
+      rightArm: [-142, -136],
       leftLeg: [156, -166],
       rightLeg: [156, -166],
     },
