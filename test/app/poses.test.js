@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { poseStrokes } from '../../src/components/figure/poseStrokes';
 import { findPose } from '../../src/poses/library';
 import { openPose, openTab, tap, type } from '../drive';
 import { aSession, readSaved, storageWith } from '../fakes/savedData';
@@ -54,14 +55,69 @@ it('practises both sides unless one is chosen', async () => {
   expect(screen.getByTestId('progress')).toHaveTextContent(/^1\/2/);
 });
 
-it('shows the way in and the cues of the chosen side', async () => {
+it.each([
+  ['Left', 'Tree, left side', 1],
+  ['Both', 'Tree, both sides', 2],
+])(
+  'logs a practice of one pose under its name and side: %s',
+  async (side, sessionName, poseCount) => {
+    const services = await renderApp({ storage: storageWith() });
+    await openPose('Tree');
+    await tap(`Side: ${side}`, 'radio');
+    await tap('Practise this pose');
+    await stepIntoView(services);
+    for (let skipped = 0; skipped < poseCount; skipped++) {
+      await tap('Skip');
+    }
+    expect((await readSaved(services.storage)).logs).toMatchObject([{ sessionName }]);
+  },
+);
+
+it("shows the chosen side's way in, caution and gentle form, and all its cues when asked", async () => {
   await renderApp({ storage: storageWith() });
-  await openPose('Tree');
+  await openPose('Triangle');
   await tap('Side: Right', 'radio');
-  const { wayIn, cues } = findPose('tree-right');
-  for (const text of [wayIn, 'Face the phone', ...cues.map((cue) => cue.text)]) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
+  const pose = findPose('triangle-right');
+  for (const text of [pose.stance.line, ...pose.wayIn, pose.caution, pose.gentle.line]) {
+    expect(screen.getByText(`${text}.`, { exact: false })).toBeOnTheScreen();
   }
+  expect(screen.getByText('Face the phone')).toBeOnTheScreen();
+  for (const { d } of poseStrokes(pose, 'gentle')) {
+    expect(screen.UNSAFE_queryAllByProps({ d })).not.toHaveLength(0);
+  }
+
+  const shownCues = () => pose.cues.filter(({ text }) => screen.queryByText(text));
+  expect(shownCues()).toHaveLength(4);
+  await tap(/^Show all \d+ cues$/);
+  expect(shownCues()).toEqual(pose.cues);
+});
+
+it.each([
+  ['Warrior I', true],
+  ['Warrior II', false],
+  ['Mountain', false],
+])("says of %s that its side can't be checked: %s", async (name, says) => {
+  await renderApp({ storage: storageWith() });
+  await openPose(name);
+  expect(screen.queryByText(/can't check your side/) !== null).toBe(says);
+});
+
+it.each([
+  ['the side is changed', [['Side: Left', 'radio']]],
+  ['the pose goes elsewhere', [['Add to session…'], ['New session'], ['Back']]],
+  ['the pose is practised', [['Practise this pose'], ['Cancel']]],
+])('stops saying "Added to Morning" once %s', async (_when, taps) => {
+  await renderApp({ storage: storageWith({ sessions: [aSession('Morning')] }) });
+  await openPose('Tree');
+  await tap('Add to session…');
+  await tap('Morning');
+  expect(screen.getByRole('alert')).toHaveTextContent('Added to Morning');
+
+  for (const control of taps) {
+    await tap(...control);
+  }
+  expect(screen.getByRole('heading', { name: 'Tree' })).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
 });
 
 it('adds to a session only what fits in it', async () => {

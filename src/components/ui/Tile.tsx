@@ -1,6 +1,5 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PoseDefinition } from '../../poses/definition';
 import { radius, size, usePalette } from '../../theme';
 import { PoseFigure } from '../figure/PoseFigure';
 import { Icon, type IconName } from './Icon';
@@ -29,16 +28,15 @@ export function Tile({
 }
 
 export function PoseTile({
-  pose,
   side = size.tile,
-}: {
-  pose: PoseDefinition;
+  ...figure
+}: Pick<ComponentProps<typeof PoseFigure>, 'pose' | 'form'> & {
   side?: number;
 }) {
   const palette = usePalette();
   return (
     <Tile side={side}>
-      <PoseFigure pose={pose} size={side * FIGURE_SHARE} color={palette.primary} />
+      <PoseFigure {...figure} size={side * FIGURE_SHARE} color={palette.primary} />
     </Tile>
   );
 }

@@ -4,15 +4,24 @@ import { PoseFigure } from '../../components/figure/PoseFigure';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Feedback } from '../../components/ui/Feedback';
+import { Hint } from '../../components/ui/Hint';
 import { Screen } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import type { StackProps } from '../../navigation/routes';
 import { LIBRARY } from '../../poses/library';
 import { newItem } from '../../store/slices/sessions';
 import { space, usePalette } from '../../theme';
+import { GentleFormCard } from './GentleFormCard';
+import { PoseCues } from './PoseCues';
 import { PoseFacts } from './PoseFacts';
 import { PoseGuide } from './PoseGuide';
-import { isOneSided, posesFor, SIDE_OPTIONS, type SideChoice } from './sideOptions';
+import {
+  choiceTitle,
+  isOneSided,
+  posesFor,
+  SIDE_OPTIONS,
+  type SideChoice,
+} from './sideOptions';
 
 const FIGURE_SIZE = { alone: 152, paired: 128 };
 
@@ -29,12 +38,23 @@ export function PoseDetailScreen({ navigation, route }: StackProps<'PoseDetail'>
 
   const poseIds = poses.map((pose) => pose.id);
   const figureSize = poses.length > 1 ? FIGURE_SIZE.paired : FIGURE_SIZE.alone;
-  const practise = () =>
+  const forgetAdded = () => navigation.setParams({ addedTo: undefined });
+  const chooseSide = (choice: SideChoice) => {
+    forgetAdded();
+    setSide(choice);
+  };
+  const practise = () => {
+    forgetAdded();
     navigation.navigate('Coach', {
       sessionId: null,
-      sessionName: first.name,
+      sessionName: choiceTitle(entry, side),
       items: poseIds.map(newItem),
     });
+  };
+  const addToSession = () => {
+    forgetAdded();
+    navigation.navigate('AddToSession', { entryId, poseIds });
+  };
 
   return (
     <Screen
@@ -47,11 +67,7 @@ export function PoseDetailScreen({ navigation, route }: StackProps<'PoseDetail'>
             <Feedback kind="success" text={`Added to ${addedTo}`} />
           )}
           <Button label="Practise this pose" icon="play" onPress={practise} />
-          <Button
-            kind="quiet"
-            label="Add to session…"
-            onPress={() => navigation.navigate('AddToSession', { entryId, poseIds })}
-          />
+          <Button kind="quiet" label="Add to session…" onPress={addToSession} />
         </>
       }
     >
@@ -70,10 +86,20 @@ export function PoseDetailScreen({ navigation, route }: StackProps<'PoseDetail'>
           <PoseFacts pose={first} />
         </View>
         {isOneSided(entry) && (
-          <Segments label="Side" options={SIDE_OPTIONS} value={side} onChange={setSide} />
+          <Segments
+            label="Side"
+            options={SIDE_OPTIONS}
+            value={side}
+            onChange={chooseSide}
+          />
+        )}
+        {!first.sideIsChecked && (
+          <Hint>The camera can't check your side in this pose, so either counts.</Hint>
         )}
       </Card>
       <PoseGuide pose={first} thenOtherSide={poses.length > 1} />
+      <GentleFormCard pose={first} />
+      <PoseCues pose={first} />
     </Screen>
   );
 }

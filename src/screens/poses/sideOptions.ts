@@ -1,4 +1,5 @@
 import type { LibraryEntry, PoseDefinition, Side } from '../../poses/definition';
+import { poseTitle } from '../../poses/poseTitle';
 
 export type SideChoice = Side | 'both';
 
@@ -12,3 +13,12 @@ export const isOneSided = (entry: LibraryEntry): boolean => entry.sides.length >
 
 export const posesFor = (entry: LibraryEntry, choice: SideChoice): PoseDefinition[] =>
   entry.sides.filter((pose) => choice === 'both' || pose.side === choice);
+
+/** 'Mountain', 'Tree, left side' or 'Tree, both sides'. */
+export function choiceTitle(entry: LibraryEntry, choice: SideChoice): string {
+  const { name } = entry.sides[0];
+  if (choice === 'both') {
+    return isOneSided(entry) ? `${name}, both sides` : name;
+  }
+  return poseTitle({ name, side: choice });
+}
