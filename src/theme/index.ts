@@ -27,6 +27,9 @@ export const size = {
 
 export const MAX_TEXT_SCALE = 1.6;
 
+/** For the picture beside something that is switched off. Its words keep their contrast. */
+export const OFF_OPACITY = 0.45;
+
 export const type = {
   title: { fontSize: 34, lineHeight: 40, fontWeight: '700', letterSpacing: -0.5 },
   heading: { fontSize: 22, lineHeight: 28, fontWeight: '600' },

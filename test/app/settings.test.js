@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { NOTICES } from '../../src/legal/notices';
 import { openTab, relaunch, tap, toggle } from '../drive';
 import { aSession, storageWith } from '../fakes/savedData';
@@ -45,6 +45,18 @@ it('keeps the voice and the overlay off after a relaunch', async () => {
   expect(screen.getByText('60')).toBeOnTheScreen();
   expect(voice.heard).toEqual([]);
   expect(skeleton()).toBeNull();
+});
+
+it('switches the voice by its label, and then neither promises speech nor offers a rate', async () => {
+  await openSettings();
+  fireEvent.press(screen.getByText('Voice'));
+  expect(screen.getByRole('switch', { name: 'Voice' })).not.toBeChecked();
+  expect(screen.queryByText(/spoken/)).toBeNull();
+  expect(screen.getByRole('radio', { name: 'Voice rate: 1×' })).toBeDisabled();
+
+  await toggle('Voice');
+  expect(screen.getByText(/spoken/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Voice rate: 1×' })).toBeEnabled();
 });
 
 it('shows the safety notice again, and continues to Practice', async () => {

@@ -8,16 +8,18 @@ interface Props<T> {
   options: readonly { value: T; label: string }[];
   value: T;
   onChange: (value: T) => void;
+  disabled?: boolean;
 }
 
 /** Paper's SegmentedButtons are under 48 high, and cut labels short in large text. */
-export function Segments<T>({ label, options, value, onChange }: Props<T>) {
+export function Segments<T>({ label, options, value, onChange, disabled }: Props<T>) {
   const palette = usePalette();
+  const ink = disabled ? 'outline' : 'primary';
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.tint }]}
+      style={[styles.track, { backgroundColor: disabled ? palette.page : palette.tint }]}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -27,11 +29,12 @@ export function Segments<T>({ label, options, value, onChange }: Props<T>) {
             role="radio"
             aria-label={`${label}: ${option.label}`}
             aria-checked={chosen}
+            disabled={disabled}
             borderless
             onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { backgroundColor: palette.primary }]}
+            style={[styles.segment, chosen && { backgroundColor: palette[ink] }]}
           >
-            <AppText variant="label" tone={chosen ? 'onPrimary' : 'primary'}>
+            <AppText variant="label" tone={chosen ? 'onPrimary' : ink}>
               {option.label}
             </AppText>
           </TouchableRipple>

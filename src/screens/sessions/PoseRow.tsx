@@ -4,6 +4,7 @@ import { Row } from '../../components/ui/Row';
 import { PoseTile } from '../../components/ui/Tile';
 import type { PoseDefinition } from '../../poses/definition';
 import { poseTitle } from '../../poses/poseTitle';
+import { OFF_OPACITY } from '../../theme';
 
 interface Props extends AccessibilityProps {
   pose: PoseDefinition;
@@ -42,5 +43,5 @@ export function PoseRow({ pose, enabled, hold, showsFigure = true, ...row }: Pro
 
 const styles = StyleSheet.create({
   pose: { flex: 1 },
-  off: { opacity: 0.45 },
+  off: { opacity: OFF_OPACITY },
 });

@@ -1,38 +1,42 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import type { IconName } from '../../components/ui/Icon';
 import { Segments } from '../../components/ui/Segments';
 import { IconTile } from '../../components/ui/Tile';
 import { Toggle } from '../../components/ui/Toggle';
-import { space } from '../../theme';
+import { OFF_OPACITY, space } from '../../theme';
 
 interface Caption {
   icon: IconName;
   label: string;
   hint: string;
+  disabled?: boolean;
 }
 
-function Heading({ icon, label, hint, children }: Caption & { children?: ReactNode }) {
+function Heading({ icon, label, hint, disabled }: Caption) {
   return (
     <View style={styles.heading}>
-      <IconTile icon={icon} />
+      <View style={disabled && styles.off}>
+        <IconTile icon={icon} />
+      </View>
       <View style={styles.words}>
-        <AppText variant="strong">{label}</AppText>
+        <AppText variant="strong" tone={disabled ? 'softInk' : 'ink'}>
+          {label}
+        </AppText>
         <AppText variant="caption" tone="softInk">
           {hint}
         </AppText>
       </View>
-      {children}
     </View>
   );
 }
 
 export function ToggleSetting(props: Caption & ComponentProps<typeof Toggle>) {
   return (
-    <Heading {...props}>
-      <Toggle {...props} />
-    </Heading>
+    <Toggle {...props}>
+      <Heading {...props} />
+    </Toggle>
   );
 }
 
@@ -48,5 +52,6 @@ export function ChoiceSetting<T>(props: Caption & ComponentProps<typeof Segments
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1, marginLeft: space.inset },
+  off: { opacity: OFF_OPACITY },
   choice: { gap: space.inset },
 });

@@ -40,7 +40,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
         <ToggleSetting
           icon="voice"
           label="Voice"
-          hint="Cues are spoken aloud"
+          hint={settings.voiceOn ? 'Cues are spoken aloud' : 'Cues are text only'}
           {...bind('voiceOn')}
         />
         <Divider />
@@ -49,6 +49,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
           label="Voice rate"
           hint="How fast the voice talks"
           options={RATE_OPTIONS}
+          disabled={!settings.voiceOn}
           {...bind('voiceRate')}
         />
       </Card>
@@ -64,7 +65,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>) {
         <ToggleSetting
           icon="person"
           label="Skeleton overlay"
-          hint="Drawn over your body"
+          hint={settings.overlayOn ? 'Drawn over your body' : 'Not drawn'}
           {...bind('overlayOn')}
         />
       </Card>
