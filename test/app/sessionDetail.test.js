@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { relaunch, tap, toggle } from '../drive';
-import { aSession, storageWith } from '../fakes/savedData';
+import { aSession, readSaved, storageWith } from '../fakes/savedData';
 import { stepIntoView, wait } from '../perform';
 import { renderApp } from '../renderApp';
 
@@ -28,6 +28,46 @@ it('shows hold times and minutes at the current speed', async () => {
   for (const text of ['120 s', '180 s', '2 poses · 6 min']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+it.each([
+  [1.5, ['Holds are shorter because your speed is 1.5× in Settings.']],
+  [0.75, ['Holds are longer because your speed is 0.75× in Settings.']],
+  [1, []],
+])('says why holds differ from those typed, at speed %s', async (speed, notes) => {
+  await openMorning({ speed });
+  expect(screen.queryAllByText(/speed/).map((note) => note.props.children)).toEqual(
+    notes,
+  );
+});
+
+it('offers "Practise only this" on no other pose after a reorder', async () => {
+  await openMorning();
+  for (const name of [
+    'Chair',
+    'Edit session',
+    'Chair: move or remove',
+    'Move up',
+    'Save',
+  ]) {
+    await tap(name);
+  }
+  expect(screen.getByRole('button', { name: 'Mountain' })).toBeCollapsed();
+});
+
+it('logs "Practise only this" under the pose and its side', async () => {
+  const storage = storageWith({
+    sessions: [aSession('Morning', ['chair', 'tree-left'])],
+  });
+  const services = await renderApp({ storage });
+  for (const name of ['Morning', 'Tree, left side', 'Practise only this']) {
+    await tap(name);
+  }
+  await stepIntoView(services);
+  await tap('Skip');
+  expect((await readSaved(storage)).logs).toMatchObject([
+    { sessionName: 'Tree, left side' },
+  ]);
 });
 
 it('leaves out a pose that is switched off, after a relaunch too', async () => {

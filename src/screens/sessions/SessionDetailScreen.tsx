@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
+import { Hint } from '../../components/ui/Hint';
 import { IconButton } from '../../components/ui/IconButton';
 import { Message } from '../../components/ui/Message';
 import { Screen } from '../../components/ui/Screen';
@@ -28,8 +29,11 @@ export function SessionDetailScreen({ navigation, route }: StackProps<'SessionDe
   }
 
   const enabled = enabledItems(session);
-  const start = (items: SessionItem[]) =>
-    navigation.navigate('Coach', { sessionId, sessionName: session.name, items });
+  const edit = () => {
+    // Another pose may be in its place afterwards.
+    setOpenIndex(null);
+    navigation.navigate('SessionEditor', { sessionId });
+  };
   const replaceItem = (index: number, changed: SessionItem) => {
     const items = session.items.map((item, at) => (at === index ? changed : item));
     dispatch(sessionSaved({ ...session, items }));
@@ -40,22 +44,25 @@ export function SessionDetailScreen({ navigation, route }: StackProps<'SessionDe
       title={session.name}
       subtitle={describeSession(session, speed)}
       onBack={navigation.goBack}
-      barAction={
-        <IconButton
-          icon="pencil"
-          label="Edit session"
-          onPress={() => navigation.navigate('SessionEditor', { sessionId })}
-        />
-      }
+      barAction={<IconButton icon="pencil" label="Edit session" onPress={edit} />}
       footer={
         <Button
           label="Start"
           icon="play"
           disabled={enabled.length === 0}
-          onPress={() => start(enabled)}
+          onPress={() =>
+            navigation.navigate('Coach', {
+              sessionId,
+              sessionName: session.name,
+              items: enabled,
+            })
+          }
         />
       }
     >
+      {speed !== 1 && (
+        <Hint>{`Holds are ${speed > 1 ? 'shorter' : 'longer'} because your speed is ${speed}× in Settings.`}</Hint>
+      )}
       {session.items.length === 0 ? (
         <Message icon="pencil" title="No poses" body="Edit this session to add some." />
       ) : (
@@ -74,7 +81,13 @@ export function SessionDetailScreen({ navigation, route }: StackProps<'SessionDe
               open={index === openIndex}
               onPress={() => setOpenIndex(index === openIndex ? null : index)}
               onChange={(changed) => replaceItem(index, changed)}
-              onPractise={() => start([item])}
+              onPractise={(title) =>
+                navigation.navigate('Coach', {
+                  sessionId: null,
+                  sessionName: title,
+                  items: [item],
+                })
+              }
             />
           ))}
         </Section>

@@ -16,7 +16,7 @@ interface Props {
   open: boolean;
   onPress: () => void;
   onChange: (item: SessionItem) => void;
-  onPractise: () => void;
+  onPractise: (title: string) => void;
 }
 
 export function SessionItemRow({
@@ -53,7 +53,7 @@ export function SessionItemRow({
             kind="secondary"
             label="Practise only this"
             icon="play"
-            onPress={onPractise}
+            onPress={() => onPractise(poseTitle(pose))}
           />
         </View>
       )}

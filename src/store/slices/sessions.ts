@@ -19,7 +19,7 @@ export const newItem = (poseId: string): SessionItem => ({
   enabled: true,
 });
 
-export const enabledItems = (session: Session): SessionItem[] =>
+export const enabledItems = (session: Pick<Session, 'items'>): SessionItem[] =>
   session.items.filter((item) => item.enabled);
 
 const initialState: Session[] = [];
