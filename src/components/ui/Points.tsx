@@ -11,13 +11,13 @@ export interface Point {
   text: string;
 }
 
-/** A card of short things to know. */
-export function Points({ points }: { points: Point[] }) {
+/** A card of short things to know. A compact one gives the icons' room to the words. */
+export function Points({ points, compact }: { points: Point[]; compact?: boolean }) {
   return (
-    <Card style={styles.card}>
+    <Card style={compact ? styles.compact : styles.card}>
       {points.map(({ icon, title, text }) => (
         <View key={title} style={styles.point}>
-          <IconTile icon={icon} />
+          {!compact && <IconTile icon={icon} />}
           <View style={styles.words}>
             <AppText variant="strong">{title}</AppText>
             <AppText variant="caption" tone="softInk">
@@ -32,6 +32,7 @@ export function Points({ points }: { points: Point[] }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
+  compact: { gap: space.sm, paddingVertical: space.inset },
   point: { flexDirection: 'row', alignItems: 'flex-start', gap: space.inset },
   words: { flex: 1 },
 });

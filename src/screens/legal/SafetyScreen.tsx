@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/ui/Button';
 import { Frieze } from '../../components/ui/Frieze';
 import { Points } from '../../components/ui/Points';
@@ -10,6 +12,9 @@ import { useAppDispatch } from '../../store/hooks';
 import { settingsChanged } from '../../store/slices/settings';
 import { TickBox } from './TickBox';
 
+/** The notice itself has first call on the screen's height. */
+const MIN_HEIGHT = { forFigures: 820, forTrimmings: 720 };
+
 export function SafetyScreen({
   navigation,
   route,
@@ -17,6 +22,10 @@ export function SafetyScreen({
   const dispatch = useAppDispatch();
   const rereading = route.name === 'Safety';
   const [ticked, setTicked] = useState(rereading);
+  const { height, fontScale } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const room = (height - top - bottom) / fontScale;
+  const compact = room < MIN_HEIGHT.forTrimmings;
 
   const accept = () => {
     // On first launch this alone replaces the notice with the tabs.
@@ -40,13 +49,16 @@ export function SafetyScreen({
         </>
       }
     >
-      {!rereading && (
+      {!rereading && room >= MIN_HEIGHT.forFigures && (
         <Frieze
           poseIds={['warrior-2-left', 'tree-left', 'triangle-right', 'dancer-left']}
         />
       )}
-      <Title title="Safety notice" subtitle="Before you practise with Plumbline" />
-      <Points points={SAFETY_NOTICE} />
+      <Title
+        title="Safety notice"
+        subtitle={compact ? undefined : 'Before you practise with Plumbline'}
+      />
+      <Points points={SAFETY_NOTICE} compact={compact} />
     </Screen>
   );
 }
