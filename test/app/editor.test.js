@@ -34,7 +34,7 @@ it('keeps a bad hold time in its field with a message, and reads " 45 " as 45', 
   await tap('Save');
   expect(alerts()).toEqual([
     'Enter a whole number from 10 to 300',
-    'Check the time for pose 2',
+    'Check the time for Chair',
   ]);
   expect(screen.getByLabelText('Seconds to hold Chair')).toHaveDisplayValue('4.5');
 
@@ -84,6 +84,31 @@ it('refuses a 31st pose and says why', async () => {
   await tap('Done');
   await tap('Save');
   expect(await savedItems(storage)).toHaveLength(30);
+});
+
+it('undoes wrong taps in the picker, latest first, and no more than those', async () => {
+  const storage = await edit(['chair', 'goddess']);
+  await tap('Add poses');
+  for (const name of ['Chair', 'Warrior I', 'Both']) {
+    await tap(name);
+  }
+  expect(alerts()).toEqual(['Added Warrior I, both sides\n5 poses in this session']);
+  await tap('Undo');
+  expect(alerts()).toEqual(['Added Chair\n3 poses in this session']);
+  await tap('Undo');
+  expect(screen.queryByText('Undo')).toBeNull();
+  await tap('Done');
+  await tap('Save');
+  expect(await savedItems(storage)).toMatchObject([
+    { poseId: 'chair' },
+    { poseId: 'goddess' },
+  ]);
+});
+
+it('marks the poses that are switched off', async () => {
+  await edit(['mountain', { poseId: 'chair', enabled: false }]);
+  expect(screen.getByLabelText('Chair, off: move or remove')).toHaveTextContent(/Off$/);
+  expect(screen.getAllByText('Off')).toHaveLength(1);
 });
 
 it('reorders and removes poses with no drag or swipe', async () => {

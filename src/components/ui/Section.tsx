@@ -1,11 +1,17 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { AppText } from './AppText';
 
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+interface Props {
+  title: string;
+  ref?: Ref<View>;
+  children: ReactNode;
+}
+
+export function Section({ title, ref, children }: Props) {
   return (
-    <View style={styles.section}>
+    <View ref={ref} style={styles.section}>
       <AppText variant="label" tone="softInk" role="heading" style={styles.title}>
         {title}
       </AppText>

@@ -71,6 +71,8 @@ const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
+    // Keeps its colour from fringing the closed row's corners.
+    margin: 1,
     marginLeft: space.sm,
     paddingHorizontal: space.lg,
     borderRadius: radius.card,

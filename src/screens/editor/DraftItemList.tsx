@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -13,6 +14,8 @@ interface Props {
   setItems: (update: (items: DraftItem[]) => DraftItem[]) => void;
   /** Scrolled when a pose is dragged to its edge. */
   scrollRef: AnimatedRef<Animated.ScrollView>;
+  /** Filled with each item's view, by its key. */
+  rows: Map<string, View | null>;
 }
 
 const without = (key: string) => (items: DraftItem[]) =>
@@ -25,7 +28,7 @@ const moved = (from: number, to: number) => (items: DraftItem[]) => {
 };
 
 /** Tapping a pose offers as buttons what a drag and a swipe do. */
-export function DraftItemList({ items, setItems, scrollRef }: Props) {
+export function DraftItemList({ items, setItems, scrollRef, rows }: Props) {
   const [tapped, setTapped] = useState<{ key: string; title: string } | null>(null);
   const index = items.findIndex((item) => item.key === tapped?.key);
   const choose: Props['setItems'] = (update) => {
@@ -36,18 +39,20 @@ export function DraftItemList({ items, setItems, scrollRef }: Props) {
   // Kept stable, so that a keystroke redraws one row and not thirty.
   const renderItem = useCallback(
     ({ item }: { item: DraftItem }) => (
-      <DraftItemRow
-        item={item}
-        onPress={(title) => setTapped({ key: item.key, title })}
-        onDurationChange={(duration) =>
-          setItems((all) =>
-            all.map((each) => (each.key === item.key ? { ...each, duration } : each)),
-          )
-        }
-        onRemove={() => setItems(without(item.key))}
-      />
+      <View ref={(row) => void rows.set(item.key, row)}>
+        <DraftItemRow
+          item={item}
+          onPress={(title) => setTapped({ key: item.key, title })}
+          onDurationChange={(duration) =>
+            setItems((all) =>
+              all.map((each) => (each.key === item.key ? { ...each, duration } : each)),
+            )
+          }
+          onRemove={() => setItems(without(item.key))}
+        />
+      </View>
     ),
-    [setItems],
+    [rows, setItems],
   );
 
   if (items.length === 0) {

@@ -1,22 +1,24 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { ChoiceDialog } from '../../components/ui/ChoiceDialog';
 import { Feedback } from '../../components/ui/Feedback';
-import { Icon } from '../../components/ui/Icon';
 import type { LibraryEntry } from '../../poses/definition';
 import { itemsError, toDraftItem, type DraftItem } from '../../store/sessionDraft';
 import { newItem } from '../../store/slices/sessions';
-import { space, usePalette } from '../../theme';
 import { PoseList } from '../poses/PoseList';
 import {
+  choiceTitle,
   isOneSided,
   posesFor,
   SIDE_OPTIONS,
   type SideChoice,
 } from '../poses/sideOptions';
 import { poseCount } from '../wording';
+import { Tally } from './Tally';
+
+/** With less room than this, Undo goes on a line of its own. */
+const MIN_STATUS_WIDTH = 160;
 
 interface Props {
   items: DraftItem[];
@@ -27,6 +29,10 @@ interface Props {
 export function PosePicker({ items, onChange, onDone }: Props) {
   const [askingSideOf, setAskingSideOf] = useState<LibraryEntry | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
+  const [additions, setAdditions] = useState<{ title: string; before: DraftItem[] }[]>(
+    [],
+  );
+  const [latest, ...earlier] = additions;
 
   const add = (entry: LibraryEntry, side: SideChoice) => {
     const grown = [
@@ -37,11 +43,18 @@ export function PosePicker({ items, onChange, onDone }: Props) {
     setRefusal(error);
     setAskingSideOf(null);
     if (!error) {
+      setAdditions([{ title: choiceTitle(entry, side), before: items }, ...additions]);
       onChange(grown);
     }
   };
+  const undoTo = (before: DraftItem[]) => {
+    setRefusal(null);
+    setAdditions(earlier);
+    onChange(before);
+  };
   const timesAdded = ({ sides }: LibraryEntry) =>
     items.filter((item) => sides.some((pose) => pose.id === item.poseId)).length;
+  const total = `${poseCount(items.length)} in this session`;
 
   return (
     <>
@@ -55,10 +68,21 @@ export function PosePicker({ items, onChange, onDone }: Props) {
         footer={
           <>
             {items.length > 0 && (
-              <Feedback
-                kind={refusal ? 'error' : 'success'}
-                text={refusal ?? `${poseCount(items.length)} in this session`}
-              />
+              <View style={styles.status}>
+                <View style={styles.words}>
+                  <Feedback
+                    kind={refusal ? 'error' : 'success'}
+                    text={refusal ?? (latest ? `Added ${latest.title}\n${total}` : total)}
+                  />
+                </View>
+                {latest && (
+                  <Button
+                    kind="quiet"
+                    label="Undo"
+                    onPress={() => undoTo(latest.before)}
+                  />
+                )}
+              </View>
             )}
             <Button label="Done" onPress={onDone} />
           </>
@@ -85,32 +109,12 @@ export function PosePicker({ items, onChange, onDone }: Props) {
   );
 }
 
-function Tally({ count }: { count: number }) {
-  const palette = usePalette();
-  return (
-    <View
-      style={[
-        styles.tally,
-        { backgroundColor: count > 0 ? palette.primary : palette.tint },
-      ]}
-    >
-      {count > 0 ? (
-        <AppText variant="label" tone="onPrimary">
-          {count}
-        </AppText>
-      ) : (
-        <Icon name="plus" color={palette.primary} size={20} />
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  tally: {
-    minWidth: space.xl,
-    minHeight: space.xl,
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: space.md,
+    justifyContent: 'flex-end',
   },
+  words: { flexGrow: 1, flexBasis: MIN_STATUS_WIDTH },
 });

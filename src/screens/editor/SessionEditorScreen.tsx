@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { fromDraft, toDraftItem, type SessionDraft } from '../../store/sessionDraft';
 import { newItem, sessionDeleted, sessionSaved } from '../../store/slices/sessions';
 import { PosePicker } from './PosePicker';
+import { SequenceOffers } from './SequenceOffers';
 import { SessionForm } from './SessionForm';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -22,9 +23,13 @@ export function SessionEditorScreen({ navigation, route }: StackProps<'SessionEd
   });
   const [draft, setDraft] = useState(original);
   const [picking, setPicking] = useState(false);
+  const [hasPicked, setHasPicked] = useState(false);
   const [askingToDelete, setAskingToDelete] = useState(false);
 
-  const closePicker = () => setPicking(false);
+  const closePicker = () => {
+    setPicking(false);
+    setHasPicked(true);
+  };
   const leaving = useLeaveGuard({
     changed: JSON.stringify(draft) !== JSON.stringify(original),
     closeInstead: picking ? closePicker : null,
@@ -53,6 +58,7 @@ export function SessionEditorScreen({ navigation, route }: StackProps<'SessionEd
         title={sessionId ? 'Edit session' : 'New session'}
         draft={draft}
         sessionId={id}
+        startsAtEnd={hasPicked && draft.items.length > 0}
         setDraft={setDraft}
         onAddPoses={() => setPicking(true)}
         onSave={save}
@@ -66,7 +72,18 @@ export function SessionEditorScreen({ navigation, route }: StackProps<'SessionEd
             />
           )
         }
-      />
+      >
+        {!sessionId && draft.items.length === 0 && (
+          <SequenceOffers
+            onChoose={(name, items) =>
+              setDraft({
+                name: draft.name.trim() ? draft.name : name,
+                items: items.map(toDraftItem),
+              })
+            }
+          />
+        )}
+      </SessionForm>
       <ConfirmDialog
         {...leaving}
         title="Discard changes?"
