@@ -11,19 +11,14 @@ import {
 } from '../litert/startTracking';
 
 const context = new OffscreenCanvas(1, 1).getContext('2d', { willReadFrequently: true })!;
-let loading: Promise<LiteRtModels> | undefined;
+let loaded: LiteRtModels | undefined;
 let trackPose: TrackPose | undefined;
 
-async function loadModels(): Promise<LiteRtModels> {
+/** Each call starts afresh until one succeeds, so a load that hangs can be retried. */
+async function models(): Promise<LiteRtModels> {
   await (getGlobalLiteRtPromise() ?? loadLiteRt('/'));
-  return loadEachModel(MODEL_ASSETS, compileModel);
+  return (loaded ??= await loadEachModel(MODEL_ASSETS, compileModel));
 }
-
-const models = () =>
-  (loading ??= loadModels().catch((error) => {
-    loading = undefined;
-    throw error;
-  }));
 
 const trackingWorker = {
   async load() {
