@@ -1,14 +1,12 @@
 import { advance } from '../src/practice/advance';
+import type { Line } from '../src/practice/lines';
 import { beginPose, startCamera } from '../src/practice/moves';
 import type { Plan } from '../src/practice/plan';
-import { createPractice, currentStep, type PracticeEvent } from '../src/practice/state';
+import { createPractice, type PracticeEvent } from '../src/practice/state';
 import { speakingMs } from './speakingMs';
 
-export interface SpokenLine {
-  /** For a correction or a tip, the cue's id. */
-  id: string;
-  kind: 'correction' | 'tip' | 'other';
-  text: string;
+/** A correction or a tip has its cue's id. */
+export interface SpokenLine extends Line {
   at: number;
   until: number;
   cutOff: boolean;
@@ -27,30 +25,20 @@ export function simulatePractice(
   { from = 'framing', lineMs = (text) => speakingMs(text, 1) }: Options = {},
 ) {
   let practice = createPractice(plan, 0);
-  let speaking: { lineId: number; line: SpokenLine } | null = null;
+  let speaking: { turn: number; line: SpokenLine } | null = null;
   const lines: SpokenLine[] = [];
 
   function apply(event: PracticeEvent, now: number) {
     practice = advance(practice, event, now);
     for (const effect of practice.effects) {
-      if (speaking && effect.type !== 'chime') {
+      if (speaking && (effect.type === 'speak' || effect.type === 'hush')) {
         Object.assign(speaking.line, { until: now, cutOff: true });
         speaking = null;
       }
       if (effect.type === 'speak') {
-        const { text, lineId } = effect;
-        const cue = currentStep(practice).pose.cues.find((each) => each.text === text);
-        speaking = {
-          lineId,
-          line: {
-            id: cue?.id ?? text,
-            kind: cue ? 'correction' : 'other',
-            text,
-            at: now,
-            until: now + lineMs(text),
-            cutOff: false,
-          },
-        };
+        const { turn, line } = effect;
+        const until = now + lineMs(line.text);
+        speaking = { turn, line: { ...line, at: now, until, cutOff: false } };
         lines.push(speaking.line);
       }
     }
@@ -58,9 +46,9 @@ export function simulatePractice(
 
   function send(event: PracticeEvent, now: number) {
     while (speaking && speaking.line.until <= now) {
-      const { lineId, line } = speaking;
+      const { turn, line } = speaking;
       speaking = null;
-      apply({ type: 'lineEnded', lineId, aloud: true }, line.until);
+      apply({ type: 'lineEnded', turn, aloud: true }, line.until);
     }
     apply(event, now);
   }

@@ -18,7 +18,7 @@ test.each(POSES)(
 
     const heard = lines.map(({ text }) => text);
     expect(pose.cues.map(({ text }) => text)).toContain(
-      heard[heard.lastIndexOf('Hold') - 1],
+      heard[heard.lastIndexOf(pose.kind === 'resting' ? 'Rest' : 'Hold') - 1],
     );
     expect(current().results).toMatchObject([{ status: 'completed', heldSec: 10 }]);
   },

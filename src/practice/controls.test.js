@@ -25,9 +25,9 @@ test('pausing cuts off the line being said and the rest of the announcement', ()
 
 test('a repeated pose gets one result for each position', () => {
   const run = threeChairs();
-  run.show(chair, 10_600);
+  run.show(chair, 10_500);
   run.press('skip');
-  run.show(chair, 12_600);
+  run.show(chair, 12_500);
   run.press('skip');
 
   expect(run.current().state).toBe('finished');
@@ -56,7 +56,7 @@ test('Previous restarts the pose before, or the first pose itself', () => {
 
 test('Stop marks the current pose stopped and leaves out those not reached', () => {
   const run = threeChairs();
-  run.show(chair, 21_700);
+  run.show(chair, 21_500);
   run.press('stop');
 
   expect(run.current().results).toMatchObject([
@@ -66,15 +66,18 @@ test('Stop marks the current pose stopped and leaves out those not reached', () 
 });
 
 test.each([
-  ['skip', ['skipped', 'stopped']],
+  ['skip', ['skipped']],
   ['previous', ['stopped']],
-])('Stop in the transition after %s marks the pose on screen', (control, statuses) => {
-  const run = threeChairs();
-  run.press(control);
-  run.press('stop');
+])(
+  'Stop in the transition after %s leaves out the pose that never began',
+  (control, statuses) => {
+    const run = threeChairs();
+    run.press(control);
+    run.press('stop');
 
-  expect(run.current().results.map(({ status }) => status)).toEqual(statuses);
-});
+    expect(run.current().results.map(({ status }) => status)).toEqual(statuses);
+  },
+);
 
 test('stopping before the first pose has begun leaves no result', () => {
   const run = setUpPractice(['chair']);

@@ -2,7 +2,15 @@ import { createSignal, type Signal } from '../createSignal';
 import type { Services } from '../services/services';
 import { advance } from './advance';
 import type { Plan } from './plan';
-import { createPractice, type Effect, type Practice, type PracticeEvent } from './state';
+import type { PracticeLog } from './practiceLog';
+import { outcomeOf } from './scoring/results';
+import {
+  createPractice,
+  hasBegun,
+  type Effect,
+  type Practice,
+  type PracticeEvent,
+} from './state';
 
 export interface Coach {
   current(): Practice;
@@ -10,19 +18,38 @@ export interface Coach {
   subscribe: Signal<Practice>['subscribe'];
 }
 
-/** Runs a practice against a clock and a voice. */
+export interface Logbook {
+  heading: Pick<PracticeLog, 'id' | 'sessionId' | 'sessionName' | 'speed'>;
+  /** Is handed the whole log afresh after each pose, and at each pause. */
+  save(log: PracticeLog): void;
+}
+
+/** Runs a practice against a clock, a voice and somewhere to keep its log. */
 export function createCoach(
   plan: Plan,
   { voice, now, lightTap }: Pick<Services, 'voice' | 'now' | 'lightTap'>,
   { voiceOn, voiceRate }: { voiceOn: boolean; voiceRate: number },
+  logbook: Logbook,
 ): Coach {
   let practice = createPractice(plan, now());
+  let startedAt: string | undefined;
   const changed = createSignal<Practice>();
+
+  const speak = async (text: string) => voiceOn && voice.speak(text, voiceRate);
+
+  function save() {
+    if (startedAt) {
+      const endedAt = new Date().toISOString();
+      logbook.save({ ...logbook.heading, startedAt, endedAt, ...outcomeOf(practice) });
+    }
+  }
 
   async function perform(effect: Effect) {
     if (effect.type === 'speak') {
-      const aloud = await (voiceOn && voice.speak(effect.text, voiceRate));
-      send({ type: 'lineEnded', lineId: effect.lineId, aloud });
+      const aloud = await speak(effect.line.text).catch(() => false);
+      send({ type: 'lineEnded', turn: effect.turn, aloud });
+    } else if (effect.type === 'save') {
+      save();
     } else if (effect.type === 'hush') {
       voice.stop();
     } else {
@@ -33,6 +60,9 @@ export function createCoach(
 
   function send(event: PracticeEvent) {
     practice = advance(practice, event, now());
+    if (hasBegun(practice)) {
+      startedAt ??= new Date().toISOString();
+    }
     practice.effects.forEach(perform);
     changed.emit(practice);
   }

@@ -1,18 +1,25 @@
 import type { KeypointName } from '../vision/poseFrame';
-import { LINES } from './lines';
+import { LINES, type Line } from './lines';
 import type { PlanStep } from './plan';
-import { isSkipOffered, lostLine, wantsLandscape } from './speakNext';
-import { isSpeaking } from './speech';
+import { isMatch } from './seeing/evidence';
+import { msEmpty } from './seeing/sight';
+import { readingMs } from './speaking/pace';
+import { mayCutIn } from './speaking/speech';
+import { holdLine } from './speaking/whileHolding';
+import { setupLines } from './speaking/whileWaiting';
 import {
-  currentPosition,
   currentStep,
   hasBegun,
-  msInState,
+  isLive,
   msLeftToHold,
+  msUntilPose,
+  type PauseReason,
   type Practice,
   type PracticeState,
 } from './state';
-import { COUNT_IN_MS } from './timing';
+import { formInUse } from './teaching/gentleForm';
+import { isSkipOffered } from './teaching/rest';
+import { OUT_OF_VIEW_MS, SETTLED_MS, STEADY_MS } from './timing';
 
 const INFERENCES_PER_SEC = { judging: 15, steadyHold: 10, betweenPoses: 6, emptyRoom: 5 };
 
@@ -23,6 +30,8 @@ const INFERENCES_PER_SEC = { judging: 15, steadyHold: 10, betweenPoses: 6, empty
 export interface Display {
   state: PracticeState;
   hasBegun: boolean;
+  /** Finished, with nothing left to read. */
+  isOver: boolean;
   step: PlanStep;
   position: number;
   poseCount: number;
@@ -43,76 +52,91 @@ export interface Display {
   outOfView: boolean;
   skipOffered: boolean;
   /** Why the practice paused by itself. */
-  pauseReason: 'stalled' | 'empty' | null;
+  pauseReason: PauseReason | null;
   /** Width over height; null before the first frame. */
   frameAspect: number | null;
   inferencesPerSec: number;
 }
 
-function cueOf(practice: Practice): string {
-  const { state, caption, line, sight } = practice;
+function lineOnScreen(practice: Practice): Line {
+  const { state, stateSince, caption, now } = practice;
+  const { line, since, until } = practice.utterance;
+  const isCurrent = since >= stateSince || !mayCutIn(practice);
+  if (
+    line &&
+    isCurrent &&
+    line.kind !== 'framing' &&
+    now < Math.max(until, since + readingMs(line.text))
+  ) {
+    return line;
+  }
   if (state === 'holding') {
-    return isSpeaking(practice) && line.text === LINES.fiveMore ? line.text : LINES.hold;
+    return caption ?? holdLine(practice);
   }
-  const backInView = caption?.text === lostLine(practice) && sight.lostAt === null;
-  if (caption && !backInView) {
-    return caption.text;
-  }
-  return state === 'seeking' ? 'Come into the pose' : 'Stand where I can see all of you';
+  return caption ?? (state === 'seeking' ? LINES.waiting : LINES.standInView);
 }
 
-function startsInSec(practice: Practice): number | null {
-  const { state, plan } = practice;
-  if (state !== 'countIn' && state !== 'transition') {
-    return null;
-  }
-  const waitMs = state === 'countIn' ? COUNT_IN_MS : plan.transitionSec * 1000;
-  return Math.ceil((waitMs - msInState(practice)) / 1000);
+/** The joint that the cue on screen is about, for as long as it needs mending. */
+export function ringedJoint({ caption, sight }: Practice): KeypointName | null {
+  const joint = caption?.joint;
+  return joint && (caption.kind === 'tip' || sight.judgement?.joints[joint] === 'off')
+    ? joint
+    : null;
+}
+
+/** On a slow camera, the timer stops a frame before the hold can be known to be lost. */
+function isCounting({ state, sight: { looks }, now }: Practice): boolean {
+  const match = state === 'holding' && looks.find(isMatch);
+  return Boolean(match && (match === looks[0] || now - match.at <= STEADY_MS));
 }
 
 const isSteadyHold = (practice: Practice) =>
-  practice.state === 'holding' && msInState(practice) >= 1000;
-
-/** The joint that the cue on screen is about. */
-export const ringedJoint = ({ caption, sight }: Practice): KeypointName | null =>
-  caption?.joint && sight.judgement?.joints[caption.joint] === 'off'
-    ? caption.joint
-    : null;
+  practice.state === 'holding' && (practice.attempt?.unbrokenMs ?? 0) >= SETTLED_MS;
 
 function inferencesPerSec(practice: Practice): number {
-  const { state, sight } = practice;
+  if (practice.state === 'transition') {
+    return INFERENCES_PER_SEC.betweenPoses;
+  }
   if (isSteadyHold(practice)) {
     return INFERENCES_PER_SEC.steadyHold;
   }
-  if (state === 'transition') {
-    return INFERENCES_PER_SEC.betweenPoses;
-  }
-  const roomIsEmpty = sight.lostAt !== null && sight.dim.value;
+  const roomIsEmpty = msEmpty(practice.sight) >= OUT_OF_VIEW_MS;
   return roomIsEmpty ? INFERENCES_PER_SEC.emptyRoom : INFERENCES_PER_SEC.judging;
 }
 
+function setupHint(practice: Practice, shown: Line): string | null {
+  const hints = isLive(practice.state) ? [] : setupLines(practice);
+  return (
+    hints
+      .filter(({ id }) => id !== shown.id)
+      .map(({ text }) => text)
+      .join('. ') || null
+  );
+}
+
 export function displayOf(practice: Practice): Display {
-  const { state, plan, lastFrame, sight } = practice;
+  const { state, plan, position, lastFrame, sight, pace, script } = practice;
+  const line = lineOnScreen(practice);
+  const startsInMs = msUntilPose(practice);
   return {
     state,
     hasBegun: hasBegun(practice),
+    // The last line says only that the practice is complete, and so does the Summary.
+    isOver: state === 'finished' && (pace.isAloud || script.length === 0),
     step: currentStep(practice),
-    position: currentPosition(practice),
+    position,
     poseCount: plan.steps.length,
     secondsLeft: Math.ceil(msLeftToHold(practice) / 1000),
-    startsInSec: startsInSec(practice),
-    counting: state === 'holding',
+    startsInSec: startsInMs && Math.ceil(startsInMs / 1000),
+    counting: isCounting(practice),
     steadyHold: isSteadyHold(practice),
-    form: 'full',
-    cue: cueOf(practice),
-    cueIsTip: false,
-    setupHint:
-      wantsLandscape(practice) && cueOf(practice) !== LINES.landscape
-        ? LINES.landscape
-        : null,
+    form: formInUse(practice),
+    cue: line.text,
+    cueIsTip: line.kind === 'tip',
+    setupHint: setupHint(practice, line),
     outOfView: state === 'seeking' && sight.lostAt !== null,
     skipOffered: isSkipOffered(practice),
-    pauseReason: practice.cameraStalled ? 'stalled' : null,
+    pauseReason: practice.pauseReason,
     frameAspect: lastFrame && lastFrame.width / lastFrame.height,
     inferencesPerSec: inferencesPerSec(practice),
   };

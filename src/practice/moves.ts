@@ -1,117 +1,168 @@
-import { announcement, LINES } from './lines';
+// Every change of state.
+import { LINES, type Line } from './lines';
+import type { PoseDefinition } from '../poses/definition';
 import type { PoseResult } from './practiceLog';
-import { freshSight, trustedCorrection } from './sight';
-import { hush, say } from './speech';
-import { currentStep, type Practice, type PracticeState } from './state';
+import { createAttempt } from './scoring/attempt';
+import { resultsWith } from './scoring/results';
+import { isMatch, steadyRun, totalMs } from './seeing/evidence';
+import { fitWarning } from './seeing/room';
+import { FRESH_SIGHT, msEmpty } from './seeing/sight';
+import { lapseCaption } from './speaking/advice';
+import { announcement, wayOut } from './speaking/announcement';
+import { hush, say, timesSaid } from './speaking/speech';
+import {
+  currentStep,
+  isLive,
+  request,
+  type PauseReason,
+  type Practice,
+  type PracticeState,
+} from './state';
+import { countTime } from './takeFrame';
+import { startsGentle } from './teaching/gentleForm';
+import { EXPLAIN_MS, STEADY_MS } from './timing';
 
 function enter(practice: Practice, state: PracticeState): void {
   practice.state = state;
   practice.stateSince = practice.now;
-  practice.lastAdvice = null;
+  practice.pauseReason = null;
+  practice.lapse = null;
+  practice.advisedAt = null;
 }
 
-function recordResult(practice: Practice, status: PoseResult['status']): void {
-  const { pose, targetSec } = currentStep(practice);
-  const { heldMs = 0, heldFrames = 0, precisionSum = 0 } = practice.attempt ?? {};
-  const heldSec = Math.min(targetSec, Math.floor(heldMs / 100) / 10);
-  const score = heldSec > 0 ? Math.round((100 * precisionSum) / heldFrames) : 0;
-  practice.results = [
-    ...practice.results,
-    { poseId: pose.id, targetSec, heldSec, score, status },
-  ];
-  practice.attempt = null;
-}
-
-/** Looks afresh at the current pose. An attempt that a pause broke off carries on. */
-function turnToPose(practice: Practice, state: 'transition' | 'seeking'): void {
-  const { now } = practice;
+function beginWaiting(practice: Practice, state: 'framing' | 'seeking'): void {
   enter(practice, state);
-  practice.sight = freshSight(now);
-  practice.attempt ??= { beganAt: now, heldMs: 0, heldFrames: 0, precisionSum: 0 };
+  practice.explainAt = practice.now + EXPLAIN_MS;
 }
 
-function beginTransition(practice: Practice): void {
-  turnToPose(practice, 'transition');
-  practice.script = announcement(currentStep(practice).pose);
-}
-
-function moveOn(practice: Practice): void {
-  if (practice.results.length < practice.plan.steps.length) {
-    beginTransition(practice);
-  } else {
-    enter(practice, 'finished');
-    practice.script = [LINES.complete];
-  }
+function lookAfresh(practice: Practice): void {
+  practice.sight = FRESH_SIGHT;
+  practice.timesSaid = {};
 }
 
 export function startCamera(practice: Practice): void {
   practice.lastFrame = null;
-  practice.cameraStalled = false;
-  practice.sight = freshSight(practice.now);
+  practice.view = null;
+  lookAfresh(practice);
   beginFraming(practice);
 }
 
 export function beginFraming(practice: Practice): void {
-  enter(practice, 'framing');
+  beginWaiting(practice, 'framing');
   hush(practice);
 }
 
+/** A pose that won't fit is named first, once. "Ready" follows whatever they do about it. */
 export function beginCountIn(practice: Practice): void {
-  enter(practice, 'countIn');
-  say(practice, LINES.ready);
-  practice.script = announcement(currentStep(practice).pose);
+  const warning = fitWarning(practice);
+  if (warning && timesSaid(practice, warning) === 0) {
+    say(practice, warning);
+  } else {
+    enter(practice, 'countIn');
+    say(practice, LINES.ready);
+    practice.script = announcement(practice);
+  }
 }
 
+/** An attempt that a pause broke off carries on. */
 export function beginPose(practice: Practice): void {
-  turnToPose(practice, 'seeking');
+  beginWaiting(practice, 'seeking');
+  lookAfresh(practice);
+  practice.view = currentStep(practice).pose.view;
+  practice.attempt ??= createAttempt(practice.now, startsGentle(practice));
 }
 
 export function beginHold(practice: Practice): void {
+  const { attempt, sight } = practice;
   enter(practice, 'holding');
   practice.script = [];
+  practice.caption = null;
+  practice.attempt = attempt && { ...attempt, unbrokenMs: 0 };
+  // A slow camera is late to show that the match has lasted, which mustn't cost time.
+  const run = steadyRun(sight.looks, isMatch, STEADY_MS) ?? [];
+  countTime(practice, Math.min(totalMs(run) - STEADY_MS, totalMs(run.filter(isMatch))));
 }
 
 export function loseHold(practice: Practice): void {
   enter(practice, 'seeking');
-  // Shown at once even if it is too soon to say it again.
-  practice.caption = trustedCorrection(practice.sight);
+  practice.lapse = 'slip';
+  practice.caption = lapseCaption(practice);
+}
+
+export function beginRest(practice: Practice): void {
+  practice.lapse = 'rest';
+}
+
+function leavePose(practice: Practice, status: PoseResult['status']): void {
+  practice.results = resultsWith(practice, status);
+  practice.attempt = null;
+}
+
+function turnTo(practice: Practice, position: number, justHeld?: PoseDefinition): void {
+  const script = justHeld ? wayOut(justHeld) : [];
+  if (position < practice.plan.steps.length) {
+    enter(practice, 'transition');
+    practice.position = position;
+    practice.sight = FRESH_SIGHT;
+    practice.script = [...script, ...announcement(practice, justHeld)];
+  } else {
+    enter(practice, 'finished');
+    practice.script = [...script, LINES.complete];
+  }
+  request(practice, { type: 'save' });
 }
 
 export function completePose(practice: Practice): void {
-  recordResult(practice, 'completed');
-  practice.effects = [...practice.effects, { type: 'chime' }];
+  leavePose(practice, 'completed');
+  request(practice, { type: 'chime' });
   say(practice, LINES.release);
-  moveOn(practice);
+  turnTo(practice, practice.position + 1, currentStep(practice).pose);
 }
 
 export function skipPose(practice: Practice): void {
   hush(practice);
-  recordResult(practice, 'skipped');
-  moveOn(practice);
+  leavePose(practice, 'skipped');
+  turnTo(practice, practice.position + 1);
 }
 
 export function repeatPreviousPose(practice: Practice): void {
   hush(practice);
-  practice.results = practice.results.slice(0, -1);
-  practice.attempt = null;
-  beginTransition(practice);
+  if (practice.attempt) {
+    leavePose(practice, 'stopped');
+  }
+  turnTo(practice, Math.max(0, practice.position - 1));
 }
 
-export function pause(practice: Practice): void {
-  enter(practice, 'paused');
+/** Only live time changes the log, so after a pause there is nothing more to save. */
+function breakOff(practice: Practice, state: 'paused' | 'finished'): void {
   hush(practice);
+  if (isLive(practice.state)) {
+    request(practice, { type: 'save' });
+  }
+  enter(practice, state);
 }
 
-export function pauseForCamera(practice: Practice): void {
+export const pause = (practice: Practice): void => breakOff(practice, 'paused');
+
+function pauseUnasked(practice: Practice, reason: PauseReason, line: Line): void {
   pause(practice);
-  practice.cameraStalled = true;
-  say(practice, LINES.cameraStopped);
+  practice.pauseReason = reason;
+  say(practice, line);
+}
+
+export const pauseForCamera = (practice: Practice): void =>
+  pauseUnasked(practice, 'stalled', LINES.cameraStopped);
+
+export function pauseForEmptyRoom(practice: Practice): void {
+  if (isLive(practice.state)) {
+    practice.practisedMs -= msEmpty(practice.sight);
+  }
+  pauseUnasked(practice, 'empty', LINES.emptyRoom);
 }
 
 export function stop(practice: Practice): void {
-  hush(practice);
   if (practice.attempt) {
-    recordResult(practice, 'stopped');
+    leavePose(practice, 'stopped');
   }
-  enter(practice, 'finished');
+  breakOff(practice, 'finished');
 }

@@ -1,5 +1,6 @@
 import type { PoseDefinition } from '../poses/definition';
 import { findPose } from '../poses/library';
+import { wasHeld, type PracticeLog } from './practiceLog';
 
 const MIN_TARGET_SEC = 5;
 const MAX_TARGET_SEC = 600;
@@ -13,6 +14,8 @@ export interface PlanItem {
 export interface PlanStep {
   pose: PoseDefinition;
   targetSec: number;
+  /** Whether the pose's last hold in History was gentle. */
+  wasGentle?: boolean;
 }
 
 export interface Plan {
@@ -29,11 +32,26 @@ export function targetSecFor(
   return Math.min(MAX_TARGET_SEC, Math.max(MIN_TARGET_SEC, seconds));
 }
 
-export function makePlan(items: PlanItem[], speed: number): Plan {
+/** `history` comes oldest first. */
+export function makePlan(
+  items: PlanItem[],
+  speed: number,
+  history: PracticeLog[] = [],
+): Plan {
+  const wasGentle = new Map<string, boolean | undefined>();
+  for (const { results } of history) {
+    results
+      .filter(wasHeld)
+      .forEach(({ poseId, gentle }) => wasGentle.set(poseId, gentle));
+  }
   const steps = items.flatMap(({ poseId, durationOverrideSec }) => {
     const pose = findPose(poseId);
     return pose
-      ? { pose, targetSec: targetSecFor(pose, durationOverrideSec, speed) }
+      ? {
+          pose,
+          targetSec: targetSecFor(pose, durationOverrideSec, speed),
+          wasGentle: wasGentle.get(poseId),
+        }
       : [];
   });
   return { steps, transitionSec: Math.round(TRANSITION_SEC / speed) };

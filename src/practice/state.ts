@@ -1,8 +1,13 @@
-import type { Correction } from '../poses/judging/judgement';
+import type { PoseView } from '../poses/definition';
 import type { PoseFrame } from '../vision/poseFrame';
+import type { Line } from './lines';
 import type { Plan, PlanStep } from './plan';
 import type { PoseResult } from './practiceLog';
-import { freshSight, type Sight } from './sight';
+import type { Attempt } from './scoring/attempt';
+import { FRESH_SIGHT, type Sight } from './seeing/sight';
+import type { Tilt } from './seeing/tilt';
+import { USUAL_PACE, type Pace } from './speaking/pace';
+import { COUNT_IN_MS } from './timing';
 
 export type PracticeState =
   | 'idle'
@@ -16,11 +21,8 @@ export type PracticeState =
 
 export type Control = 'start' | 'pause' | 'resume' | 'skip' | 'previous' | 'stop';
 
-/** How far the phone is from upright and from level. Neither has a sign. */
-export interface Tilt {
-  leanDeg: number;
-  rollDeg: number;
-}
+/** Frames stopped coming, or the room stayed empty. */
+export type PauseReason = 'stalled' | 'empty';
 
 export type PracticeEvent =
   | { type: Control | 'tick' }
@@ -28,16 +30,17 @@ export type PracticeEvent =
   | { type: 'turned'; sideways: boolean }
   | { type: 'tilted'; tilt: Tilt | null }
   /** `aloud` is false when the line could only be shown. */
-  | { type: 'lineEnded'; lineId: number; aloud: boolean };
+  | { type: 'lineEnded'; turn: number; aloud: boolean };
 
 export type Effect =
-  { type: 'speak'; lineId: number; text: string } | { type: 'hush' | 'chime' };
+  { type: 'speak'; turn: number; line: Line } | { type: 'hush' | 'chime' | 'save' };
 
-export interface Attempt {
-  beganAt: number;
-  heldMs: number;
-  heldFrames: number;
-  precisionSum: number;
+/** One saying of a line. */
+export interface Utterance {
+  turn: number;
+  line: Line | null;
+  since: number;
+  until: number;
 }
 
 /**
@@ -49,26 +52,42 @@ export interface Practice {
   now: number;
   state: PracticeState;
   stateSince: number;
-  /** One for each position passed, so its length is the current position. */
-  results: readonly PoseResult[];
-  /** At the current pose. Null before the first has begun, and once finished. */
+  /** Null unless the practice paused by itself. */
+  pauseReason: PauseReason | null;
+  /** Null unless this spell of seeking began with the loss of a hold. */
+  lapse: 'slip' | 'rest' | null;
+
+  /** A finished practice stays on its last position. */
+  position: number;
+  /** At the current pose. Null until that pose has begun. */
   attempt: Readonly<Attempt> | null;
+  /** The best attempt so far at each position that has been left. */
+  results: readonly PoseResult[];
+  practisedMs: number;
 
   /** Timed on the engine's clock. Null until a starting camera's first frame. */
   lastFrame: Readonly<PoseFrame> | null;
-  cameraStalled: boolean;
   /** The phone lies on its side with rotation locked, so a plank would look upright. */
   sideways: boolean;
   tilt: Readonly<Tilt> | null;
   sight: Readonly<Sight>;
 
-  line: Readonly<{ id: number; text: string; since: number; until: number }>;
+  utterance: Readonly<Utterance>;
+  pace: Readonly<Pace>;
   /** What is left to say of an announcement. */
-  script: readonly string[];
+  script: readonly Line[];
+  /** How the user was last asked to stand to the phone. */
+  view: PoseView | null;
+  /** By line id, over the whole practice. */
   saidAt: Readonly<Record<string, number>>;
-  lastAdvice: Readonly<{ text: string; at: number; times: number }> | null;
-  /** Stays on screen after its line has been said. */
-  caption: Readonly<Correction> | null;
+  /** By line id, since the camera, the pose or a settled hold last began. */
+  timesSaid: Readonly<Record<string, number>>;
+  /** When the latest advice was given. Null until there is some in this state. */
+  advisedAt: number | null;
+  /** When a wait must next be explained. */
+  explainAt: number;
+  /** Stays on screen after it has been said. */
+  caption: Readonly<Line> | null;
 
   /** What the latest event asks the outside world to do. */
   effects: readonly Effect[];
@@ -80,28 +99,35 @@ export function createPractice(plan: Plan, now: number): Practice {
     now,
     state: 'idle',
     stateSince: now,
-    results: [],
+    pauseReason: null,
+    lapse: null,
+    position: 0,
     attempt: null,
+    results: [],
+    practisedMs: 0,
     lastFrame: null,
-    cameraStalled: false,
     sideways: false,
     tilt: null,
-    sight: freshSight(now),
-    line: { id: 0, text: '', since: now, until: now },
+    sight: FRESH_SIGHT,
+    utterance: { turn: 0, line: null, since: now, until: now },
+    pace: USUAL_PACE,
     script: [],
+    view: null,
     saidAt: {},
-    lastAdvice: null,
+    timesSaid: {},
+    advisedAt: null,
+    explainAt: now,
     caption: null,
     effects: [],
   };
 }
 
-/** A finished practice stays on its last position. */
-export const currentPosition = ({ plan, results }: Practice): number =>
-  Math.min(results.length, plan.steps.length - 1);
+export function request(practice: Practice, effect: Effect): void {
+  practice.effects = [...practice.effects, effect];
+}
 
-export function currentStep(practice: Practice): PlanStep {
-  const step = practice.plan.steps[currentPosition(practice)];
+export function currentStep({ plan, position }: Practice): PlanStep {
+  const step = plan.steps[position];
   if (!step) {
     throw new Error('A practice needs at least one pose');
   }
@@ -113,8 +139,21 @@ export const hasBegun = ({ attempt, results }: Practice): boolean =>
 
 export const msInState = ({ now, stateSince }: Practice): number => now - stateSince;
 
+export const targetMs = (practice: Practice): number =>
+  currentStep(practice).targetSec * 1000;
+
 export const msLeftToHold = (practice: Practice): number =>
-  currentStep(practice).targetSec * 1000 - (practice.attempt?.heldMs ?? 0);
+  targetMs(practice) - (practice.attempt?.heldMs ?? 0);
+
+/** Null outside the count-in and the gaps between poses. */
+export function msUntilPose(practice: Practice): number | null {
+  const { state, plan } = practice;
+  if (state !== 'countIn' && state !== 'transition') {
+    return null;
+  }
+  const waitMs = state === 'countIn' ? COUNT_IN_MS : plan.transitionSec * 1000;
+  return waitMs - msInState(practice);
+}
 
 export const isWatching = (state: PracticeState): boolean =>
   state !== 'idle' && state !== 'paused' && state !== 'finished';

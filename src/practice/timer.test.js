@@ -1,21 +1,16 @@
-import { bendRule } from '../../dev/body';
 import {
   beginPractice,
-  frameOf,
   inPose,
+  judge,
   nobody,
+  seek,
   standing,
-  withFault,
 } from '../../test/practise';
-import { findPose } from '../poses/library';
-
-const POSE = 'warrior-2-left';
-const good = inPose(POSE);
-const bad = withFault(POSE);
+import { bad, good, loose, POSE } from '../../test/warriorFrames';
 
 function holding(...args) {
   const run = beginPractice(...args);
-  run.show(good, 2600);
+  run.show(good, 2500);
   expect(run.heldMs()).toBe(2000);
   return run;
 }
@@ -38,22 +33,33 @@ test('time out of the pose is not counted, and time already held is kept', () =>
   run.show(bad, 5000);
   expect(run.heldMs()).toBe(2000);
 
-  run.show(good, 1600);
+  run.show(good, 1500);
   expect(run.heldMs()).toBe(3000);
 });
 
-test('held time agrees within half a second at 30, 10 and 4 frames a second', () => {
-  const held = [30, 10, 4].map((fps) => {
-    const run = beginPractice([POSE]);
-    [good, bad, good].forEach((frame) => run.show(frame, 8000, fps));
-    return run.heldMs();
-  });
+test.each(
+  [30, 15, 10, 4, 2, 1.5].flatMap((fps) => [
+    [fps, [1]],
+    [fps, [0.3, 1.8, 1, 0.5, 1.4]],
+  ]),
+)(
+  'at %s fps, with gaps in the ratio %j, held time is right within 5%%',
+  (fps, ratios) => {
+    const run = seek([POSE], { seconds: 60 });
+    const isInPose = (ms) => (ms > 1000 && ms <= 21_000) || (ms > 25_000 && ms <= 45_000);
+    for (let count = 0; run.current().now < 48_000; count++) {
+      const gapMs = (1000 / fps) * ratios[count % ratios.length];
+      run.after(gapMs, {
+        type: 'frame',
+        frame: isInPose(run.current().now + gapMs) ? good : bad,
+      });
+    }
 
-  expect(Math.min(...held)).toBeGreaterThanOrEqual(14_500);
-  expect(Math.max(...held)).toBeLessThanOrEqual(15_000);
-});
+    expect(Math.abs(run.heldMs() / 39_000 - 1)).toBeLessThan(0.05);
+  },
+);
 
-test.each([600, 2000, 60_000])('a gap of %s ms between frames adds nothing', (gapMs) => {
+test.each([1600, 2900, 60_000])('a gap of %s ms between frames adds nothing', (gapMs) => {
   const run = holding([POSE]);
   run.after(gapMs, { type: 'frame', frame: good });
 
@@ -100,16 +106,10 @@ test('a completed pose leads through a transition, scaled by speed, to the next'
 });
 
 test('the score is the mean share of rules within half their tolerance', () => {
-  const pose = findPose(POSE);
-  const [rule] = pose.rules;
-  const loose = frameOf((size) => bendRule(pose, rule, 0.7 * rule.toleranceDeg, size));
   const run = holding([POSE], { seconds: 10 });
-  const precisionOver = (frame, ms) => {
-    run.show(frame, ms);
-    return run.current().sight.judgement.precision;
-  };
-  const exact = precisionOver(good, 3000);
-  const rough = precisionOver(loose, 5000);
+  run.show(good, 3000);
+  run.show(loose, 5000);
+  const [exact, rough] = [good, loose].map((frame) => judge(POSE, frame).precision);
 
   expect(rough).toBeLessThan(exact);
   expect(run.current().results).toEqual([
@@ -123,9 +123,9 @@ test('the score is the mean share of rules within half their tolerance', () => {
   ]);
 });
 
-test('the model runs less often between poses and in an empty room', () => {
+test('the model runs less often in a steady hold, between poses and in an empty room', () => {
   const run = holding([POSE, POSE]);
-  expect(run.display().inferencesPerSec).toBe(10);
+  expect(run.display()).toMatchObject({ steadyHold: true, inferencesPerSec: 10 });
   run.show(nobody, 3000);
   expect(run.display().inferencesPerSec).toBe(5);
   run.show(standing, 100);

@@ -1,4 +1,4 @@
-import type { Tilt } from '../practice/state';
+import type { Tilt } from '../practice/seeing/tilt';
 
 /** Along the device's own axes, with z through the screen. Unit and signs don't matter. */
 export interface Gravity {

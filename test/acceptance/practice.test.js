@@ -22,14 +22,15 @@ test('check 5: a refused camera brings the explanation and "Open settings"', asy
 });
 
 test('check 6: 3 s in the pose count 2.5 s, then the timer stops and a cue is spoken', async () => {
-  const services = await startSession(['mountain']);
+  const warrior = findPose('warrior-2-left');
+  const services = await startSession([warrior.id]);
   await stepIntoView(services);
-  await perform(services, poseBody(mountain, FRAME), 3000);
+  await perform(services, poseBody(warrior, FRAME), 3000);
   expect(timerReads()).toBe('28 seconds left, counting');
 
-  await perform(services, faultyBody(mountain, FRAME), 3000);
+  await perform(services, faultyBody(warrior, FRAME), 3000);
   expect(timerReads()).toBe('28 seconds left, waiting');
-  expect(mountain.cues.map(({ text }) => text)).toContain(services.voice.heard.at(-1));
+  expect(warrior.cues.map(({ text }) => text)).toContain(services.voice.heard.at(-1));
 
   await tap('Stop');
   const [{ results }] = (await readSaved(services.storage)).logs;

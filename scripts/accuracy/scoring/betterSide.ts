@@ -23,7 +23,9 @@ function measureStretch({ moments, lines }: Run, fromMs: number, toMs: number) {
   }
   const cues = lines.filter(
     ({ kind, at }, index) =>
-      kind !== 'other' && at <= toMs && (lines[index + 1]?.at ?? Infinity) > fromMs,
+      (kind === 'correction' || kind === 'tip') &&
+      at <= toMs &&
+      (lines[index + 1]?.at ?? Infinity) > fromMs,
   );
   return { ...totals, cues };
 }

@@ -23,7 +23,7 @@ import { useFinish } from './useFinish';
 export function CoachScreen(props: StackProps<'Coach'>) {
   const { camera } = useServices();
   const { problem, isReady, retry, reportFault } = useCameraAccess();
-  const { coach, display } = useCoach(props.route.params.items, isReady);
+  const { coach, display, logId } = useCoach(props.route.params, isReady);
   const { landscape } = usePanelLayout();
   const [askingToStop, setAskingToStop] = useState(false);
   const { state, hasBegun } = display;
@@ -45,7 +45,7 @@ export function CoachScreen(props: StackProps<'Coach'>) {
     press('pause');
     setAskingToStop(true);
   });
-  useFinish(coach, display, props);
+  useFinish(display, logId, props.navigation);
 
   function besidePicture() {
     if (state === 'finished') {

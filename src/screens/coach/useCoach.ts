@@ -1,23 +1,35 @@
 import { useEffect, useState } from 'react';
-import { shallowEqual } from 'react-redux';
+import { shallowEqual, useStore } from 'react-redux';
+import uuid from 'react-native-uuid';
+import type { StackProps } from '../../navigation/routes';
 import { createCoach } from '../../practice/createCoach';
 import { displayOf } from '../../practice/display';
-import { makePlan, type PlanItem } from '../../practice/plan';
+import { makePlan } from '../../practice/plan';
 import { isWatching } from '../../practice/state';
 import { useServices } from '../../services/services';
-import { useAppSelector } from '../../store/hooks';
+import type { AppState } from '../../store/rootReducer';
+import { practiceLogged } from '../../store/slices/logs';
 
 /** Lets the engine notice time passing when no frames arrive. */
 const TICK_MS = 250;
 
 /** Runs a practice of these items whenever the camera is ready and the app is in front. */
-export function useCoach(items: PlanItem[], cameraIsReady: boolean) {
+export function useCoach(
+  { items, sessionId, sessionName }: StackProps<'Coach'>['route']['params'],
+  cameraIsReady: boolean,
+) {
   const services = useServices();
   const { camera, keepAwake, onForegroundChange } = services;
-  const settings = useAppSelector((state) => state.settings);
-  const [coach] = useState(() =>
-    createCoach(makePlan(items, settings.speed), services, settings),
-  );
+  const store = useStore<AppState>();
+  const [logId] = useState(() => uuid.v4());
+  const [coach] = useState(() => {
+    const { settings, logs } = store.getState();
+    const { speed } = settings;
+    return createCoach(makePlan(items, speed, logs), services, settings, {
+      heading: { id: logId, sessionId, sessionName, speed },
+      save: (log) => store.dispatch(practiceLogged(log)),
+    });
+  });
   const [display, setDisplay] = useState(() => displayOf(coach.current()));
   const [inForeground, setInForeground] = useState(true);
 
@@ -49,14 +61,20 @@ export function useCoach(items: PlanItem[], cameraIsReady: boolean) {
     const stopFrames = camera.detector.onFrame((frame) =>
       coach.send({ type: 'frame', frame }),
     );
-    const ticker = setInterval(() => coach.send({ type: 'tick' }), TICK_MS);
     const allowSleep = keepAwake();
     return () => {
       stopFrames();
-      clearInterval(ticker);
       allowSleep();
     };
   }, [camera, coach, keepAwake, watching]);
 
-  return { coach, display };
+  const ticking = watching || (display.state === 'finished' && !display.isOver);
+  useEffect(() => {
+    if (ticking) {
+      const ticker = setInterval(() => coach.send({ type: 'tick' }), TICK_MS);
+      return () => clearInterval(ticker);
+    }
+  }, [coach, ticking]);
+
+  return { coach, display, logId };
 }

@@ -41,7 +41,7 @@ test('good form has green joints alone, and a fault rings the joint that the cue
 
 test.each([
   ['the person leaves', (run) => run.show(nobody, 100)],
-  ['frames stop', (run) => run.after(600, { type: 'tick' })],
+  ['frames stop', (run) => run.after(1600, { type: 'tick' })],
 ])('the skeleton clears when %s', (_name, happen) => {
   const run = beginPractice([POSE]);
   run.show(inPose(POSE), 2000);

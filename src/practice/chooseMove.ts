@@ -1,0 +1,96 @@
+import * as moves from './moves';
+import {
+  hasHeld,
+  isFaltering,
+  isMatch,
+  isMismatch,
+  isSeen,
+  isUnseen,
+} from './seeing/evidence';
+import { msEmpty } from './seeing/sight';
+import { mayCutIn } from './speaking/speech';
+import {
+  hasBegun,
+  isLive,
+  isWatching,
+  msInState,
+  msLeftToHold,
+  msUntilPose,
+  type Control,
+  type Practice,
+} from './state';
+import { needsGentleForm, openGentleForm } from './teaching/gentleForm';
+import { hasBegunToRest, hasTakenSkip } from './teaching/rest';
+import { EMPTY_ROOM_MS, FRAMED_MS, SETTLED_MS } from './timing';
+
+type Move = (practice: Practice) => void;
+
+export function pressedMove(practice: Practice, control: Control): Move | null {
+  const { state } = practice;
+  switch (control) {
+    case 'start':
+      // Until the first pose there is nothing to resume, so setup starts over unasked.
+      return state === 'idle' || (state === 'paused' && !hasBegun(practice))
+        ? moves.startCamera
+        : null;
+    case 'resume':
+      return state === 'paused' ? moves.startCamera : null;
+    case 'pause':
+      return isWatching(state) ? moves.pause : null;
+    case 'skip':
+      return isLive(state) ? moves.skipPose : null;
+    case 'previous':
+      return isLive(state) ? moves.repeatPreviousPose : null;
+    case 'stop':
+      return state === 'finished' ? null : moves.stop;
+  }
+}
+
+function moveFromSeeking(practice: Practice): Move | null {
+  if (hasHeld(practice.sight.looks, isMatch)) {
+    return moves.beginHold;
+  }
+  if (hasTakenSkip(practice)) {
+    return moves.skipPose;
+  }
+  if (hasBegunToRest(practice)) {
+    return moves.beginRest;
+  }
+  return needsGentleForm(practice) ? openGentleForm : null;
+}
+
+function moveFromHolding(practice: Practice): Move | null {
+  const { looks } = practice.sight;
+  if (msLeftToHold(practice) <= 0) {
+    return moves.completePose;
+  }
+  const isLost =
+    hasHeld(looks, isMismatch) ||
+    (msInState(practice) >= SETTLED_MS && isFaltering(looks));
+  return isLost ? moves.loseHold : null;
+}
+
+/** The move that time and the body call for, as against one that a button asks for. */
+export function dueMove(practice: Practice): Move | null {
+  const { state, sight } = practice;
+  if (isWatching(state) && msEmpty(sight) >= EMPTY_ROOM_MS) {
+    return moves.pauseForEmptyRoom;
+  }
+  if ((msUntilPose(practice) ?? Infinity) <= 0) {
+    return moves.beginPose;
+  }
+  switch (state) {
+    case 'framing':
+      return hasHeld(sight.looks, isSeen, FRAMED_MS) && mayCutIn(practice)
+        ? moves.beginCountIn
+        : null;
+    case 'countIn':
+      return hasHeld(sight.looks, isUnseen) ? moves.beginFraming : null;
+    case 'seeking':
+      return moveFromSeeking(practice);
+    case 'holding':
+      return moveFromHolding(practice);
+    default:
+      return null;
+  }
+}

@@ -1,0 +1,92 @@
+import type { Judgement } from '../../poses/judging/judgement';
+import type { PlanStep } from '../plan';
+import type { PoseResult } from '../practiceLog';
+import type { Look } from '../seeing/look';
+
+/** One go at a pose. A pause doesn't end it. */
+export interface Attempt {
+  beganAt: number;
+  soughtMs: number;
+  heldMs: number;
+  gentleMs: number;
+  /** Held since the hold last began, and the most that this has been. */
+  unbrokenMs: number;
+  longestMs: number;
+  heldFrames: number;
+  precisionSum: number;
+  gentleIsOpen: boolean;
+  /** The form being held, or else aimed for. */
+  form: Judgement['form'];
+  /** The ids of the tips given, in order. */
+  tips: readonly string[];
+  /** By id, what each cue has cost since it was first given. */
+  cueCostMs: Readonly<Record<string, number>>;
+}
+
+/** A second that only lowers the score costs less than one that doesn't count. */
+const TIP_COST = 0.5;
+
+export const createAttempt = (beganAt: number, gentleIsOpen: boolean): Attempt => ({
+  beganAt,
+  soughtMs: 0,
+  heldMs: 0,
+  gentleMs: 0,
+  unbrokenMs: 0,
+  longestMs: 0,
+  heldFrames: 0,
+  precisionSum: 0,
+  gentleIsOpen,
+  form: gentleIsOpen ? 'gentle' : 'full',
+  tips: [],
+  cueCostMs: {},
+});
+
+export const credit = (attempt: Attempt, judgement: Judgement, ms: number): Attempt => ({
+  ...attempt,
+  heldMs: attempt.heldMs + ms,
+  gentleMs: attempt.gentleMs + (judgement.form === 'gentle' ? ms : 0),
+  unbrokenMs: attempt.unbrokenMs + ms,
+  longestMs: Math.max(attempt.longestMs, attempt.unbrokenMs + ms),
+  heldFrames: attempt.heldFrames + 1,
+  precisionSum: attempt.precisionSum + judgement.precision,
+});
+
+/** Charges a look's time to the cue on screen, if the look still shows that fault. */
+export function charge(attempt: Attempt, cueId: string, look: Look): Attempt {
+  const isTip = look.tips.some(({ id }) => id === cueId);
+  if (!isTip && look.trouble?.id !== cueId) {
+    return attempt;
+  }
+  const costMs = (attempt.cueCostMs[cueId] ?? 0) + look.ms * (isTip ? TIP_COST : 1);
+  return { ...attempt, cueCostMs: { ...attempt.cueCostMs, [cueId]: costMs } };
+}
+
+export function resultOf(
+  { pose, targetSec }: PlanStep,
+  attempt: Attempt,
+  status: PoseResult['status'],
+): PoseResult {
+  const seconds = (ms: number) => Math.min(targetSec, Math.floor(ms / 100) / 10);
+  const heldSec = seconds(attempt.heldMs);
+  const costOf = (id: string) => attempt.cueCostMs[id] ?? 0;
+  const [costliest] = pose.cues
+    .filter(({ id }) => costOf(id) > 0)
+    .sort((a, b) => costOf(b.id) - costOf(a.id));
+
+  const result = {
+    poseId: pose.id,
+    targetSec,
+    heldSec,
+    score: 0,
+    status,
+    ...(costliest && { cueId: costliest.id }),
+  };
+  return heldSec === 0
+    ? result
+    : {
+        ...result,
+        score: Math.round((100 * attempt.precisionSum) / attempt.heldFrames),
+        ...(attempt.gentleMs > attempt.heldMs / 2 && { gentle: true }),
+        ...(pose.kind === 'balance' && { longestHoldSec: seconds(attempt.longestMs) }),
+      };
+}

@@ -1,0 +1,113 @@
+// Telling the user why Camera setup or the timer is waiting.
+import { LINES, type Line } from '../lines';
+import {
+  commonest,
+  hasHeld,
+  isFaltering,
+  isMismatch,
+  isMoving,
+  isUnseen,
+  trustedTrouble,
+} from '../seeing/evidence';
+import type { Practice } from '../state';
+import { isGesturing, isResting } from '../teaching/rest';
+import {
+  AFTER_LINE_MOVING_MS,
+  AFTER_LINE_MS,
+  BETWEEN_CORRECTIONS_MS,
+  EXPLAIN_GRACE_MS,
+  OUT_OF_VIEW_MS,
+  REASON_LASTS_MS,
+  REMINDER_STEP_MS,
+} from '../timing';
+import { isSpeaking, say, timesSaid, wasSaid, wouldNag } from './speech';
+
+const takesCorrections = (practice: Practice) =>
+  practice.state === 'seeking' && !isResting(practice) && !isGesturing(practice);
+
+/** Someone on their way into a pose, or out of it, is left to arrive. */
+function hasSettledWrongly(practice: Practice): boolean {
+  const { sight, lapse, utterance, stateSince, now } = practice;
+  const quietMs = now - Math.max(utterance.until, stateSince);
+  return hasHeld(sight.looks, isMismatch)
+    ? quietMs >= AFTER_LINE_MOVING_MS || !isMoving(sight.looks)
+    : lapse !== null && isFaltering(sight.looks);
+}
+
+/** What the frames agree is wrong. */
+function plainTrouble(practice: Practice): Line | null {
+  const { looks, stalls } = practice.sight;
+  if (stalls > 1) {
+    return LINES.slowPhone;
+  }
+  const trouble = trustedTrouble(looks);
+  const isPlain =
+    trouble?.kind === 'framing'
+      ? hasHeld(looks, isUnseen, OUT_OF_VIEW_MS)
+      : hasSettledWrongly(practice) && takesCorrections(practice);
+  return isPlain ? trouble : null;
+}
+
+/** What to show as a hold is lost, even if it is too soon to say it. */
+export function lapseCaption(practice: Practice): Line | null {
+  const trouble = trustedTrouble(practice.sight.looks);
+  return trouble?.kind === 'framing' ? trouble : plainTrouble(practice);
+}
+
+/** Gives advice once there has been time to act on what was said before. */
+export function advise(practice: Practice): void {
+  const { advisedAt, caption, lapse, utterance, stateSince, now } = practice;
+  const hasJustSlipped = lapse !== null && utterance.since < stateSince;
+  if (
+    (!hasJustSlipped && now - utterance.until < AFTER_LINE_MS) ||
+    (advisedAt !== null && now - advisedAt < BETWEEN_CORRECTIONS_MS)
+  ) {
+    return;
+  }
+  const line = plainTrouble(practice);
+  if (!line) {
+    return;
+  }
+  const remindAfterMs = timesSaid(practice, line) * REMINDER_STEP_MS;
+  const isDue =
+    !wouldNag(practice, line) &&
+    !wasSaid(practice, line, Math.max(stateSince, now - remindAfterMs));
+  // What isn't worth saying again is still worth showing.
+  if ((isDue && say(practice, line)) || caption?.id !== line.id) {
+    practice.caption = line;
+    practice.advisedAt = now;
+  }
+}
+
+function likeliestTrouble(practice: Practice): Line | null {
+  const { lastFrame, sight } = practice;
+  if (!lastFrame) {
+    return LINES.cameraStarting;
+  }
+  const mayCorrect = takesCorrections(practice);
+  return (
+    plainTrouble(practice) ??
+    commonest(
+      sight.looks.map((look) => (mayCorrect ? look.trouble : look.framing?.line)),
+    ) ??
+    (sight.stalls > 0 ? LINES.slowPhone : null)
+  );
+}
+
+/** However mixed the frames are, no wait goes unexplained. */
+export function explainWait(practice: Practice): void {
+  const { explainAt, utterance, state, now } = practice;
+  const mustLetItEnd =
+    utterance.line?.kind === 'instruction' || now < explainAt + EXPLAIN_GRACE_MS;
+  if (isSpeaking(practice) && mustLetItEnd) {
+    return;
+  }
+  const trouble = likeliestTrouble(practice);
+  const rareWord = state === 'framing' ? LINES.standInView : LINES.waiting;
+  const isWorthSaying =
+    trouble && (trouble.kind === 'framing' || !wouldNag(practice, trouble));
+  if (say(practice, isWorthSaying ? trouble : rareWord)) {
+    practice.advisedAt = now;
+    practice.explainAt = now + REASON_LASTS_MS;
+  }
+}

@@ -1,0 +1,49 @@
+import { TURN_TO } from '../../poses/cues/placing';
+import type { PoseDefinition } from '../../poses/definition';
+import { poseTitle } from '../../poses/poseTitle';
+import type { Line } from '../lines';
+import { currentStep, msUntilPose, type Practice } from '../state';
+import { formInUse } from '../teaching/gentleForm';
+import { expectedMs } from './pace';
+import { say } from './speech';
+
+/** These come at the start of a gap. The rest are timed to end with it. */
+const SAID_AT_ONCE = ['wayOut', 'name', 'stance'];
+
+const instruction = (id: string, text?: string | null | false): Line[] =>
+  text ? [{ id, kind: 'instruction', text }] : [];
+
+const asAlternative = (text: string) =>
+  `Or ${text.charAt(0).toLowerCase()}${text.slice(1)}`;
+
+export const wayOut = (pose: PoseDefinition): Line[] =>
+  instruction('wayOut', pose.wayOut);
+
+/** One sentence a line, so that each fits the screen and a hold can drop the rest. */
+export function announcement(practice: Practice, justHeld?: PoseDefinition): Line[] {
+  const { pose } = currentStep(practice);
+  const title = poseTitle({ name: pose.spokenName, side: pose.side });
+  const view = pose.view === practice.view ? '' : `. ${TURN_TO[pose.view].text}`;
+  const isSecondSide = justHeld?.name === pose.name && justHeld.side !== pose.side;
+  const wayIn = isSecondSide && pose.otherSide ? [pose.otherSide] : pose.wayIn;
+  const gentleLine = formInUse(practice) === 'gentle' && pose.gentle?.line;
+  return [
+    ...instruction('name', title + view),
+    ...instruction('stance', justHeld?.stance.id !== pose.stance.id && pose.stance.line),
+    ...wayIn.flatMap((sentence, index) => instruction(`wayIn-${index}`, sentence)),
+    ...instruction('gentle', gentleLine && asAlternative(gentleLine)),
+    ...instruction('caution', !isSecondSide && pose.caution),
+  ];
+}
+
+/** Says the announcement's next line, once it is time to. */
+export function continueScript(practice: Practice): void {
+  const { script, pace } = practice;
+  const [line] = script;
+  const neededMs = script.reduce((sum, { text }) => sum + expectedMs(pace, text), 0);
+  const isDue = (next: Line) =>
+    SAID_AT_ONCE.includes(next.id) || neededMs >= (msUntilPose(practice) ?? 0);
+  if (line && isDue(line) && say(practice, line)) {
+    practice.script = script.slice(1);
+  }
+}

@@ -1,0 +1,65 @@
+import { BREATH_LINES, GAZE_LINES, LINES, type Line } from '../lines';
+import { shareOf } from '../seeing/evidence';
+import { currentStep, msInState, msLeftToHold, targetMs, type Practice } from '../state';
+import { giveTip, praiseMending } from '../teaching/tips';
+import {
+  BREATH_AFTER_MS,
+  LAST_SECONDS_MS,
+  SHORTEST_HOLD_FOR_BREATH_MS,
+  SHORTEST_HOLD_FOR_FIVE_MS,
+  TOO_LATE_FOR_FIVE_MS,
+} from '../timing';
+import { isSpeaking, mayCutIn, say, wasSaid, wasSaidInAttempt } from './speech';
+
+export const holdLine = (practice: Practice): Line =>
+  currentStep(practice).pose.kind === 'resting' ? LINES.rest : LINES.hold;
+
+function sayFiveMore(practice: Practice): boolean {
+  const msLeft = msLeftToHold(practice);
+  return (
+    msLeft <= LAST_SECONDS_MS &&
+    msLeft >= TOO_LATE_FOR_FIVE_MS &&
+    targetMs(practice) >= SHORTEST_HOLD_FOR_FIVE_MS &&
+    currentStep(practice).pose.kind !== 'resting' &&
+    !wasSaidInAttempt(practice, LINES.fiveMore) &&
+    say(practice, LINES.fiveMore)
+  );
+}
+
+/** One line in the middle of a long hold that has nothing to mend. */
+function sayBreathOrGaze(practice: Practice): boolean {
+  const { kind } = currentStep(practice).pose;
+  const lines = kind === 'balance' ? GAZE_LINES : BREATH_LINES;
+  const next = lines.findIndex((line) => !wasSaid(practice, line));
+  const [line, before] = [lines[next], lines[next - 1]];
+  return (
+    line !== undefined &&
+    !(before && wasSaidInAttempt(practice, before)) &&
+    targetMs(practice) >= SHORTEST_HOLD_FOR_BREATH_MS &&
+    msInState(practice) >= BREATH_AFTER_MS &&
+    msLeftToHold(practice) > 2 * LAST_SECONDS_MS &&
+    practice.attempt?.tips.length === 0 &&
+    (kind === 'resting' ||
+      shareOf(practice.sight.looks, ({ tips }) => tips.length > 0) < 0.5) &&
+    say(practice, line)
+  );
+}
+
+/** Most pressing first. Each answers whether it spoke. */
+const SPEAKERS = [sayFiveMore, praiseMending, giveTip, sayBreathOrGaze];
+
+export function speakWhileHolding(practice: Practice): void {
+  const { sight, stateSince } = practice;
+  if (!sight.judgement?.matched) {
+    return;
+  }
+  const hold = holdLine(practice);
+  const isTold =
+    wasSaid(practice, hold, stateSince) || wasSaid(practice, LINES.fiveMore, stateSince);
+  if (!isTold && mayCutIn(practice)) {
+    say(practice, hold);
+  }
+  if (!isSpeaking(practice)) {
+    SPEAKERS.some((speak) => speak(practice));
+  }
+}

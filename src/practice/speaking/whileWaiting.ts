@@ -1,0 +1,65 @@
+import { LINES, type Line } from '../lines';
+import { hasHeld, isUnseen } from '../seeing/evidence';
+import { outOfViewLine } from '../seeing/framing';
+import { wantsLandscape } from '../seeing/room';
+import { msEmpty } from '../seeing/sight';
+import { hasBegun, type Practice } from '../state';
+import { restLine } from '../teaching/rest';
+import { LOW_LIGHT_MS } from '../timing';
+import { advise, explainWait } from './advice';
+import { continueScript } from './announcement';
+import { isSpeaking, mayCutIn, say, wasSaid } from './speech';
+
+/** How to set the room up, with what needs a hand on the phone first. */
+export const setupLines = (practice: Practice): Line[] => [
+  ...(wantsLandscape(practice) ? [LINES.landscape] : []),
+  ...(hasBegun(practice) ? [] : [LINES.mat]),
+];
+
+/** Someone already in view is about to hear "Ready", and has these on screen. */
+const setupLine = (practice: Practice) =>
+  practice.state === 'framing' && hasHeld(practice.sight.looks, isUnseen)
+    ? setupLines(practice).find((line) => !wasSaid(practice, line))
+    : undefined;
+
+/** Once in each spell of an empty or dark room. */
+function lightHint(practice: Practice): Line | undefined {
+  const { sight, sideways, now } = practice;
+  const emptyMs = msEmpty(sight);
+  const isDue = emptyMs >= LOW_LIGHT_MS && !sideways;
+  return isDue && !wasSaid(practice, LINES.moreLight, sight.emptySince ?? now)
+    ? LINES.moreLight
+    : undefined;
+}
+
+/** In Camera setup, and while the timer waits for the pose. */
+export function speakWhileWaiting(practice: Practice): void {
+  const { sight, state, script, now } = practice;
+  const holdIsNear = state === 'seeking' && sight.judgement?.matched;
+  if (holdIsNear && now < practice.explainAt) {
+    return;
+  }
+  const outOfView = outOfViewLine(practice);
+  const isNewlyLost =
+    sight.lostAt !== null && !wasSaid(practice, outOfView, sight.lostAt);
+  if (isNewlyLost && hasHeld(sight.looks, isUnseen, 0) && mayCutIn(practice)) {
+    say(practice, outOfView);
+  }
+
+  if (script.length > 0) {
+    if (!isSpeaking(practice)) {
+      continueScript(practice);
+    }
+    return;
+  }
+  const remark =
+    !isSpeaking(practice) &&
+    (setupLine(practice) ?? lightHint(practice) ?? restLine(practice));
+  if (remark) {
+    say(practice, remark);
+  }
+  advise(practice);
+  if (now >= practice.explainAt) {
+    explainWait(practice);
+  }
+}

@@ -1,0 +1,53 @@
+// Coming out of a pose, and moving on from one without touching the phone.
+import { isMovingOn } from '../../poses/gesture/isMovingOn';
+import { LINES, type Line } from '../lines';
+import { hasHeld, isMoving, latest, shareOf } from '../seeing/evidence';
+import type { Look } from '../seeing/look';
+import { wasSaidInAttempt } from '../speaking/speech';
+import { currentStep, msInState, type Practice } from '../state';
+import {
+  BALANCE_REST_MS,
+  GESTURE_MS,
+  RESTING_MS,
+  SKIP_OFFER_MS,
+  STEADY_MS,
+} from '../timing';
+
+const hasLeftPose = ({ judgement, framing }: Look) => judgement.hasLeftPose && !framing;
+const showsGesture = ({ body }: Look) => isMovingOn(body);
+const isBalance = (practice: Practice) => currentStep(practice).pose.kind === 'balance';
+
+/** They held the pose, came out of it and haven't started back. It may have hurt. */
+export const isResting = ({ lapse, sight: { looks } }: Practice): boolean =>
+  lapse !== null &&
+  (hasHeld(looks, hasLeftPose, 0) ||
+    shareOf(latest(looks, RESTING_MS), hasLeftPose) >= 0.5);
+
+/** A slip has turned out to be a rest. Someone who is walking off isn't resting. */
+export const hasBegunToRest = (practice: Practice): boolean =>
+  practice.lapse === 'slip' &&
+  hasHeld(practice.sight.looks, hasLeftPose, RESTING_MS) &&
+  !isMoving(practice.sight.looks) &&
+  (!isBalance(practice) || msInState(practice) >= BALANCE_REST_MS);
+
+export const isSkipOffered = ({ state, lapse, attempt }: Practice): boolean =>
+  state === 'seeking' && (lapse === 'rest' || (attempt?.soughtMs ?? 0) >= SKIP_OFFER_MS);
+
+export const isGesturing = (practice: Practice): boolean =>
+  isSkipOffered(practice) && latest(practice.sight.looks, STEADY_MS).some(showsGesture);
+
+export const hasTakenSkip = (practice: Practice): boolean =>
+  isSkipOffered(practice) && hasHeld(practice.sight.looks, showsGesture, GESTURE_MS);
+
+/** Each of these is said once in a pose. */
+export function restLine(practice: Practice): Line | undefined {
+  const { lapse, sight } = practice;
+  const steppedDown = lapse && isBalance(practice) && hasHeld(sight.looks, hasLeftPose);
+  return [
+    steppedDown ? [LINES.takeYourTime] : [],
+    lapse === 'rest' ? [LINES.restIfNeeded] : [],
+    isSkipOffered(practice) && sight.lostAt === null ? [LINES.offerSkip] : [],
+  ]
+    .flat()
+    .find((line) => !wasSaidInAttempt(practice, line));
+}
