@@ -1,4 +1,5 @@
 export type { Posture, FrameSize } from './posture';
+export { blend } from './blend';
 export { bodyFrame } from './bodyFrame';
 export { changedBody } from './changedBody';
 export { faultyBody } from './faultyBody';

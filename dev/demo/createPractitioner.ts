@@ -1,6 +1,7 @@
 import type { PoseDefinition } from '../../src/poses/definition';
 import { KEYPOINT_NAMES } from '../../src/vision/poseFrame';
 import {
+  blend,
   faultyBody,
   poseBody,
   standingBody,
@@ -26,16 +27,6 @@ export interface PhoneScreen {
 
 type Shape = (size: FrameSize) => Posture;
 
-const ease = (share: number) =>
-  (1 - Math.cos(Math.PI * Math.min(1, Math.max(0, share)))) / 2;
-
-function blend(from: Posture, to: Posture, share: number): Posture {
-  return to.map((end, index) => {
-    const { x, y } = from[index] ?? end;
-    return { x: x + (end.x - x) * share, y: y + (end.y - y) * share };
-  });
-}
-
 function walkingIn(size: FrameSize, share: number): Posture {
   const stride = Math.sin(share * STEPS * Math.PI);
   const lifted = stride > 0 ? /left_(knee|ankle)/ : /right_(knee|ankle)/;
@@ -55,7 +46,7 @@ export function createPractitioner(arrivedAt: number) {
 
   const bodyAt = (now: number, size: FrameSize) =>
     moves.reduce(
-      (body, { shape, at }) => blend(body, shape(size), ease((now - at) / MOVE_MS)),
+      (body, { shape, at }) => blend(body, shape(size), (now - at) / MOVE_MS),
       standingBody(size),
     );
 
