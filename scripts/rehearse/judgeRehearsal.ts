@@ -5,6 +5,8 @@ import type { Scene } from './scenes';
 
 /** The engine takes this long to believe a change. */
 const SETTLING_SEC = 0.5;
+/** A fault shows, and may be spoken of, a little before its label starts. */
+const ONSET_SEC = 1.5;
 const MIN_SHARE_ON_USER = 0.9;
 
 export interface Rehearsal {
@@ -30,11 +32,12 @@ const isOnUser = ({ skeleton }: Observation) =>
 function checkFaults({ clip, pose }: Scene, observations: Observation[]): Check[] {
   return clip.faults.flatMap(({ fault, span }): Check[] => {
     const said = observations
-      .filter((seen) => isDuring([span[0] - 2 * SETTLING_SEC, span[1]], seen))
+      .filter(({ clipSec }) => clipSec >= span[0] - ONSET_SEC && clipSec <= span[1])
       .flatMap((seen) => seen.said);
     const corrected = pose.cues.some(
       ({ id, text }) =>
-        mendingCueIds(clip.pose, fault).includes(id) && said.includes(text),
+        mendingCueIds(clip.pose, fault).includes(id) &&
+        said.some((line) => line.endsWith(text)),
     );
     const counted = observations.some((seen, index) => {
       const next = observations[index + 1];
