@@ -40,7 +40,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/src/(vision|poses|practice)/**/*.test.*',
         '<rootDir>/(dev|scripts)/**/*.test.*',
-        '<rootDir>/test/(model|project)/**/*.test.*',
+        '<rootDir>/test/(model|project|teaching)/**/*.test.*',
       ],
     },
     {

@@ -1,5 +1,6 @@
 import { displayOf, type Display } from '../src/practice/display';
 import type { Plan } from '../src/practice/plan';
+import type { PracticeState } from '../src/practice/state';
 import type { PoseFrame } from '../src/vision/poseFrame';
 import { simulatePractice, type SpokenLine } from './simulatePractice';
 
@@ -13,6 +14,8 @@ export function runPractice(plan: Plan, person: Person) {
   const simulation = simulatePractice(plan);
   let display = displayOf(simulation.current());
   let now = 0;
+  /** Each state that the practice came into, in order. */
+  const states: { state: PracticeState; at: number }[] = [];
 
   while (display.state !== 'finished' && !display.skipOffered) {
     now += 1000 / display.inferencesPerSec;
@@ -21,7 +24,12 @@ export function runPractice(plan: Plan, person: Person) {
       now,
     );
     display = displayOf(simulation.current());
+    if (display.state !== states.at(-1)?.state) {
+      states.push({ state: display.state, at: now });
+    }
   }
-  simulation.send({ type: 'tick' }, now + LAST_WORDS_MS);
-  return simulation;
+  if (display.state === 'finished') {
+    simulation.send({ type: 'tick' }, now + LAST_WORDS_MS);
+  }
+  return { ...simulation, states };
 }

@@ -3,7 +3,8 @@ import { counts, ideal, isNot, stops, told } from './note';
 
 const SHALLOW = { stanceCm: 88, kneePastCm: 0 };
 const THIGH_LEVEL = { stanceCm: 132, kneePastCm: 0 };
-const KNEE_BACK = ['easeKnee', 'widenStance'];
+const KNEE_BACK = ['ease-knee-back', 'step-wider', 'step-longer'];
+const BEND_KNEE = ['bend-knee', 'bend-knee-a-little', 'knee-over-ankle'];
 
 // prettier-ignore
 export const lunges = {
@@ -14,10 +15,10 @@ export const lunges = {
     counts('a short stance and the hands on the hips', { stanceCm: 65, kneePastCm: 0, ...arms('hip') }),
     told('the knee 12 cm past the ankle', { kneePastCm: 12 }, ...KNEE_BACK),
     told('the knee 12 cm past the ankle in a short stance', { stanceCm: 70, kneePastCm: 12 }, ...KNEE_BACK),
-    told('a 25° lean back', { leanDeg: -25, ...arms(195) }, 'comeUpright'),
-    stops('a 38° lean forward', { leanDeg: 38, ...arms(145) }, 'comeUpright', 'liftChest'),
-    stops('the back knee bent 50°', { backKneeBendDeg: 50, kneePastCm: 0 }, 'straightenBackKnee'),
-    stops('a straight front knee', { kneeBendDeg: 4 }, 'bendKnee'),
+    told('a 25° lean back', { leanDeg: -25, ...arms(195) }, 'chest-upright'),
+    stops('a 38° lean forward', { leanDeg: 38, ...arms(145) }, 'chest-upright', 'lift-chest'),
+    stops('the back knee bent 50°', { backKneeBendDeg: 50, kneePastCm: 0 }, 'straighten-back-leg'),
+    stops('a straight front knee', { kneeBendDeg: 4 }, ...BEND_KNEE),
   ],
   'warrior-2': [
     ideal('the front thigh level', THIGH_LEVEL),
@@ -28,18 +29,18 @@ export const lunges = {
     told('the knee 12 cm past the ankle', { kneePastCm: 12 }, ...KNEE_BACK),
     told('the knee 12 cm past the ankle in a short stance', { stanceCm: 90, kneePastCm: 12 }, ...KNEE_BACK),
     stops('the knee 20 cm past the ankle', { stanceCm: 105, kneePastCm: 20 }, ...KNEE_BACK),
-    stops('a straight front knee', { stanceCm: 115, kneeBendDeg: 4 }, 'bendKnee'),
-    stops('the back knee bent 35°', { backKneeBendDeg: 35, kneePastCm: 0 }, 'straightenBackKnee'),
-    stops('a 22° lean over the front leg', { leanDeg: 22, kneePastCm: 0 }, 'comeUpright'),
-    told('both arms drooping 30°', arms(58), 'levelArms'),
-    told('the back arm drooping 30°', { rightArm: 58 }, 'levelArms', 'levelRightArm'),
+    stops('a straight front knee', { stanceCm: 115, kneeBendDeg: 4 }, ...BEND_KNEE),
+    stops('the back knee bent 35°', { backKneeBendDeg: 35, kneePastCm: 0 }, 'straighten-back-leg'),
+    stops('a 22° lean over the front leg', { leanDeg: 22, kneePastCm: 0 }, 'chest-upright'),
+    told('both arms drooping 30°', arms(58), 'lift-arms-level', 'arms-level-or-on-hips'),
+    told('the back arm drooping 30°', { rightArm: 58 }, 'lift-arms-level-right', 'arms-level-or-on-hips'),
   ],
   'reverse-warrior': [
     ideal('the front thigh level', THIGH_LEVEL),
     counts('a shallow bend', { ...SHALLOW, leanDeg: -14, leftArm: 185, rightArm: 'thigh' }),
     told('the knee 12 cm past the ankle', { kneePastCm: 12 }, ...KNEE_BACK),
     stops('the knee 20 cm past the ankle', { stanceCm: 105, kneePastCm: 20 }, ...KNEE_BACK),
-    stops('a lean the wrong way', { leanDeg: 20, sideBend: 0.3, kneePastCm: 0, leftArm: 180 }, 'leanBack'),
+    stops('a lean the wrong way', { leanDeg: 20, sideBend: 0.3, kneePastCm: 0, leftArm: 180 }, 'lean-to-back-leg'),
     isNot('Warrior II', {}, 'warrior-2'),
   ],
   'extended-side-angle': [
@@ -48,21 +49,21 @@ export const lunges = {
     counts('the top arm straight up', { rightArm: 180 }),
     counts('a forearm on the thigh', { leanDeg: 48, kneePastCm: 0, leftArm: 'forearmOnThigh', rightArm: 225 }),
     told('the knee 12 cm past the ankle', { stanceCm: 110, kneePastCm: 12 }, ...KNEE_BACK),
-    stops('a straight front knee', { stanceCm: 110, kneeBendDeg: 4, leftArm: 'shin' }, 'bendKnee'),
+    stops('a straight front knee', { stanceCm: 110, kneeBendDeg: 4, leftArm: 'shin' }, ...BEND_KNEE),
   ],
   triangle: [
     counts('a 35° lean', { leanDeg: 35, leftArm: 'knee' }),
     counts('the hand high on the shin', { leanDeg: 52, leftArm: 'shin' }),
     counts('the top hand on the hip', { rightArm: 'hip' }),
     counts('a 35° lean and the top hand on the hip', { stanceCm: 85, leanDeg: 35, leftArm: 'knee', rightArm: 'hip' }),
-    stops('the front knee bent 45°', { kneeBendDeg: 45 }, 'straightenKnee'),
-    stops('no lean', { leanDeg: 0, leftArm: 20 }, 'leanFurther'),
+    stops('the front knee bent 45°', { kneeBendDeg: 45 }, 'straighten-legs'),
+    stops('no lean', { leanDeg: 0, leftArm: 20 }, 'lean-over-leg'),
   ],
   'low-lunge': [
     counts('the hands on blocks', { leanDeg: 50, ...arms('block') }),
     counts('the hands on the knee', { leanDeg: 8, ...arms(35) }),
     counts('both knees square', { stanceCm: 44, kneePastCm: 0 }),
-    told('a 35° lean back', { leanDeg: -35, ...arms(205) }, 'comeUpright'),
-    stops('the back knee up', { kneesDown: 'none', stanceCm: 110, kneePastCm: 0 }, 'lowerKnees'),
+    told('a 35° lean back', { leanDeg: -35, ...arms(205) }, 'chest-upright', 'come-upright'),
+    stops('the back knee up', { kneesDown: 'none', stanceCm: 110, kneePastCm: 0 }, 'lower-back-knee'),
   ],
 };

@@ -3,10 +3,10 @@
 /** As good as the textbook: it scores 100 and earns no tip. */
 export const ideal = (what, form) => ({ verdict: 'ideal', what, form });
 
-/** The timer runs, in the full form or the gentle one. */
+/** The timer runs, in the full form or the gentle one, and there is nothing to mend. */
 export const counts = (what, form) => ({ verdict: 'counts', what, form });
 
-/** Earns a correction or a tip, whose words ask for one of the movements that mend it. */
+/** Earns one of the cues that would mend it, as a correction or as the first tip. */
 export const told = (what, form, ...mends) => ({ verdict: 'told', what, form, mends });
 
 /** The same, and the timer stops too. */

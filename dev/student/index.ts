@@ -1,0 +1,3 @@
+export { SUPPLE } from './habits';
+export { STIFF } from './stiff';
+export { teach } from './teach';

@@ -1,0 +1,27 @@
+import type { Plan } from '../../src/practice/plan';
+import { runPractice } from '../runPractice';
+import type { SpokenLine } from '../simulatePractice';
+import { createStudent } from './createStudent';
+import type { Habits } from './habits';
+
+const REACTION_MS = 400;
+
+const isWayIn = (line?: SpokenLine) => line?.id.startsWith('wayIn');
+
+/** Takes a student through a plan by ear. They act on a line only once they have heard it out. */
+export function teach(plan: Plan, habits: Habits) {
+  const { obey, frameAt, tries } = createStudent(habits);
+  let heard = 0;
+
+  const simulation = runPractice(plan, (now, { step }, lines) => {
+    const [line, next] = lines.slice(heard);
+    if (line && now >= line.until + REACTION_MS) {
+      heard++;
+      if (!line.cutOff && !(isWayIn(line) && isWayIn(next))) {
+        obey(line, step.pose, now);
+      }
+    }
+    return frameAt(now);
+  });
+  return { ...simulation, tries };
+}
