@@ -6,6 +6,12 @@ export interface Habits {
   firstTry(entryId: string): Partial<Form>;
   /** As near as they can get to a form. */
   withinReach(entryId: string, form: Form): Form;
+  /** How far each joint wanders in the picture, as they tremble and the model wavers. */
+  wobblePx: number;
 }
 
-export const SUPPLE: Habits = { firstTry: () => ({}), withinReach: (_, form) => form };
+export const SUPPLE: Habits = {
+  firstTry: () => ({}),
+  withinReach: (_, form) => form,
+  wobblePx: 0,
+};

@@ -56,6 +56,7 @@ const STIFFNESS: Record<string, Stiffness> = {
 
 /** An adult with tight hips, hamstrings and shoulders, who has never done yoga. */
 export const STIFF: Habits = {
+  wobblePx: 2.5,
   firstTry: (entryId) => STIFFNESS[entryId]?.tries ?? {},
 
   withinReach(entryId, wanted) {

@@ -3,6 +3,7 @@ import { runPractice } from '../runPractice';
 import type { SpokenLine } from '../simulatePractice';
 import { createStudent } from './createStudent';
 import type { Habits } from './habits';
+import { wobbled } from './wobbled';
 
 const REACTION_MS = 400;
 
@@ -21,7 +22,7 @@ export function teach(plan: Plan, habits: Habits) {
         obey(line, step.pose, now);
       }
     }
-    return frameAt(now);
+    return wobbled(frameAt(now), habits.wobblePx);
   });
   return { ...simulation, tries };
 }
