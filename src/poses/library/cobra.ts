@@ -47,7 +47,7 @@ export const cobra = definePose({
       lift: [
         depth(trunk, 72, 11, { under: spine.lowerChest, over: spine.chestOffMat }),
         // Only the arch tells so low a Cobra from a plank, or from a tilted phone.
-        depth(arch, 155, 17, { under: spine.lowerChest, over: spine.chestOffMat }),
+        depth(arch, 156, 17, { under: spine.lowerChest, over: spine.chestOffMat }),
       ],
     },
     figure: {
