@@ -38,7 +38,7 @@ export function ResultRow({ result }: { result: PoseResult }) {
       style={styles.card}
     >
       <View style={styles.row}>
-        {pose && <PoseTile pose={pose} />}
+        {pose && <PoseTile pose={pose} form={result.gentle ? 'gentle' : 'full'} />}
         <View style={styles.words}>
           <AppText variant="strong">{title}</AppText>
           <AppText variant="caption" tone="softInk">
