@@ -52,3 +52,10 @@ export async function deleteSession(name) {
     await tap(button);
   }
 }
+
+/** From History. Swiping needs layout, so test/browser does that for real. */
+export async function deletePractice(name) {
+  const row = screen.getByRole('button', { name: new RegExp(`^${name},`) });
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await wait(SETTLE_MS);
+}

@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, relaunch, tap } from '../drive';
+import { deletePractice, openTab, relaunch } from '../drive';
 import { aLog, storageWith } from '../fakes/savedData';
 import { renderApp } from '../renderApp';
 
-test('check 11: one of two logs is left after a swipe-delete and a relaunch', async () => {
+test('check 11: one of two logs is left after a delete and a relaunch', async () => {
   const services = await renderApp({
     storage: storageWith({ logs: [aLog(1), aLog(2)] }),
   });
   await openTab('History');
-  // The button that a swipe uncovers. Swiping needs layout: test/browser does it for real.
-  await tap(/^Delete Practice 2/);
+  await deletePractice('Practice 2');
 
   await relaunch(services);
   await openTab('History');

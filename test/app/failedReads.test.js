@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { addPoses, deleteSession, openTab, relaunch, tap, type } from '../drive';
+import {
+  addPoses,
+  deletePractice,
+  deleteSession,
+  openTab,
+  relaunch,
+  tap,
+  type,
+} from '../drive';
 import {
   aLog,
   aSession,
@@ -121,7 +129,7 @@ describe.each([
     await renderApp({ storage });
     await tap('Set aside and continue');
     await openTab('History');
-    await tap(/^Delete Practice 2/);
+    await deletePractice('Practice 2');
     expect(storage.text().match(/Practice \d/g)).toEqual(['Practice 1']);
 
     await relaunch({ storage });

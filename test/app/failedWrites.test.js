@@ -1,5 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { addPoses, deleteSession, openTab, relaunch, tap, type } from '../drive';
+import {
+  addPoses,
+  deletePractice,
+  deleteSession,
+  openTab,
+  relaunch,
+  tap,
+  type,
+} from '../drive';
 import { aLog, readSaved, storageWith } from '../fakes/savedData';
 import { stepIntoView, wait } from '../perform';
 import { renderApp } from '../renderApp';
@@ -83,10 +91,10 @@ it('goes on saving past an unanswered write, which does no harm when it lands', 
   });
   await openTab('History');
   const land = services.storage.holdNextWrite();
-  await tap(/^Delete Practice 1/);
+  await deletePractice('Practice 1');
   await wait(TIME_LIMIT_MS);
   expect(screen.getByText("Couldn't save")).toBeOnTheScreen();
-  await tap(/^Delete Practice 2/);
+  await deletePractice('Practice 2');
   expect(screen.queryByText("Couldn't save")).toBeNull();
 
   land();

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { findPose } from '../../src/poses/library';
 import { openTab, tap } from '../drive';
-import { aLog, aResult, storageWith } from '../fakes/savedData';
+import { aLog, aResult, aSession, storageWith } from '../fakes/savedData';
+import { stepIntoView } from '../perform';
 import { renderApp } from '../renderApp';
 
 async function openSummary(fields) {
@@ -48,4 +49,19 @@ it('shows nothing for a cue that is no longer known, or a detail that a log lack
   expect(screen.getByText('Time elapsed')).toBeOnTheScreen();
   expect(screen.getByText('9 h')).toBeOnTheScreen();
   expect(screen.queryByText('1 of 2')).toBeNull();
+});
+
+it('lists "Practise only this" in History under its pose and side', async () => {
+  const sessions = [aSession('Morning', ['mountain', 'tree-right'])];
+  const services = await renderApp({ storage: storageWith({ sessions }) });
+  await tap('Morning');
+  await tap(/^Tree/);
+  await tap('Practise only this');
+  await stepIntoView(services);
+  await tap('Stop');
+  await tap('Done');
+  await openTab('History');
+  expect(
+    screen.getByRole('button', { name: /^Tree, right side, .* 0 of 1 completed/ }),
+  ).toBeEnabled();
 });
