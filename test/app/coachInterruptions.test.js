@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { poseBody } from '../../dev/body';
+import { poseBody, standingBody } from '../../dev/body';
 import { findPose } from '../../src/poses/library';
 import { tap } from '../drive';
 import { createFakeCamera } from '../fakes/camera';
@@ -22,6 +22,11 @@ test.each([
   ['the background', 'Paused', (services) => happen(() => services.setForeground(false))],
   ['a call', 'Paused', ({ camera }) => happen(() => camera.view.onFault('interrupted'))],
   ['3 s with no frames', 'The camera stopped', () => wait(3300)],
+  [
+    'three minutes of an empty room',
+    'Nobody in view',
+    (services) => perform(services, standingBody(FRAME), 182_000, { confidence: 0 }),
+  ],
 ])(
   '%s turns the camera off, and Resume goes by framing',
   async (_name, title, interrupt) => {

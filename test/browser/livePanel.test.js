@@ -1,6 +1,8 @@
 import { standingBody } from '../../dev/body';
 import { launchChromium } from '../../scripts/browser/launchChromium';
 import { openApp } from '../../scripts/browser/openApp';
+import { POSES } from '../../src/poses/library';
+import { LINES, tipText } from '../../src/practice/lines';
 import { aSession, storedValues } from '../fakes/savedData';
 import { driveCamera } from './driveCamera';
 import { userOf } from './user';
@@ -11,6 +13,24 @@ const stored = storedValues({
   sessions: [aSession('Morning', [longest])],
   settings: { speed: 0.5, voiceOn: false },
 });
+
+const linesOf = ({ stance, wayIn, otherSide, caution, wayOut, gentle, cues }) => [
+  stance.line,
+  ...wayIn,
+  otherSide,
+  caution,
+  wayOut,
+  gentle && `Or ${gentle.line}`,
+  ...cues.map(({ text }) => tipText(text)),
+];
+const everyLine = [
+  ...new Set([
+    ...Object.values(LINES).map(({ text }) => text),
+    ...POSES.flatMap(linesOf),
+  ]),
+].filter(Boolean);
+
+const TOO_LONG = 'Hold on '.repeat(10);
 
 const gapBetween = (a, b) =>
   Math.max(
@@ -68,6 +88,26 @@ describe.each([
 
     expect(await digits.evaluate((node) => getComputedStyle(node).fontSize)).toBe('56px');
     expect(ring.width / 2 - corner).toBeGreaterThan(12);
+  });
+
+  test('every line fits the cue whole', async () => {
+    const cutShort = await page.getByTestId('cue').evaluate(
+      (cue, lines) => {
+        const copy = cue.parentNode.appendChild(cue.cloneNode());
+        const tooLong = lines.filter((line) => {
+          copy.textContent = line;
+          return (
+            copy.scrollHeight >
+            copy.clientHeight + parseFloat(getComputedStyle(copy).fontSize) / 2
+          );
+        });
+        copy.remove();
+        return tooLong;
+      },
+      [...everyLine, TOO_LONG],
+    );
+
+    expect(cutShort).toEqual([TOO_LONG]);
   });
 
   test("the offer to skip leaves the pose's name and figure, and moves nothing", async () => {

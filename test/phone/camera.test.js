@@ -61,6 +61,18 @@ describe.each(SYSTEMS)('on %s', (os) => {
     await expect(detector.load()).resolves.toBeUndefined();
   });
 
+  test('a load that hangs holds up no later one', async () => {
+    const { detector } = createCamera();
+    const onLoaded = jest.fn();
+    tflite.canLoad = new Promise(() => {});
+    void detector.load().then(() => onLoaded('first'));
+    await pass();
+    tflite.canLoad = true;
+    void detector.load().then(() => onLoaded('second'));
+    await pass();
+    expect(onLoaded.mock.calls).toEqual([['second']]);
+  });
+
   test('a device with no camera reports it, and does not crash', async () => {
     camera.positions = [];
     expect((await showCamera()).faults).toEqual(['unavailable']);

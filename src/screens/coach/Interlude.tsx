@@ -30,8 +30,8 @@ const INTERLUDES = {
   },
   empty: {
     icon: 'pause',
-    title: 'Paused',
-    body: 'Nobody was in view for three minutes, so the camera is off. The time you have held is kept.',
+    title: 'Nobody in view',
+    body: 'Your practice paused after three minutes, and the camera is off. The time you have held is kept.',
     action: 'Resume',
   },
   paused: {

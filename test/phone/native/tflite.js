@@ -22,7 +22,7 @@ export function resetTflite() {
 }
 
 export async function loadTensorflowModel({ testUri }, delegates) {
-  if (!tflite.canLoad || delegates.length > 0) {
+  if (!(await tflite.canLoad) || delegates.length > 0) {
     throw new Error('Failed to create TFLite interpreter!');
   }
   tflite.loads += 1;

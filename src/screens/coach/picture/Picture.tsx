@@ -7,9 +7,9 @@ import type { CameraFault } from '../../../services/camera';
 import { tiltOf, type Gravity } from '../../../services/gravity';
 import { useServices } from '../../../services/services';
 import { useAppSelector } from '../../../store/hooks';
+import { Banner } from './Banner';
 import { fitPicture } from './fitPicture';
 import { FramingGuide } from './FramingGuide';
-import { OutOfViewBanner } from './OutOfViewBanner';
 import { Skeleton } from './Skeleton';
 
 interface Props {
@@ -62,7 +62,7 @@ export function Picture({ coach, display, onFault }: Props) {
           {!isLive(display.state) && <FramingGuide count={display.startsInSec} />}
         </View>
       )}
-      {display.outOfView && <OutOfViewBanner />}
+      <Banner display={display} />
     </View>
   );
 }

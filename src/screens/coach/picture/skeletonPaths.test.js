@@ -5,11 +5,11 @@ import {
   setUpPractice,
   withFault,
 } from '../../../../test/practise';
+import { cueFor, loose, POSE } from '../../../../test/warriorFrames';
 import { KEYPOINT_INDEX } from '../../../vision/poseFrame';
 import { skeletonPaths } from './skeletonPaths';
 import { skeletonPoints } from './skeletonPoints';
 
-const POSE = 'warrior-2-left';
 const NOTHING = { body: '', good: '', off: '', ring: '' };
 
 const pointsOf = (run) =>
@@ -37,6 +37,17 @@ test('good form has green joints alone, and a fault rings the joint that the cue
     KEYPOINT_INDEX[run.current().sight.judgement.correction.joint],
   );
   expect(draw(run).ring.match(/M/g)).toHaveLength(1);
+});
+
+test('a tip rings its joint while the timer runs on and no joint is orange', () => {
+  const run = beginPractice([POSE]);
+  run.show(loose, 6000);
+
+  expect(run.display().counting).toBe(true);
+  expect(pointsOf(run).findIndex(({ isRinged }) => isRinged)).toBe(
+    KEYPOINT_INDEX[cueFor(loose).joint],
+  );
+  expect(draw(run)).toMatchObject({ off: '', ring: expect.stringMatching(/^M/) });
 });
 
 test.each([
