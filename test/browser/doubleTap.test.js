@@ -109,6 +109,28 @@ describe.each([
   });
 });
 
+test('neither a swipe nor the tap that closes a row opens its Summary', async () => {
+  const { page } = await openApp(browser, process.env.APP_URL, {
+    stored,
+    hasTouch: true,
+  });
+  const { button, openTab, swipeLeft, swipeRight } = userOf(page);
+  await openTab('History');
+  await swipeRight(button(/^Practice 3/));
+  const { x, y } = await page.getByText('Practice 2').boundingBox();
+  await swipeLeft(button(/^Practice 2/));
+  await page.touchscreen.tap(x, y);
+
+  await button(/^Practice 1/).click();
+  await page.getByRole('heading', { name: 'Summary' }).waitFor();
+  expect(
+    await page
+      .getByText(/Practice \d/)
+      .filter({ visible: true })
+      .innerText(),
+  ).toMatch(/^Practice 1/);
+});
+
 test('quick taps on neighbours all count, as do keys, and a double click selects a word', async () => {
   const { page } = await openApp(browser, process.env.APP_URL, { stored });
   const { button, tap, see, tapInTurn } = userOf(page);

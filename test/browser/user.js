@@ -15,6 +15,12 @@ export function userOf(page, { hasTouch = false } = {}) {
     return centreOf(target);
   }
 
+  async function swipe(target, distance) {
+    const { x, y } = await pressOn(target);
+    await page.mouse.move(x + distance, y, { steps: 10 });
+    await page.mouse.up();
+  }
+
   /** Like a hand, it keeps its own time however busy the page is. */
   async function tapInTurn(targets, gapMs) {
     await targets[0].click({ trial: true });
@@ -34,12 +40,8 @@ export function userOf(page, { hasTouch = false } = {}) {
     openTab: (name) => page.getByRole('tab', { name }).click(),
     see: (text) =>
       page.getByText(text, { exact: true }).filter({ visible: true }).waitFor(),
-
-    async swipeLeft(target) {
-      const { x, y } = await pressOn(target);
-      await page.mouse.move(x - 110, y, { steps: 10 });
-      await page.mouse.up();
-    },
+    swipeLeft: (target) => swipe(target, -110),
+    swipeRight: (target) => swipe(target, 110),
 
     /** Holds the handle over the row until the row has moved out of its way. */
     async drag(handle, row) {

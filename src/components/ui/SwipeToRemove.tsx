@@ -38,7 +38,8 @@ export function SwipeToRemove({ verb, name, onRemove, children }: Props) {
       overshootFriction={8}
       onSwipeableOpenStartDrag={openAlone}
       onSwipeableWillOpen={openAlone}
-      onSwipeableClose={() => setSwiped(false)}
+      // A swipe the wrong way is over at once, ahead of the press that it would make.
+      onSwipeableClose={() => requestAnimationFrame(() => setSwiped(false))}
       containerStyle={styles.row}
       renderRightActions={() => (
         <Pressable
