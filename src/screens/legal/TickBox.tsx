@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   target: { borderRadius: radius.card },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: space.inset,
     minHeight: size.row,
@@ -55,5 +56,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.small,
   },
-  label: { flex: 1 },
+  // It goes under the box where its longest word wouldn't fit beside it.
+  label: { flexGrow: 1, flexBasis: 128 },
 });
