@@ -54,7 +54,7 @@ export interface PoseDefinition extends PoseForm {
   /** For a speech engine, which may spell out a numeral: 'Warrior Two'. */
   spokenName: string;
   sanskritName: string;
-  kind: 'active' | 'balance' | 'resting';
+  kind: 'active' | 'balance' | 'moving' | 'resting';
   side: Side | null;
   /** False where either side counts. */
   sideIsChecked: boolean;

@@ -68,7 +68,7 @@ export const chestTurn: Angle = {
 
 /** How high the hips are, seen from one thing on the floor and against another. */
 export const hipHeight = (from: 'knee' | 'ankle', to: 'elbow' | 'wrist'): Angle =>
-  at('hip', from, to)('both');
+  at('hip', from, to, 1)('both');
 
 // The gap between a hand and a part, seen from the shoulder: 0 is touching it.
 export const handToHip = at('wrist', 'shoulder', 'hip');

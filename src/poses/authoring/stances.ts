@@ -2,7 +2,7 @@ import type { Stance } from '../definition';
 
 export const standing: Stance = {
   id: 'stand',
-  line: 'Stand with your feet under your hips',
+  line: 'Come to your feet, hip width apart',
   ruledOutBy: ['sitting', 'faceUp', 'faceDown'],
 };
 

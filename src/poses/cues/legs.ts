@@ -10,8 +10,8 @@ export const legs = {
   feetSideBySide: guide('feet-side-by-side', 'Bring your feet side by side', 'left_ankle'),
   together: guide('legs-together', 'Bring your legs together', 'left_knee'),
   feetDown: guide('feet-down', 'Rest both feet on the floor', 'left_ankle'),
-  stepWider: deepen('step-wider', 'Step your feet wider', 'left_ankle'),
-  stepLonger: deepen('step-longer', 'Take a longer step', 'left_ankle'),
+  stepWider: guide('step-wider', 'Step your feet wider', 'left_ankle'),
+  stepLonger: guide('step-longer', 'Take a longer step', 'left_ankle'),
   stepCloser: guide('step-closer', 'Step your feet in a little', 'left_ankle'),
   feetUnderKnees: align('feet-under-knees', 'Step your feet out under your knees', 'left_ankle'),
   walkFeetBack: guide('walk-feet-back', 'Walk your feet back', 'left_ankle'),
@@ -22,11 +22,11 @@ export const legs = {
   straighten: align('straighten-legs', 'Straighten your legs', 'left_knee'),
   lengthen: guide('lengthen-legs', 'Lengthen your legs a little', 'left_knee'),
   stretchOut: guide('stretch-legs-out', 'Stretch your legs out along the floor', 'left_knee'),
-  bendKnees: deepen('bend-knees', 'Bend your knees out over your feet', 'left_knee'),
+  bendKnees: deepen('bend-knees', 'Bend both knees, and keep them wide', 'left_knee'),
   bendKneesALittle: guide('bend-knees-a-little', 'Bend your knees a little', 'left_knee'),
   sitLower: deepen('sit-lower', 'Bend your knees and sit back', 'left_hip'),
   weightIntoHeels: align('weight-into-heels', 'Sit back, with your weight in your heels', 'left_knee'),
-  pressKneesOut: align('press-knees-out', 'Press your knees out over your feet', 'left_knee'),
+  pressKneesOut: align('press-knees-out', 'Press your knees out, above your ankles', 'left_knee'),
   liftKnees: deepen('lift-knees', 'Lift your knees and straighten your legs', 'left_knee'),
   kneesDown: guide('knees-down', 'Rest both knees on the mat', 'left_knee'),
   drawKneesIn: guide('draw-knees-in', 'Draw your knees towards your chest', 'left_knee'),
@@ -40,7 +40,7 @@ export const legs = {
   bendKneeALittle: (side: Side, word: LegWord) =>
     guide('bend-knee-a-little', `Bend your ${word} knee a little`, `${side}_knee`),
   kneeOverAnkle: (side: Side, word: LegWord) =>
-    deepen('knee-over-ankle', `Bend your ${word} knee over the ankle`, `${side}_knee`),
+    deepen('knee-over-ankle', `Bend your ${word} knee, above the ankle`, `${side}_knee`),
   easeKneeBack: (side: Side, word: LegWord) =>
     align('ease-knee-back', `Ease your ${word} knee back over the ankle`, `${side}_knee`),
   straightenBack: (side: Side, word: LegWord = side) =>

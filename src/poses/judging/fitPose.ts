@@ -14,21 +14,18 @@ export const allPass = (parts: Checked[]): boolean => parts.every(({ passes }) =
 const isExact = ({ passes, checks }: Checked) =>
   passes && checks.every(({ strain }) => isPrecise(strain));
 
-/** The way that passes, or else the first, which is the one to correct towards. */
+/** The way that fits best, or else the first, which is the one to correct towards. */
 function checkWays(
   [asked = [], ...accepted]: AngleRule[][],
   body: Body,
   casting: Casting,
 ): Checked {
-  const checked = checkRules(asked, body, casting);
-  if (checked.passes) {
-    return checked;
+  const first = checkRules(asked, body, casting);
+  if (isExact(first)) {
+    return first;
   }
-  return (
-    accepted
-      .map((rules) => checkRules(rules, body, casting))
-      .find(({ passes }) => passes) ?? checked
-  );
+  const all = [first, ...accepted.map((rules) => checkRules(rules, body, casting))];
+  return all.find(isExact) ?? all.find(({ passes }) => passes) ?? first;
 }
 
 /** In the gentle form, any part may still be done in full. */

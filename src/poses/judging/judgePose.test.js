@@ -34,7 +34,7 @@ const standingSideOn = withConfidence(
   FAR_LIMBS,
   0.2,
 );
-const piked = { trunk: 100, head: 100, ...legs(-138, -138) };
+const piked = { trunk: 100, head: 100, ...legs(-135, -135) };
 
 describe('matching', () => {
   test.each([
@@ -95,7 +95,7 @@ describe('the gentle form', () => {
   });
 
   test('leaves the full form counting, and stops asking for depth', () => {
-    const nearly = doing(warrior, { leftLeg: [-126, 180], rightLeg: [143, 143] });
+    const nearly = doing(warrior, { leftLeg: [-121, -178], rightLeg: [138, 138] });
     expect(judge(warrior, nearly).tips).toHaveLength(1);
     expect(judge(warrior, nearly, OPEN)).toMatchObject({
       matched: true,

@@ -27,8 +27,8 @@ const byUrgency = (a: RuleCheck, b: RuleCheck) =>
 const isBehindTwin = ({ points, view }: Body, { name, sight }: BodyPoint) =>
   sight === 'hidden' && view !== 'front' && pointOf(points, TWIN[name]).sight === 'seen';
 
-const needsEasing = ({ parts }: PoseDefinition, { full }: Fit) =>
-  parts.some(({ gentleWays }, index) => gentleWays.length > 0 && !full[index]?.passes);
+const isEased = ({ full, gentle }: Fit) =>
+  gentle.some((part, index) => part !== full[index]);
 
 function hasLetGo({ parts }: PoseDefinition, { gentle }: Fit): boolean {
   const essential = gentle.filter((_, index) => parts[index]?.isEssential);
@@ -43,7 +43,7 @@ export function judgePose(
   const fit = chooseFit(pose, body, previous?.casting);
   const { casting } = fit;
   const isOpen = pose.gentle !== null && (gentleIsOpen || pose.gentle.isAlwaysOpen);
-  const form = isOpen && needsEasing(pose, fit) ? 'gentle' : 'full';
+  const form = isOpen && isEased(fit) ? 'gentle' : 'full';
   const parts = fit[form];
   const matched = allPass(parts);
   const fitsAForm = allPass(fit.gentle);

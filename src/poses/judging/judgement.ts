@@ -13,7 +13,7 @@ export interface Correction extends Cue {
 export interface Judgement {
   /** Every rule passes, bar those that only give tips. */
   matched: boolean;
-  /** 'gentle' when that form is open and some part needs it. */
+  /** 'gentle' when that form is open and some part is nearer to it. */
   form: FormName;
   /** The gentle form fits and the full one doesn't, whether or not it is open. */
   isInGentleForm: boolean;

@@ -14,6 +14,7 @@ export const catCow = definePose({
   onFloor: true,
   difficulty: 1,
   idealDurationSec: 45,
+  kind: 'moving',
   stance: onAllFours,
   wayIn: ['Arch as you breathe in, and round as you breathe out'],
   // The spine and the head are free to move.

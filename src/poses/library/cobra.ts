@@ -15,7 +15,7 @@ export const cobra = definePose({
   difficulty: 1,
   idealDurationSec: 20,
   stance: onFront,
-  wayIn: ['With your hands under your shoulders, lift your chest'],
+  wayIn: ['Place your hands under your shoulders', 'Gently lift your chest'],
   caution: 'Stay low if your back pinches',
   wayOut: 'Lower down slowly',
   rules: {
@@ -45,9 +45,10 @@ export const cobra = definePose({
     isAlwaysOpen: true,
     rules: {
       lift: [
-        depth(trunk, 72, 11, { under: spine.lowerChest, over: spine.chestOffMat }),
-        // Only the arch tells so low a Cobra from a plank, or from a tilted phone.
-        depth(arch, 156, 17, { under: spine.lowerChest, over: spine.chestOffMat }),
+        depth(trunk, 73, 12, { under: spine.lowerChest, over: spine.chestOffMat }),
+        // These tell so low a Cobra from a plank, and from lying flat before a tilted phone.
+        depth(hipHeight('ankle', 'wrist'), 3, 6, spine.hipsDown),
+        depth(arch, 158, 17, { under: spine.lowerChest, over: spine.chestOffMat }),
       ],
     },
     figure: {

@@ -20,7 +20,7 @@ export const dancer = defineOneSidedPose((lead, other) => ({
   halves: 'either',
   stance: standing,
   wayIn: [
-    `Balance on your ${lead} leg, by a wall if you like`,
+    `Balance on your ${lead} leg, by a wall if needed`,
     `Hold your ${other} foot behind you and reach forward`,
   ],
   otherSide: `Now balance on your ${lead} leg`,

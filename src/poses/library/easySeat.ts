@@ -22,12 +22,15 @@ export const easySeat = definePose({
     knees: anyOf(
       shape(anyWay(thigh('both')), 92, 30, legs.cross),
       shape(anyWay(thigh('both')), 130, 16, legs.cross),
-      shape(anyWay(thigh('both')), 55, 18, legs.cross),
+      shape(anyWay(thigh('both')), 48, 24, legs.cross),
     ),
-    shins: [
-      whenSeen(shape(knee('both'), 15, 30, legs.cross)),
-      whenSeen(shape(anyWay(shin('both')), 102, 30, legs.cross)),
-    ],
+    shins: anyOf(
+      [
+        whenSeen(shape(knee('both'), 15, 30, legs.cross)),
+        whenSeen(shape(anyWay(shin('both')), 102, 30, legs.cross)),
+      ],
+      shape(knee('both'), 5, 14, legs.cross),
+    ),
   },
   essence: ['shins'],
   figure: {

@@ -14,8 +14,8 @@ export const goddess = definePose({
   difficulty: 1,
   idealDurationSec: 30,
   stance: standingWide,
-  wayIn: ['Turn your toes out and bend your knees'],
-  caution: 'Keep your knees pointing over your toes',
+  wayIn: ['Turn your toes out', 'Bend your knees and sink straight down'],
+  caution: 'Point your knees the same way as your toes',
   rules: {
     knees: safety(shinsToFloor, 91, 30, {
       under: legs.pressKneesOut,
@@ -26,7 +26,7 @@ export const goddess = definePose({
       under: spine.hipsHigher,
       over: {
         ...legs.bendKnees,
-        detour: { angle: feetApart, underDeg: 60, cue: legs.stepWider },
+        detour: { angle: feetApart, underDeg: 50, cue: legs.stepWider },
       },
     }),
     feet: depth(feetApart, 84, 30, { under: legs.stepWider, over: legs.stepCloser }),

@@ -16,10 +16,7 @@ export const halfLift = definePose({
   difficulty: 1,
   idealDurationSec: 15,
   stance: standing,
-  wayIn: [
-    'Bring your hands to your shins',
-    'Reach your chest forward, with a long, flat back',
-  ],
+  wayIn: ['Hands on your shins, lift to a long, flat back'],
   caution: KNEES_UNLOCKED,
   rules: {
     back: depth(trunk, 102, 28, { under: spine.fold, over: spine.liftChest }),

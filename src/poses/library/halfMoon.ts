@@ -20,7 +20,7 @@ export const halfMoon = defineOneSidedPose((lead, other) => ({
   halves: 'pictured',
   stance: standingWide,
   wayIn: [
-    `Tip onto your ${lead} leg and hand, by a wall if you like`,
+    `Tip onto your ${lead} leg and hand, by a wall if needed`,
     `Lift your ${other} leg and your ${other} arm`,
   ],
   otherSide: `Now tip onto your ${lead} leg and hand`,

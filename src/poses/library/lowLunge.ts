@@ -32,7 +32,7 @@ export const lowLunge = defineOneSidedPose((lead, other) => ({
       under: spine.hipsHigher,
       over: legs.stepForward(lead),
     }),
-    trunk: depth(behind(trunk), 8, 26, spine.upright),
+    trunk: depth(behind(trunk), 7, 27, { under: spine.comeUpright, over: spine.upright }),
   },
   essence: ['lunge'],
   figure: {

@@ -15,7 +15,7 @@ export const lowPlank = definePose({
   difficulty: 3,
   idealDurationSec: 10,
   stance: onAllFours,
-  wayIn: ['From plank, bend your elbows and lower halfway'],
+  wayIn: ['From a plank, bend your elbows and lower halfway'],
   caution: 'Keep your elbows close to your ribs',
   rules: {
     hips: hipsInLine,

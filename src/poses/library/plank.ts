@@ -1,8 +1,9 @@
-import { arm, elbow, trunk } from '../authoring/angles';
+import { arm, behind, elbow, leg, thigh, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
-import { shape } from '../authoring/rules';
+import { depth, shape } from '../authoring/rules';
 import { onAllFours } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
 
@@ -21,9 +22,15 @@ export const plank = definePose({
     hands: shape(arm('both'), 180, 24, arms.shouldersOverHands),
     elbows: shape(elbow('both'), 171, 30, arms.straighten),
     slope: shape(trunk, 68, 30, { under: spine.hipsHigher, over: spine.hipsLower }),
-    legs: kneesUp,
+    legs: [
+      kneesUp,
+      depth(behind(leg('both')), 116, 22, {
+        under: spine.liftHips,
+        over: spine.lowerHips,
+      }),
+    ],
   },
-  essence: ['hands'],
+  essence: ['legs'],
   figure: {
     trunk: 72,
     head: 70,
@@ -34,7 +41,14 @@ export const plank = definePose({
   },
   gentle: {
     line: 'Rest your knees down, and keep your hips in line',
-    rules: { legs: kneesDown() },
+    rules: {
+      legs: kneesDown(
+        depth(behind(thigh('both')), 126, 28, {
+          under: spine.hipsOffMat,
+          over: legs.stepBackIntoLine,
+        }),
+      ),
+    },
     figure: { trunk: 55, head: 58, leftLeg: [-129, -90], rightLeg: [-129, -90] },
   },
 });

@@ -14,8 +14,8 @@ export const seatedForwardFold = definePose({
   difficulty: 1,
   idealDurationSec: 45,
   stance: seated,
-  wayIn: ['With your legs out in front, fold from your hips'],
-  caution: "Don't pull yourself further in",
+  wayIn: ['Stretch your legs out in front', 'Sit tall, then fold from your hips'],
+  caution: "Don't pull with your arms",
   wayOut: 'Come up slowly',
   rules: {
     legs: shape(leg('both'), 94, 20, legs.stretchOut),

@@ -35,9 +35,10 @@ export const sidePlank = defineOneSidedPose((lead, other) => ({
       under: spine.lowerHips,
       over: spine.liftHips,
     }),
+    // On the hand or on the forearm, but not half way.
     elbow: anyOf(
       safety(elbow(lead), 172, 26, arms.straightenOne(lead)),
-      safety(anyWay(forearm(lead)), 90, 20, arms.forearmsDown),
+      safety(anyWay(forearm(lead)), 90, 20, arms.straightenOne(lead)),
     ),
     hand: shape(anyWay(upperArm(lead)), 176, 26, arms.handUnderShoulder(lead)),
     slope: shape(trunk, 70, 26, { under: spine.hipsHigher, over: spine.hipsLower }),

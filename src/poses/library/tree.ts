@@ -17,11 +17,11 @@ export const tree = defineOneSidedPose((lead, other) => ({
   halves: 'named',
   stance: standing,
   wayIn: [
-    `Balance on your ${lead} leg, by a wall if you like`,
+    `Balance on your ${lead} leg, by a wall if needed`,
     `Rest your ${other} foot on your calf or thigh`,
   ],
   otherSide: `Now balance on your ${lead} leg`,
-  caution: 'Never rest the foot on your knee',
+  caution: 'Keep the lifted foot off your knee',
   rules: {
     standingKnee: shape(knee(lead), 175, 28, legs.lengthenStanding(lead, lead)),
     // To balance, the standing foot comes in under the midline.
@@ -51,7 +51,7 @@ export const tree = defineOneSidedPose((lead, other) => ({
           under: legs.dropKnee(other),
           over: legs.heelToAnkle(other),
         }),
-        whenSeen(depth(knee(other), 132, 30, legs.heelToAnkle(other))),
+        whenSeen(depth(knee(other), 134, 30, legs.heelToAnkle(other))),
       ],
     },
     figure: { leftArm: [-160, 58], rightArm: [160, -58], rightLeg: [155, -145] },

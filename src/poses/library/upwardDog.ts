@@ -1,7 +1,7 @@
 import { arm, behind, elbow, hipHeight, knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { anyOf, depth, shape } from '../authoring/rules';
-import { onAllFours } from '../authoring/stances';
+import { onFront } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
@@ -15,12 +15,10 @@ export const upwardDog = definePose({
   onFloor: true,
   difficulty: 2,
   idealDurationSec: 15,
-  stance: onAllFours,
-  wayIn: [
-    'With your legs long, lower your hips',
-    'Press into your hands and lift your chest',
-  ],
+  stance: onFront,
+  wayIn: ['Press into your hands, and lift your chest and thighs'],
   caution: 'Stay low if your back pinches',
+  wayOut: 'Lower down slowly',
   rules: {
     legs: [
       shape(behind(leg('both')), 96, 16, { under: legs.feetDown, over: spine.hipsLower }),

@@ -14,7 +14,7 @@ import { standing } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEE_OVER_TOES } from './shared/cautions';
+import { KNEE_WITH_TOES } from './shared/cautions';
 import { handsAtHeart } from './shared/hands';
 import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
@@ -30,8 +30,8 @@ export const warrior1 = defineOneSidedPose((lead, other) => ({
   halves: 'either',
   stance: standing,
   wayIn: [`Step your ${lead} foot forward and bend that knee`, 'Reach both arms up'],
-  otherSide: `Now step your ${lead} foot forward`,
-  caution: KNEE_OVER_TOES,
+  otherSide: `Now step your ${lead} foot forward and bend that knee`,
+  caution: KNEE_WITH_TOES,
   rules: {
     frontKnee: kneeOverAnkle(lead, 'front'),
     trunk: safety(behind(trunk), 2, 24, spine.upright),

@@ -20,7 +20,7 @@ export const warrior3 = defineOneSidedPose((lead, other) => ({
   halves: 'either',
   stance: standing,
   wayIn: [
-    `Balance on your ${lead} leg, by a wall if you like`,
+    `Balance on your ${lead} leg, by a wall if needed`,
     `Tip forward and lift your ${other} leg behind you`,
   ],
   otherSide: `Now balance on your ${lead} leg`,

@@ -24,5 +24,5 @@ export const deepLunge = (side: Side, word: LegWord = side, step = legs.stepWide
 
 export function shallowLunge(side: Side, word: LegWord = side) {
   const advice = { under: spine.hipsHigher, over: legs.bendKneeALittle(side, word) };
-  return [depth(knee(side), 136, 23, advice), depth(thigh(side), 138, 28, advice)];
+  return [depth(knee(side), 138, 26, advice), depth(thigh(side), 138, 28, advice)];
 }
