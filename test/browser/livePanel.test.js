@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { standingBody } from '../../dev/body';
 import { launchChromium } from '../../scripts/browser/launchChromium';
 import { openApp } from '../../scripts/browser/openApp';
@@ -30,7 +31,7 @@ const everyLine = [
   ]),
 ].filter(Boolean);
 
-const TOO_LONG = 'Hold on '.repeat(10);
+const TOO_LONG = 'Hold on '.repeat(15);
 
 const gapBetween = (a, b) =>
   Math.max(
@@ -44,6 +45,19 @@ const leastGap = (boxes) =>
   Math.min(...boxes.flatMap((a, at) => boxes.slice(at + 1).map((b) => gapBetween(a, b))));
 
 const boxesOf = (...parts) => Promise.all(parts.map((part) => part.boundingBox()));
+
+/** So that what fits doesn't depend on the fonts that this computer happens to have. */
+async function addAndroidFont(page) {
+  for (const weight of [400, 600, 700]) {
+    const file = require.resolve(
+      `@fontsource/roboto/files/roboto-latin-${weight}-normal.woff2`,
+    );
+    const source = `url(data:font/woff2;base64,${readFileSync(file, 'base64')})`;
+    await page.evaluate(
+      `new FontFace('Roboto', '${source}', { weight: ${weight} }).load().then((face) => void document.fonts.add(face))`,
+    );
+  }
+}
 
 let browser;
 beforeAll(async () => {
@@ -64,6 +78,7 @@ describe.each([
     }));
     user = userOf(page);
     show = await driveCamera(page, FRAME);
+    await addAndroidFont(page);
     await page.getByText('Morning').click();
     await user.tap('Start');
     await show(standingBody(FRAME), 15_000);
