@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { ModelName } from '../../src/vision/poseModels';
 import { buildModels } from './buildModels';
 import { SHIPPED_MODELS } from './modelFiles';
-import { writeModel } from './tflite';
+import { writeModel } from './format/tflite';
 
 for (const [name, model] of Object.entries(buildModels())) {
   const file = SHIPPED_MODELS[name as ModelName];

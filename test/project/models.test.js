@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { SHIPPED_MODELS } from '../../scripts/models/modelFiles';
-import { readModel } from '../../scripts/models/tflite';
+import { readModel } from '../../scripts/models/format/tflite';
 
 // fast-tflite crashes on a missing name, and gives two outputs of one name one buffer.
 test.each(Object.keys(SHIPPED_MODELS))(

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { TYPE } from '../../../scripts/models/editGraph';
+import { TYPE } from '../../../scripts/models/graphs/editGraph';
 import { SHIPPED_MODELS } from '../../../scripts/models/modelFiles';
-import { readModel } from '../../../scripts/models/tflite';
+import { readModel } from '../../../scripts/models/format/tflite';
 import { NATIVE } from './workletRuntime';
 
 const inputsByModel = {};

@@ -1,7 +1,7 @@
-import { FINDER_SIDE } from '../../src/vision/readFinder';
-import { SAMPLE_SIDE } from '../../src/vision/sampling/samplerTensors';
+import { FINDER_SIDE } from '../../../src/vision/readFinder';
+import { SAMPLE_SIDE } from '../../../src/vision/sampling/samplerTensors';
 import { editGraph } from './editGraph';
-import type { Model } from './tflite';
+import type { Model } from '../format/tflite';
 
 /** The finder wants a smaller square, from -1 to 1. This has it take a sample as it is. */
 export function adaptFinder(finder: Model): Model {

@@ -1,5 +1,5 @@
 import { OPERATORS, type Operator } from './operators';
-import type { Model, Tensor } from './tflite';
+import type { Model, Tensor } from '../format/tflite';
 
 export const TYPE = { float32: 0, int32: 2, uint8: 3 };
 

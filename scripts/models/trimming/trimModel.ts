@@ -1,5 +1,5 @@
 import { narrowSparseIndices } from './narrowSparseIndices';
-import type { Model, Tensor } from './tflite';
+import type { Model, Tensor } from '../format/tflite';
 
 const lengthOf = ({ shape }: Tensor) => shape!.reduce((product, size) => product * size);
 

@@ -1,4 +1,4 @@
-import { INDEX_TYPE, type Tensor } from './tflite';
+import { INDEX_TYPE, type Tensor } from '../format/tflite';
 
 interface StoredTensor {
   tensor: Tensor;

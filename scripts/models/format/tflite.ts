@@ -99,6 +99,7 @@ const model = table({
 });
 
 export type Model = ValueOf<typeof model>;
+export type StoredOperator = ValueOf<typeof operator>;
 export type Tensor = ValueOf<typeof tensor>;
 
 export function readModel(bytes: Uint8Array): Model {

@@ -2,9 +2,9 @@ import {
   PATCH_PIXELS,
   SAMPLE_SIDE,
   TERMS,
-} from '../../src/vision/sampling/samplerTensors';
+} from '../../../src/vision/sampling/samplerTensors';
 import { editGraph, TYPE, type GraphEditor } from './editGraph';
-import type { Model } from './tflite';
+import type { Model } from '../format/tflite';
 
 /** Bytes that stand for 0 to 1. */
 const LEVELS = {

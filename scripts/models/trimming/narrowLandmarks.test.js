@@ -1,15 +1,15 @@
-import { compileModel } from '../../dev/litert/compileModel';
-import { loadModel } from '../media/loadPoseModels';
-import { buildModels } from './buildModels';
-import { STOCK_MODELS } from './modelFiles';
+import { compileModel } from '../../../dev/litert/compileModel';
+import { loadModel } from '../../media/loadPoseModels';
+import { trimLandmarks } from '../buildModels';
+import { STOCK_MODELS } from '../modelFiles';
 import { KEPT_LANDMARKS } from './narrowLandmarks';
-import { writeModel } from './tflite';
+import { writeModel } from '../format/tflite';
 
-test("the landmarks that we ship have the stock model's points and heat", async () => {
+test("the landmarks that we keep have the stock model's points and heat", async () => {
   const input = new Float32Array(256 * 256 * 3).map((_, at) => Math.cos(at / 61) ** 2);
   const stock = await (await loadModel(STOCK_MODELS.landmarks))([input]);
   const stockOf = (length) => stock.find((output) => output.length === length);
-  const run = await compileModel(writeModel(buildModels().landmarks));
+  const run = await compileModel(writeModel(trimLandmarks()));
   const [values, , heatmap] = await run([input]);
 
   expect([...values]).toEqual(

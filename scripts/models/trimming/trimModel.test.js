@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { compileModel } from '../../dev/litert/compileModel';
-import { FINDER_OUTPUTS, FINDER_SIDE } from '../../src/vision/readFinder';
-import { SAMPLE_SIDE } from '../../src/vision/sampling/samplerTensors';
-import { loadModel } from '../media/loadPoseModels';
-import { STOCK_MODELS } from './modelFiles';
-import { readModel, writeModel } from './tflite';
+import { compileModel } from '../../../dev/litert/compileModel';
+import { FINDER_OUTPUTS, FINDER_SIDE } from '../../../src/vision/readFinder';
+import { SAMPLE_SIDE } from '../../../src/vision/sampling/samplerTensors';
+import { loadModel } from '../../media/loadPoseModels';
+import { STOCK_MODELS } from '../modelFiles';
+import { readModel, writeModel } from '../format/tflite';
 import { trimModel } from './trimModel';
 
 const bytesOf = ({ buffer, byteOffset, byteLength }) =>
