@@ -1,5 +1,6 @@
 import type { KeypointName, Point } from '../vision/poseFrame';
 import type { Attitude } from './body/body';
+import type { Caution } from './cues/cautions';
 import type { PoseCue } from './cues/cue';
 import type { Figure } from './drawing/figure';
 import type { AngleRule, Part } from './rule';
@@ -70,8 +71,7 @@ export interface PoseDefinition extends PoseForm {
   wayIn: string[];
   /** The whole way in, straight after the pose's other side. */
   otherSide: string | null;
-  /** What the camera can't see. */
-  caution: string | null;
+  caution: Caution | null;
   wayOut: string | null;
 
   parts: Part[];

@@ -78,7 +78,12 @@ it("shows the chosen side's way in, caution and gentle form, and all its cues wh
   await openPose('Triangle');
   await tap('Side: Right', 'radio');
   const pose = findPose('triangle-right');
-  for (const text of [pose.stance.line, ...pose.wayIn, pose.caution, pose.gentle.line]) {
+  for (const text of [
+    pose.stance.line,
+    ...pose.wayIn,
+    pose.caution.line,
+    pose.gentle.line,
+  ]) {
     expect(screen.getByText(`${text}.`, { exact: false })).toBeOnTheScreen();
   }
   expect(screen.getByText('Face the phone')).toBeOnTheScreen();

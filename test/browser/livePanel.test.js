@@ -19,7 +19,7 @@ const linesOf = ({ stance, wayIn, otherSide, caution, wayOut, gentle, cues }) =>
   stance.line,
   ...wayIn,
   otherSide,
-  caution,
+  caution?.line,
   wayOut,
   gentle && `Or ${gentle.line}`,
   ...cues.map(({ text }) => tipText(text)),

@@ -2,6 +2,7 @@ import { behind, leg, thigh, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { depth, safety, shape } from '../authoring/rules';
 import { seated } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 
@@ -15,7 +16,7 @@ export const boat = definePose({
   idealDurationSec: 20,
   stance: seated,
   wayIn: ['Lean back and lift your feet', 'Bent knees are fine'],
-  caution: 'Keep your back long, not rounded',
+  caution: cautions.longBack,
   rules: {
     back: safety(behind(trunk), 34, 27, { under: spine.leanBack, over: spine.liftChest }),
     knees: shape(thigh('both'), 44, 30, {

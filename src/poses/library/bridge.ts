@@ -2,6 +2,7 @@ import { behind, knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { onBack } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 
@@ -15,7 +16,7 @@ export const bridge = definePose({
   idealDurationSec: 30,
   stance: onBack,
   wayIn: ['Bend your knees, with your feet flat', 'Press down and lift your hips'],
-  caution: "Look up, and don't turn your head to the screen",
+  caution: cautions.headStill,
   wayOut: 'Roll down slowly',
   rules: {
     feet: shape(knee('both'), 75, 30, { under: legs.walkFeetOut, over: legs.walkFeetIn }),

@@ -2,6 +2,7 @@ import { arch, behind, hipHeight, knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { anyOf, depth, shape } from '../authoring/rules';
 import { onFront } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { longNeck, uprightChest } from './shared/backbend';
@@ -16,7 +17,7 @@ export const cobra = definePose({
   idealDurationSec: 20,
   stance: onFront,
   wayIn: ['Place your hands under your shoulders', 'Gently lift your chest'],
-  caution: 'Stay low if your back pinches',
+  caution: cautions.noPinching,
   wayOut: 'Lower down slowly',
   rules: {
     hips: shape(hipHeight('ankle', 'wrist'), 5, 11, spine.hipsDown),

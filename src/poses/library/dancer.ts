@@ -3,9 +3,9 @@ import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEE_UNLOCKED } from './shared/cautions';
 import { standingLeg } from './shared/oneLeg';
 
 export const dancer = defineOneSidedPose((lead, other) => ({
@@ -24,7 +24,7 @@ export const dancer = defineOneSidedPose((lead, other) => ({
     `Hold your ${other} foot behind you and reach forward`,
   ],
   otherSide: `Now balance on your ${lead} leg`,
-  caution: KNEE_UNLOCKED,
+  caution: cautions.softKnee,
   wayOut: 'Come upright, then let the foot go',
   // How high the leg goes is left free: asking for more would deepen the backbend.
   rules: {

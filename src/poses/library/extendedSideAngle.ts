@@ -3,9 +3,9 @@ import { defineOneSidedPose } from '../authoring/definePose';
 import { anyOf, depth, shape } from '../authoring/rules';
 import { standingWide } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEE_WITH_TOES } from './shared/cautions';
 import { topHandOnHip } from './shared/hands';
 import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
@@ -24,7 +24,7 @@ export const extendedSideAngle = defineOneSidedPose((lead, other) => ({
     `Lean over it, with your ${other} arm overhead`,
   ],
   otherSide: `Now bend your ${lead} knee and lean over it`,
-  caution: KNEE_WITH_TOES,
+  caution: cautions.kneeWithToes,
   wayOut: 'Press into your feet to come up',
   rules: {
     frontKnee: kneeOverAnkle(lead),

@@ -2,6 +2,7 @@ import { anyWay, feetApart, knee, shinsToFloor, thigh, trunk } from '../authorin
 import { definePose } from '../authoring/definePose';
 import { depth, safety, shape } from '../authoring/rules';
 import { standingWide } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 
@@ -15,7 +16,7 @@ export const goddess = definePose({
   idealDurationSec: 30,
   stance: standingWide,
   wayIn: ['Turn your toes out', 'Bend your knees and sink straight down'],
-  caution: 'Point your knees the same way as your toes',
+  caution: cautions.kneesWithToes,
   rules: {
     knees: safety(shinsToFloor, 91, 30, {
       under: legs.pressKneesOut,

@@ -2,10 +2,10 @@ import { knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { standing } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { feetSideBySide } from './shared/bothFeet';
-import { KNEES_UNLOCKED } from './shared/cautions';
 
 export const halfLift = definePose({
   id: 'half-lift',
@@ -17,7 +17,7 @@ export const halfLift = definePose({
   idealDurationSec: 15,
   stance: standing,
   wayIn: ['Hands on your shins, lift to a long, flat back'],
-  caution: KNEES_UNLOCKED,
+  caution: cautions.softKnees,
   rules: {
     back: depth(trunk, 102, 28, { under: spine.fold, over: spine.liftChest }),
     knees: depth(knee('both'), 168, 30, legs.lengthen),

@@ -2,9 +2,9 @@ import { chestTurn, knee, trunk } from '../authoring/angles';
 import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape, whenSeen } from '../authoring/rules';
 import { standingWide } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEE_UNLOCKED } from './shared/cautions';
 import { armStraightUp, topHandOnHip } from './shared/hands';
 import { legLevel, legLow, standingLeg } from './shared/oneLeg';
 
@@ -24,7 +24,7 @@ export const halfMoon = defineOneSidedPose((lead, other) => ({
     `Lift your ${other} leg and your ${other} arm`,
   ],
   otherSide: `Now tip onto your ${lead} leg and hand`,
-  caution: KNEE_UNLOCKED,
+  caution: cautions.softKnee,
   wayOut: 'Bend your knee and step down slowly',
   rules: {
     standingLeg: standingLeg(lead),

@@ -24,7 +24,7 @@ const linesOf = (pose) =>
     pose.stance.line,
     ...pose.wayIn,
     pose.otherSide,
-    pose.caution,
+    pose.caution?.line,
     pose.wayOut,
     pose.gentle?.line,
   ].filter(Boolean);

@@ -2,6 +2,7 @@ import { behind, shin, thigh, trunk } from '../authoring/angles';
 import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { onAllFours } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { kneeOverAnkle } from './shared/lunge';
@@ -21,7 +22,7 @@ export const lowLunge = defineOneSidedPose((lead, other) => ({
     'With your back knee down, lift your chest and arms',
   ],
   otherSide: `Now step your ${lead} foot forward`,
-  caution: 'Pad your back knee if it is tender',
+  caution: cautions.padKnee,
   rules: {
     frontKnee: kneeOverAnkle(lead, 'front'),
     backKnee: shape(behind(shin(other)), 86, 16, {

@@ -3,6 +3,7 @@ import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { onAllFours } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { spine } from '../cues/spine';
 import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
 
@@ -16,7 +17,7 @@ export const lowPlank = definePose({
   idealDurationSec: 10,
   stance: onAllFours,
   wayIn: ['From a plank, bend your elbows and lower halfway'],
-  caution: 'Keep your elbows close to your ribs',
+  caution: cautions.elbowsIn,
   rules: {
     hips: hipsInLine,
     forearms: shape(forearm('both'), 172, 30, arms.elbowsOverWrists),

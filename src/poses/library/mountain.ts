@@ -3,10 +3,10 @@ import { definePose } from '../authoring/definePose';
 import { anyOf, shape, tip } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { onBothFeet } from './shared/bothFeet';
-import { KNEES_UNLOCKED } from './shared/cautions';
 import { handsAtHeart } from './shared/hands';
 
 export const mountain = definePose({
@@ -19,7 +19,7 @@ export const mountain = definePose({
   idealDurationSec: 30,
   stance: standing,
   wayIn: ['Grow tall, with your arms by your sides'],
-  caution: KNEES_UNLOCKED,
+  caution: cautions.softKnees,
   rules: {
     trunk: shape(anyWay(trunk), 0, 15, spine.standTall),
     legs: onBothFeet,

@@ -3,9 +3,9 @@ import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { standingWide } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEE_WITH_TOES } from './shared/cautions';
 import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
 export const reverseWarrior = defineOneSidedPose((lead, other) => ({
@@ -23,7 +23,7 @@ export const reverseWarrior = defineOneSidedPose((lead, other) => ({
     `Sweep your ${lead} arm up and over`,
   ],
   otherSide: `Now bend your ${lead} knee, and sweep that arm up`,
-  caution: KNEE_WITH_TOES,
+  caution: cautions.kneeWithToes,
   rules: {
     frontKnee: kneeOverAnkle(lead),
     backLeg: shape(knee(other), 175, 26, legs.straightenBack(other)),

@@ -2,6 +2,7 @@ import { knee, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { seated } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 
@@ -15,7 +16,7 @@ export const seatedForwardFold = definePose({
   idealDurationSec: 45,
   stance: seated,
   wayIn: ['Stretch your legs out in front', 'Sit tall, then fold from your hips'],
-  caution: "Don't pull with your arms",
+  caution: cautions.noPulling,
   wayOut: 'Come up slowly',
   rules: {
     legs: shape(leg('both'), 94, 20, legs.stretchOut),

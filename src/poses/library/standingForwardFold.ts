@@ -3,10 +3,10 @@ import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { feetSideBySide } from './shared/bothFeet';
-import { KNEES_UNLOCKED } from './shared/cautions';
 
 export const standingForwardFold = definePose({
   id: 'standing-forward-fold',
@@ -18,7 +18,7 @@ export const standingForwardFold = definePose({
   idealDurationSec: 30,
   stance: standing,
   wayIn: ['Soften your knees and fold from your hips', 'Let your head hang'],
-  caution: KNEES_UNLOCKED,
+  caution: cautions.softKnees,
   wayOut: 'Bend your knees and come up slowly',
   rules: {
     fold: depth(trunk, 155, 30, { under: spine.fold, over: spine.comeUpALittle }),

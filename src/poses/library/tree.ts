@@ -2,6 +2,7 @@ import { anyWay, behind, knee, leg, thigh, trunk } from '../authoring/angles';
 import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape, whenSeen } from '../authoring/rules';
 import { standing } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 
@@ -21,7 +22,7 @@ export const tree = defineOneSidedPose((lead, other) => ({
     `Rest your ${other} foot on your calf or thigh`,
   ],
   otherSide: `Now balance on your ${lead} leg`,
-  caution: 'Keep the lifted foot off your knee',
+  caution: cautions.footOffKnee,
   rules: {
     standingKnee: shape(knee(lead), 175, 28, legs.lengthenStanding(lead, lead)),
     // To balance, the standing foot comes in under the midline.

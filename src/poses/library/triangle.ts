@@ -2,9 +2,9 @@ import { ankleToAnkle, feetApart, knee, trunk } from '../authoring/angles';
 import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { standingWide } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEES_UNLOCKED } from './shared/cautions';
 import { armStraightUp, topHandOnHip } from './shared/hands';
 
 export const triangle = defineOneSidedPose((lead, other) => ({
@@ -19,7 +19,7 @@ export const triangle = defineOneSidedPose((lead, other) => ({
   stance: standingWide,
   wayIn: [`Turn your ${lead} foot out and reach down that leg`, `Lift your ${other} arm`],
   otherSide: `Now turn your ${lead} foot out and reach down that leg`,
-  caution: KNEES_UNLOCKED,
+  caution: cautions.softKnees,
   wayOut: 'Press into your feet to come up',
   rules: {
     knees: shape(knee('both'), 174, 26, legs.straighten),

@@ -3,6 +3,7 @@ import { definePose } from '../authoring/definePose';
 import { anyOf, depth, shape } from '../authoring/rules';
 import { onFront } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { longNeck, uprightChest } from './shared/backbend';
@@ -17,7 +18,7 @@ export const upwardDog = definePose({
   idealDurationSec: 15,
   stance: onFront,
   wayIn: ['Press into your hands, and lift your chest and thighs'],
-  caution: 'Stay low if your back pinches',
+  caution: cautions.noPinching,
   wayOut: 'Lower down slowly',
   rules: {
     legs: [

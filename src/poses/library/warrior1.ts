@@ -12,9 +12,9 @@ import { defineOneSidedPose } from '../authoring/definePose';
 import { anyOf, depth, safety, shape } from '../authoring/rules';
 import { standing } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEE_WITH_TOES } from './shared/cautions';
 import { handsAtHeart } from './shared/hands';
 import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
@@ -31,7 +31,7 @@ export const warrior1 = defineOneSidedPose((lead, other) => ({
   stance: standing,
   wayIn: [`Step your ${lead} foot forward and bend that knee`, 'Reach both arms up'],
   otherSide: `Now step your ${lead} foot forward and bend that knee`,
-  caution: KNEE_WITH_TOES,
+  caution: cautions.kneeWithToes,
   rules: {
     frontKnee: kneeOverAnkle(lead, 'front'),
     trunk: safety(behind(trunk), 2, 24, spine.upright),

@@ -3,9 +3,9 @@ import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { standingWide } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEE_WITH_TOES } from './shared/cautions';
 import { deepLunge, kneeOverAnkle, shallowLunge } from './shared/lunge';
 
 export const warrior2 = defineOneSidedPose((lead, other) => ({
@@ -21,7 +21,7 @@ export const warrior2 = defineOneSidedPose((lead, other) => ({
   stance: standingWide,
   wayIn: [`Turn your ${lead} foot out and bend that knee`, 'Reach your arms wide'],
   otherSide: `Now turn your ${lead} foot out and bend that knee`,
-  caution: KNEE_WITH_TOES,
+  caution: cautions.kneeWithToes,
   rules: {
     frontKnee: kneeOverAnkle(lead),
     backLeg: shape(knee(other), 176, 22, legs.straightenBack(other)),

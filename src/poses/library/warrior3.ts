@@ -2,9 +2,9 @@ import { chestTurn, knee, trunk } from '../authoring/angles';
 import { defineOneSidedPose } from '../authoring/definePose';
 import { depth, shape, whenSeen } from '../authoring/rules';
 import { standing } from '../authoring/stances';
+import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { KNEE_UNLOCKED } from './shared/cautions';
 import { legLevel, legLow, standingLeg } from './shared/oneLeg';
 
 export const warrior3 = defineOneSidedPose((lead, other) => ({
@@ -24,7 +24,7 @@ export const warrior3 = defineOneSidedPose((lead, other) => ({
     `Tip forward and lift your ${other} leg behind you`,
   ],
   otherSide: `Now balance on your ${lead} leg`,
-  caution: KNEE_UNLOCKED,
+  caution: cautions.softKnee,
   // The arms are free: ahead, at the heart, on the hips or on blocks.
   rules: {
     standingLeg: standingLeg(lead, 'standing'),

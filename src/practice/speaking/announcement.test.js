@@ -33,7 +33,7 @@ test('the first pose is announced in full, with its side and view, before any co
       `${spokenName}, left side. Face the phone`,
       stance.line,
       ...wayIn,
-      caution,
+      caution.line,
     ].filter(Boolean),
   );
   expect(run.lines.filter(({ cutOff }) => cutOff)).toEqual([]);

@@ -32,7 +32,7 @@ export function announcement(practice: Practice, justHeld?: PoseDefinition): Lin
     ...instruction('stance', justHeld?.stance.id !== pose.stance.id && pose.stance.line),
     ...wayIn.flatMap((sentence, index) => instruction(`wayIn-${index}`, sentence)),
     ...instruction('gentle', gentleLine && asAlternative(gentleLine)),
-    ...instruction('caution', !isSecondSide && pose.caution),
+    ...instruction('caution', !isSecondSide && pose.caution?.line),
   ];
 }
 

@@ -16,7 +16,7 @@ export function PoseGuide({ pose, thenOtherSide }: Props) {
     },
   ];
   if (pose.caution) {
-    points.push({ icon: 'heart', title: 'Take care', text: `${pose.caution}.` });
+    points.push({ icon: 'heart', title: 'Take care', text: `${pose.caution.line}.` });
   }
   points.push({
     icon: 'phone',

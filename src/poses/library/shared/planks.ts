@@ -3,8 +3,8 @@ import { anyOf, depth, safety, type WrittenRule } from '../../authoring/rules';
 import { legs } from '../../cues/legs';
 import { spine } from '../../cues/spine';
 
-/** Lowering the hips is no way out of hands and knees. */
-const fromAllFours = { angle: knee('both'), underDeg: 115, cue: legs.stepBackIntoLine };
+/** With the knees close under them, the hips have no room to lower. */
+const fromAllFours = { angle: knee('both'), underDeg: 140, cue: legs.stepBackIntoLine };
 
 export const hipsInLine = safety(hipLine('both'), 176, 26, {
   under: { ...spine.lowerHips, detour: fromAllFours },
