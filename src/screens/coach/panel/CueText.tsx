@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
-import { CUE_LINES } from './usePanelLayout';
+import { type } from '../../../theme';
 
 /** Already larger than body text at the largest setting, so it doesn't scale further. */
 export function CueText({ cue, isTip }: { cue: string; isTip?: boolean }) {
@@ -10,9 +10,6 @@ export function CueText({ cue, isTip }: { cue: string; isTip?: boolean }) {
         variant="cue"
         tone={isTip ? 'primary' : 'ink'}
         allowFontScaling={false}
-        // For a phone whose system font is unusually wide.
-        adjustsFontSizeToFit
-        numberOfLines={CUE_LINES}
         style={styles.words}
         testID="cue"
       >
@@ -23,6 +20,12 @@ export function CueText({ cue, isTip }: { cue: string; isTip?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1, justifyContent: 'center' },
-  words: { flexShrink: 0, textAlign: 'center' },
+  area: {
+    flex: 1,
+    justifyContent: 'center',
+    // A phone would cut off a line that a wide font or a short window left no room for.
+    marginVertical: -type.cue.lineHeight,
+    pointerEvents: 'none',
+  },
+  words: { textAlign: 'center' },
 });

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { size, space, type } from '../../../theme';
 
 /** Enough for the longest line on the narrowest phone. */
-export const CUE_LINES = 4;
+const CUE_LINES = 4;
 /** The least that holds three digits clear of the ring. */
 export const COUNTDOWN_SIZE = 128;
 /** Any larger, and the small words would crowd out the cue. */
