@@ -2,7 +2,7 @@ import type { SkeletonPoints } from './skeletonPoints';
 
 /** About two thirds of the way is covered in this time, a little under one frame. */
 const GLIDE_MS = 50;
-/** Half a limb's stroke: too little to see, and more than a still body's tremor. */
+/** Half a limb's stroke, which is too little to see. */
 const SETTLED_PX = 2;
 
 /**
