@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import type { ModelName } from '../../src/vision/poseModels';
-import { FINDER_OUTPUTS } from '../../src/vision/readFinder';
-import { LANDMARKS_OUTPUTS } from '../../src/vision/readLandmarks';
+import { FINDER_OUTPUTS } from '../../src/vision/reading/readFinder';
+import { LANDMARKS_OUTPUTS } from '../../src/vision/reading/readLandmarks';
 import { readModel, type Model } from './format/tflite';
 import { adaptFinder } from './graphs/adaptFinder';
 import { buildSampler } from './graphs/buildSampler';

@@ -1,3 +1,4 @@
+import { distance } from './geometry';
 import type { Point } from './poseFrame';
 
 /** A square of the unmirrored picture, by its centre and side in pixels. */
@@ -31,7 +32,10 @@ export const MARGIN = {
   wide: 1.55,
 };
 
-const SLACK = { shiftPerSide: 0.04, growth: 0.12, turnRadians: 0.2 };
+/** In crop sides from its middle. A model that places a point further off has failed. */
+export const FURTHEST_ANSWER = 3;
+
+export const SLACK = { shiftPerSide: 0.04, growth: 0.12, turnRadians: 0.2 };
 
 /** The crop in which the body stands upright, with its hips in the middle. */
 export function cropAround({ hips, crown }: Placement, framing: Framing): BodyCrop {
@@ -51,7 +55,17 @@ export function cropAround({ hips, crown }: Placement, framing: Framing): BodyCr
 /** How far `point` is from the middle of the crop, as a share of its side. */
 export function offCentre(crop: Crop, point: Point): number {
   'worklet';
-  return Math.hypot(point.x - crop.x, point.y - crop.y) / crop.side;
+  return distance(crop, point) / crop.side;
+}
+
+/** False for a model's answer that is NaN, has no size or lies nowhere near its crop. */
+export function isSound({ hips, crown }: Placement, crop: Crop): boolean {
+  'worklet';
+  return (
+    distance(hips, crown) > 1 &&
+    offCentre(crop, hips) < FURTHEST_ANSWER &&
+    offCentre(crop, crown) < FURTHEST_ANSWER
+  );
 }
 
 /** Whether the model would do about as well in either crop. */

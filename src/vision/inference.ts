@@ -2,8 +2,8 @@ import type { BodyCrop, Crop } from './crop';
 import type { Pixels } from './pixels';
 import type { PoseFrame } from './poseFrame';
 import type { ModelName, ModelOutput, ModelRun } from './poseModels';
-import { readFinder, type Sighting } from './readFinder';
-import { readLandmarks, type Landmarks } from './readLandmarks';
+import { readFinder, type Sighting } from './reading/readFinder';
+import { readLandmarks, type Landmarks } from './reading/readLandmarks';
 import { planSample, type Sampling } from './sampling/planSample';
 
 /**
@@ -40,10 +40,10 @@ function showCrop(
   };
 }
 
-export function inferSighting(
+export function inferSightings(
   scene: Scene,
   view: Crop,
-  then: (sighting: Sighting) => Step,
+  then: (sightings: Sighting[]) => Step,
 ): Step {
   'worklet';
   return showCrop(scene, view, 'finder', (outputs) => then(readFinder(outputs, view)));

@@ -1,64 +1,77 @@
-import { follow, type Track } from './follow';
-import type { Scene, Step } from './inference';
-import type { Pixels, Size } from './pixels';
+import { findUser } from './choosing/findUser';
+import { rememberUser } from './choosing/likeness';
+import { isTimeToLookAround, lookAround, settleRival } from './choosing/lookAround';
+import { learnMat } from './choosing/mat';
+import { hideGuesses } from './following/doubt';
+import { follow } from './following/follow';
+import { lookInMirror, SECOND_LOOKS, takeSecondLook } from './following/secondLook';
+import { smoothJoints } from './following/smoothJoints';
+import type { Step } from './inference';
+import type { Pixels } from './pixels';
 import { KEYPOINT_NAMES, type PoseFrame } from './poseFrame';
 import type { PoseModels } from './poseModels';
-import type { Joint } from './readLandmarks';
+import type { Joint } from './reading/readLandmarks';
+import { isSurelyAPerson, isWellRead } from './reading/trust';
 import { createSampling } from './sampling/planSample';
-import { search } from './search';
-import { searchPlan } from './searchPlan';
-import { smoothJoints } from './smoothJoints';
-import { isSurelyAPerson, isWellRead } from './trust';
-
-/** A second try costs two more model runs, so after a burst they are rationed. */
-const SECOND_TRIES = { burst: 5, thenEveryMs: 2000 };
-
-/** All that is kept from frame to frame. It is plain data, changed in place. */
-interface Tracker {
-  sampling: Scene['sampling'];
-  track: Track | null;
-  smoothed: { joints: Joint[]; atMs: number };
-  failedSearches: number;
-  nextSecondTryMs: number;
-}
+import type { Track, Tracker, Turn } from './state';
 
 export function createTracker(): Tracker {
   'worklet';
   return {
     sampling: createSampling(),
     track: null,
-    smoothed: { joints: [], atMs: 0 },
-    failedSearches: 0,
-    nextSecondTryMs: -Infinity,
+    user: null,
+    mat: { sureness: 0, across: 0, prominence: 0 },
+    rival: null,
+    passedOver: [],
+    searches: 0,
+    searchedAtMs: 0,
+    secondLooks: SECOND_LOOKS.burst,
+    framesLost: 0,
+    lastFrame: null,
   };
 }
 
-function takeSecondTry(tracker: Tracker, nowMs: number): boolean {
+/** A frame gets at most one errand beyond following the track. */
+function chooseErrand(turn: Turn, track: Track | null): Step {
   'worklet';
-  if (nowMs < tracker.nextSecondTryMs) {
-    return false;
+  const { tracker } = turn;
+  tracker.track = track;
+  if (!track || !isSurelyAPerson(track)) {
+    return findUser(turn, (found) => chooseErrand(turn, found));
   }
-  const { burst, thenEveryMs } = SECOND_TRIES;
-  const oldestUnusedMs = nowMs - (burst - 1) * thenEveryMs;
-  tracker.nextSecondTryMs =
-    Math.max(tracker.nextSecondTryMs, oldestUnusedMs) + thenEveryMs;
-  return true;
+  if (tracker.rival) {
+    return settleRival(turn, track, tracker.rival);
+  }
+  if (takeSecondLook(turn, track)) {
+    return turn.steadyHold || isWellRead(track)
+      ? lookInMirror(turn, track)
+      : lookAround(turn, track, true);
+  }
+  return isTimeToLookAround(turn, track) ? lookAround(turn, track, false) : turn.finish();
 }
 
-function finishFrame(
-  tracker: Tracker,
-  { width, height }: Size,
-  nowMs: number,
-): PoseFrame {
+function finishFrame(turn: Turn): PoseFrame {
   'worklet';
-  const { track, smoothed } = tracker;
-  const elapsedMs = nowMs - smoothed.atMs;
+  const { tracker, pixels, nowMs, elapsedMs } = turn;
+  const { track, lastFrame } = tracker;
+  const { width, height } = pixels;
+  let joints: Joint[] = [];
   // A doubtful body is followed in case it clears, but not shown: it may be furniture.
-  const joints =
-    track && isSurelyAPerson(track)
-      ? smoothJoints(smoothed.joints, track.landmarks.joints, elapsedMs, track.crop.side)
-      : [];
-  tracker.smoothed = { joints, atMs: nowMs };
+  if (track && isSurelyAPerson(track)) {
+    joints = smoothJoints(
+      lastFrame?.joints ?? [],
+      hideGuesses(track),
+      elapsedMs,
+      track.crop.side,
+    );
+    tracker.user = rememberUser(turn, track);
+    tracker.mat = turn.steadyHold ? learnMat(turn, track) : tracker.mat;
+    tracker.framesLost = 0;
+  } else {
+    tracker.framesLost += 1;
+  }
+  tracker.lastFrame = { joints, atMs: nowMs };
 
   const keypoints = KEYPOINT_NAMES.map((name, index) => {
     const { x, y, confidence } = joints[index] ?? { x: 0, y: 0, confidence: 0 };
@@ -75,27 +88,25 @@ export function beginFrame(
   steadyHold: boolean,
 ): Step {
   'worklet';
-  const scene = { pixels, sampling: tracker.sampling };
-
-  const improve = (track: Track | null): Step => {
-    tracker.track = track;
-    if (track && (steadyHold || isWellRead(track) || !takeSecondTry(tracker, nowMs))) {
-      return finishFrame(tracker, pixels, nowMs);
-    }
-    return search(scene, searchPlan(tracker.failedSearches, pixels), track, (found) => {
-      if (found) {
-        tracker.track = { ...found, lastSureMs: nowMs };
-      }
-      if (!found || !isWellRead(found)) {
-        tracker.failedSearches += 1;
-      }
-      return finishFrame(tracker, pixels, nowMs);
-    });
+  // Turning the phone moves everyone.
+  if (tracker.user?.pictureWidth !== pixels.width) {
+    tracker.user = null;
+  }
+  const turn: Turn = {
+    tracker,
+    pixels,
+    sampling: tracker.sampling,
+    nowMs,
+    elapsedMs: nowMs - (tracker.lastFrame?.atMs ?? nowMs),
+    steadyHold,
+    finish: () => finishFrame(turn),
   };
-  return tracker.track ? follow(scene, tracker.track, nowMs, improve) : improve(null);
+  return tracker.track
+    ? follow(turn, tracker.track, (track) => chooseErrand(turn, track))
+    : chooseErrand(turn, null);
 }
 
-/** Finds or follows the person in a camera's next picture. Time must not run backwards. */
+/** Finds or follows the user in a camera's next picture. Time must not run backwards. */
 export function trackPose(
   tracker: Tracker,
   models: PoseModels,

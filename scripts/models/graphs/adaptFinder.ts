@@ -1,4 +1,4 @@
-import { FINDER_SIDE } from '../../../src/vision/readFinder';
+import { FINDER_SIDE } from '../../../src/vision/reading/readFinder';
 import { SAMPLE_SIDE } from '../../../src/vision/sampling/samplerTensors';
 import { editGraph } from './editGraph';
 import type { Model } from '../format/tflite';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { compileModel } from '../../../dev/litert/compileModel';
-import { FINDER_OUTPUTS, FINDER_SIDE } from '../../../src/vision/readFinder';
+import { FINDER_OUTPUTS, FINDER_SIDE } from '../../../src/vision/reading/readFinder';
 import { SAMPLE_SIDE } from '../../../src/vision/sampling/samplerTensors';
 import { loadModel } from '../../media/loadPoseModels';
 import { STOCK_MODELS } from '../modelFiles';

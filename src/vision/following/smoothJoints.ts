@@ -1,4 +1,4 @@
-import type { Joint } from './readLandmarks';
+import type { Joint } from '../reading/readLandmarks';
 
 /** How long a joint at rest takes to cover 63% of a small change. */
 const RESTING_LAG_MS = 300;

@@ -1,9 +1,17 @@
-import { pointInPicture, type Crop, type Placement } from './crop';
+import {
+  FURTHEST_ANSWER,
+  isSound,
+  offCentre,
+  pointInPicture,
+  type Crop,
+  type Placement,
+} from '../crop';
+import type { Size } from '../pixels';
+import type { Point } from '../poseFrame';
+import { pickOutput, sigmoid } from '../poseModels';
+import { SAMPLE_SIDE } from '../sampling/samplerTensors';
 import { gradeJoints, type Grade } from './gradeJoints';
-import type { Size } from './pixels';
-import type { Point } from './poseFrame';
-import { pickOutput, sigmoid } from './poseModels';
-import { SAMPLE_SIDE } from './sampling/samplerTensors';
+import { supportOf } from './supportOf';
 
 /** The 17 keypoints, the hips and the crown: scripts/models cuts BlazePose's others. */
 const LANDMARK_COUNT = 19;
@@ -18,6 +26,8 @@ const CROWN_LANDMARK = 18;
 const HEATMAP_SIDE = 64;
 const HEAT_REACH_CELLS = 5;
 const MIN_PEAK_HEAT = 0.2;
+/** Most cells are colder than this, and would weigh next to nothing. */
+const COLD_LOGIT = -2.5;
 
 /** The outputs that we read, by their lengths. */
 export const LANDMARKS_OUTPUTS = {
@@ -33,6 +43,7 @@ export interface Joint extends Point {
 
 export interface Landmarks extends Placement, Grade {
   joints: Joint[];
+  support: number[];
   /** The model's own chance that the crop holds a person. Furniture can score 1. */
   presence: number;
 }
@@ -49,14 +60,17 @@ function refine(heatmap: Float32Array, landmark: number, point: Point) {
   let sumX = 0;
   let sumY = 0;
   for (let y = top; y <= bottom; y++) {
-    for (let x = left; x <= right; x++) {
-      const heat = sigmoid(heatmap[(y * HEATMAP_SIDE + x) * LANDMARK_COUNT + landmark]!);
-      // Squared, so that the peak outweighs the faint glow along a limb.
-      const weight = heat * heat;
-      peak = heat > peak ? heat : peak;
-      total += weight;
-      sumX += weight * x;
-      sumY += weight * y;
+    let at = (y * HEATMAP_SIDE + left) * LANDMARK_COUNT + landmark;
+    for (let x = left; x <= right; x++, at += LANDMARK_COUNT) {
+      if (heatmap[at]! > COLD_LOGIT) {
+        const heat = sigmoid(heatmap[at]!);
+        // Squared, so that the peak outweighs the faint glow along a limb.
+        const weight = heat * heat;
+        peak = heat > peak ? heat : peak;
+        total += weight;
+        sumX += weight * x;
+        sumY += weight * y;
+      }
     }
   }
   return {
@@ -85,18 +99,31 @@ export function readLandmarks(
 
   const joints = (crop.flipped ? FLIPPED_LANDMARKS : LANDMARKS).map((landmark) => {
     const { heat, cell } = refine(heatmap, landmark, cellOf(landmark));
-    const { x, y } = inPicture(cell);
-    const confidence = sigmoid(Math.min(value(landmark, 3), value(landmark, 4)));
+    const point = inPicture(cell);
+    const visible = value(landmark, 3);
+    const present = value(landmark, 4);
+    if (!(
+      Number.isFinite(visible + present) && offCentre(crop, point) < FURTHEST_ANSWER
+    )) {
+      return { x: crop.x, y: crop.y, confidence: 0, heat: 0, inView: true };
+    }
+    const { x, y } = point;
+    const confidence = sigmoid(Math.min(visible, present));
     // The model confidently invents limbs beyond the edge of the picture.
     const inView = x >= 0 && x <= picture.width && y >= 0 && y <= picture.height;
     return { x, y, confidence: inView ? confidence : 0, heat, inView };
   });
 
-  return {
-    joints,
+  const place = {
     hips: inPicture(cellOf(HIPS_LANDMARK)),
     crown: inPicture(cellOf(CROWN_LANDMARK)),
-    presence: pickOutput(outputs, LANDMARKS_OUTPUTS.presence)[0]!,
+  };
+  const presence = pickOutput(outputs, LANDMARKS_OUTPUTS.presence)[0]!;
+  return {
+    ...place,
+    joints,
+    support: supportOf(joints),
+    presence: presence <= 1 && isSound(place, crop) ? presence : 0,
     ...gradeJoints(joints),
   };
 }

@@ -1,4 +1,4 @@
-import type { Reading } from './inference';
+import type { Reading } from '../inference';
 
 const MIN_PRESENCE = 0.5;
 
@@ -10,6 +10,8 @@ export const CLARITY = {
   wellRead: 0.62,
   /** Furniture falls short of this, even with what the finder's score adds. */
   newPerson: 0.64,
+  /** To take the track from someone else. */
+  rival: 0.55,
   /** Someone already followed gets the benefit of the doubt. */
   stillAPerson: 0.47,
   perhapsAPerson: 0.3,

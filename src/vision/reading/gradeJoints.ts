@@ -1,4 +1,4 @@
-import { KEYPOINT_INDEX, SEEN_CONFIDENCE } from './poseFrame';
+import { KEYPOINT_INDEX, SEEN_CONFIDENCE } from '../poseFrame';
 
 /** A joint beyond the picture speaks neither for a body nor against one. */
 const NEUTRAL_HEAT = 0.45;

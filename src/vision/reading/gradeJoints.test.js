@@ -1,5 +1,5 @@
 import { gradeJoints } from './gradeJoints';
-import { KEYPOINT_NAMES } from './poseFrame';
+import { KEYPOINT_NAMES } from '../poseFrame';
 
 const grade = (changes) =>
   gradeJoints(

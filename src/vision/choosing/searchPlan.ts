@@ -1,5 +1,5 @@
-import { MARGIN, type Crop, type Framing } from './crop';
-import type { Size } from './pixels';
+import { MARGIN, type Crop, type Framing } from '../crop';
+import type { Size } from '../pixels';
 
 /** A close-up's share of the picture's longer side. */
 const CLOSE_UP = 0.6;
@@ -10,7 +10,7 @@ const QUARTER_TURN = Math.PI / 2;
 /**
  * The finder goes by faces, so it misses people who are small or whose head is down,
  * and the landmark model can misread a body whose mirror image it reads well.
- * Each search that fails gives way to the next of these.
+ * So searches take turns among these.
  */
 const SEARCHES = [
   { scale: 1, across: 0.5, turn: 0, flipped: false, margin: MARGIN.usual },
@@ -29,10 +29,10 @@ export interface SearchPlan {
   framing: Framing;
 }
 
-export function searchPlan(failedSearches: number, { width, height }: Size): SearchPlan {
+export function searchPlan(turnsTaken: number, { width, height }: Size): SearchPlan {
   'worklet';
   const { scale, across, turn, flipped, margin } =
-    SEARCHES[failedSearches % SEARCHES.length]!;
+    SEARCHES[turnsTaken % SEARCHES.length]!;
   const y = height * (scale === CLOSE_UP ? CLOSE_UP_HEIGHT : 0.5);
   return {
     view: { x: width * across, y, side: scale * Math.max(width, height), turn, flipped },
