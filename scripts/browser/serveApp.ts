@@ -1,13 +1,23 @@
 import type { AddressInfo } from 'node:net';
-import webpack, { type Configuration } from 'webpack';
+import webpack, { type Configuration, type FileCacheOptions } from 'webpack';
 import WebpackDevServer from 'webpack-dev-server';
 import configure from '../../dev/webpack.config';
+
+const HOUR_MS = 3_600_000;
+
+/** Saving webpack's cache stalls this process, and with it the stand-in voice, for seconds. */
+const SAVE_CACHE_ON_STOP = {
+  idleTimeout: HOUR_MS,
+  idleTimeoutForInitialStore: HOUR_MS,
+  idleTimeoutAfterLargeChanges: HOUR_MS,
+};
 
 /** Serves what `npm run dev` serves, on a free loopback port and with no live reload. */
 export async function serveApp(mode: 'development' | 'production' = 'development') {
   const config = configure({}, { mode }) as Configuration;
   const compiler = webpack({
     ...config,
+    cache: { ...(config.cache as FileCacheOptions), ...SAVE_CACHE_ON_STOP },
     infrastructureLogging: { level: 'error' },
     watchOptions: { ignored: /./ },
   });

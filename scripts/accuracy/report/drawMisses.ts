@@ -34,5 +34,5 @@ export async function drawMisses(misses: JudgedPhoto[]): Promise<void> {
       .composite([{ input: Buffer.from(overlay(miss)) }])
       .toFile(path.join(FOLDER, `${miss.label}-${path.basename(miss.file)}`));
   }
-  console.log(`\nDrew ${misses.length} misses in ${FOLDER}`);
+  console.log(`\nThe misses are drawn in ${FOLDER}`);
 }
