@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import repaired from '../../src/store/persistence/fixtures/version-1-repaired.json';
 import {
   addPoses,
   deletePractice,
@@ -151,4 +152,12 @@ it("doesn't let settings that format 1 wrote under a wrong clock outrank later o
   await renderApp({ storage });
   await openTab('Settings');
   expect(screen.getByRole('radio', { name: 'Speed: 1.25×' })).toBeChecked();
+});
+
+it('opens a store that format 1 had repaired, and erases what had been deleted', async () => {
+  const { storage } = await renderApp({ storage: createFakeStorage(repaired) });
+  expect(screen.getByText('Renamed')).toBeOnTheScreen();
+  await openTab('History');
+  expect(screen.getByText('Beside a bad byte')).toBeOnTheScreen();
+  expect(storage.text()).not.toContain('Deleted');
 });
