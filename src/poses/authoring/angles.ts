@@ -88,3 +88,11 @@ export const shinsToFloor: Angle = {
   to: 'right_ankle',
   bothHalves: true,
 };
+
+/** 180 with each arm carrying on the line of the shoulders. */
+export const armsWithShoulders: Angle = {
+  from: 'right_shoulder',
+  joint: 'left_shoulder',
+  to: 'left_wrist',
+  bothHalves: true,
+};

@@ -2,7 +2,7 @@ import type { BodyPoint, Facing, Midline } from './body';
 import { distance, RADIANS_PER_DEGREE, turnDeg } from './geometry';
 
 /** How far the nose must lie to one side, as a share of the trunk's length. */
-const CLEAR_OFFSET = 0.06;
+const CLEAR_OFFSET = 0.05;
 
 /**
  * Goes by which side of the neck's line the nose lies on. The trunk's line would lose a

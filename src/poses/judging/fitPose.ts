@@ -2,7 +2,7 @@ import type { Body } from '../body/body';
 import type { FormName, PoseDefinition } from '../definition';
 import type { AngleRule } from '../rule';
 import type { Casting } from './casting';
-import { checkRules, isPrecise, type Checked } from './checkRules';
+import { checkRules, fails, isPrecise, type Checked } from './checkRules';
 
 /** How each of a pose's parts fares in each form, in one casting. */
 export interface Fit extends Record<FormName, Checked[]> {
@@ -28,6 +28,19 @@ function checkWays(
   return all.find(isExact) ?? all.find(({ passes }) => passes) ?? first;
 }
 
+/** When one arm has sunk out of the full form, the other isn't the one to ring. */
+function blameLike(full: Checked, eased: Checked): Checked {
+  const fault = eased.passes ? undefined : full.checks.find(fails);
+  if (!fault?.rule.bothHalves) {
+    return eased;
+  }
+  const { twin, onBothHalves } = fault;
+  const checks = eased.checks.map((check) =>
+    check.rule.bothHalves ? { ...check, twin, onBothHalves } : check,
+  );
+  return { ...eased, checks };
+}
+
 /** In the gentle form, any part may still be done in full. */
 export function fitPose({ parts }: PoseDefinition, body: Body, casting: Casting): Fit {
   const fit: Fit = { casting, full: [], gentle: [] };
@@ -36,7 +49,7 @@ export function fitPose({ parts }: PoseDefinition, body: Body, casting: Casting)
     const mayEase = gentleWays.length > 0 && !isExact(full);
     const eased = mayEase ? checkWays(gentleWays, body, casting) : full;
     fit.full.push(full);
-    fit.gentle.push(!full.passes || isExact(eased) ? eased : full);
+    fit.gentle.push(!full.passes || isExact(eased) ? blameLike(full, eased) : full);
   }
   return fit;
 }

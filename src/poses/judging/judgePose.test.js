@@ -104,6 +104,16 @@ describe('the gentle form', () => {
     });
   });
 
+  test('rings the arm that fits neither form', () => {
+    const { correction, joints } = judge(
+      warrior,
+      doing(warrior, { rightArm: [135, 135] }),
+      OPEN,
+    );
+    expect(correction.joint).toBe('right_elbow');
+    expect(joints.left_elbow).toBe('good');
+  });
+
   test('keeps the safety rules', () => {
     const frame = doing(warrior, { ...shallow, leftLeg: [-150, 150] });
     expect(judge(warrior, frame, OPEN).correction).toMatchObject({
@@ -257,6 +267,15 @@ describe('limbs', () => {
       matched: true,
       unseen: [],
     });
+  });
+
+  test('a sure foot on the end of a hidden leg is still a guess', () => {
+    const frame = withConfidence(
+      doing(plank, { rightLeg: [130, 130] }),
+      /right_knee/,
+      0.4,
+    );
+    expect(judge(plank, frame).matched).toBe(true);
   });
 
   test('a foot beyond the picture is missed, though the other one is seen', () => {

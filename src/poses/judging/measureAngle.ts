@@ -33,9 +33,16 @@ function endPoint(
   twin: boolean,
 ) {
   const end = castPoint(body, casting, name, twin);
+  const limb = LIMB_ENDING_AT[name];
+  if (limb?.[0] !== joint) {
+    return end;
+  }
+  const middle = castPoint(body, casting, limb[1], twin);
   const isLost = end.sight === 'outside' || (end.sight === 'hidden' && isHand(name));
-  const limb = isLost ? LIMB_ENDING_AT[name] : undefined;
-  return limb?.[0] === joint ? castPoint(body, casting, limb[1], twin) : end;
+  // The model may put a sure foot on a hand, at the end of a leg that it can't see.
+  return isLost
+    ? middle
+    : { ...end, confidence: Math.min(end.confidence, middle.confidence) };
 }
 
 export function measureAngle(

@@ -48,7 +48,7 @@ export const cobra = definePose({
       lift: [
         depth(trunk, 73, 12, { under: spine.lowerChest, over: spine.chestOffMat }),
         // These tell so low a Cobra from a plank, and from lying flat before a tilted phone.
-        depth(hipHeight('ankle', 'wrist'), 3, 6, spine.hipsDown),
+        depth(hipHeight('ankle', 'wrist'), 2, 6, spine.hipsDown),
         depth(arch, 158, 17, { under: spine.lowerChest, over: spine.chestOffMat }),
       ],
     },

@@ -1,9 +1,9 @@
 import {
   behind,
   elbow,
-  feetApart,
   forearm,
   knee,
+  kneesApart,
   leg,
   shoulder,
   trunk,
@@ -34,10 +34,10 @@ export const downwardDog = definePose({
       under: spine.hipsUpAndBack,
       over: legs.walkFeetBack,
     }),
-    feet: whenSeen(safety(feetApart, 0, 30, legs.feetDown)),
+    feet: whenSeen(safety(kneesApart, 0, 30, legs.feetDown)),
     arms: [
       shape(elbow('both'), 168, 30, arms.straighten),
-      shape(forearm('both'), 134, 28, {
+      shape(forearm('both'), 136, 26, {
         under: arms.pressUp,
         over: arms.walkHandsForward,
       }),

@@ -21,7 +21,7 @@ export const easySeat = definePose({
     // Level, or low on a cushion, or held high by tight hips.
     knees: anyOf(
       shape(anyWay(thigh('both')), 92, 30, legs.cross),
-      shape(anyWay(thigh('both')), 130, 16, legs.cross),
+      shape(anyWay(thigh('both')), 120, 26, legs.cross),
       shape(anyWay(thigh('both')), 48, 24, legs.cross),
     ),
     shins: anyOf(

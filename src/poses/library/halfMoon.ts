@@ -49,7 +49,7 @@ export const halfMoon = defineOneSidedPose((lead, other) => ({
     rules: {
       liftedLeg: legLow(other),
       lean: depth(trunk, 62, 30, { under: spine.leanOver(lead), over: spine.liftChest }),
-      chest: depth(chestTurn, 22, 10, spine.chestOpen),
+      chest: depth(chestTurn, 24, 9, spine.chestOpen),
       topArm: topHandOnHip(other),
     },
     figure: {

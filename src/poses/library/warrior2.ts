@@ -1,6 +1,14 @@
-import { anyWay, arm, elbow, handToHip, knee, trunk } from '../authoring/angles';
+import {
+  anyWay,
+  arm,
+  armsWithShoulders,
+  elbow,
+  handToHip,
+  knee,
+  trunk,
+} from '../authoring/angles';
 import { defineOneSidedPose } from '../authoring/definePose';
-import { depth, shape } from '../authoring/rules';
+import { anyOf, depth, shape } from '../authoring/rules';
 import { standingWide } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { cautions } from '../cues/cautions';
@@ -27,13 +35,17 @@ export const warrior2 = defineOneSidedPose((lead, other) => ({
     backLeg: shape(knee(other), 176, 22, legs.straightenBack(other)),
     trunk: shape(trunk, 0, 21, spine.upright),
     lunge: deepLunge(lead),
-    arms: [
-      depth(anyWay(arm('both')), 91, 28, {
-        under: arms.lowerToLevel,
-        over: arms.liftToLevel,
-      }),
-      depth(elbow('both'), 174, 30, arms.reachOut),
-    ],
+    arms: anyOf(
+      [
+        depth(anyWay(arm('both')), 91, 28, {
+          under: arms.lowerToLevel,
+          over: arms.liftToLevel,
+        }),
+        depth(elbow('both'), 174, 30, arms.reachOut),
+      ],
+      // Seen from a little to one side, level arms slope, but so do the shoulders.
+      depth(armsWithShoulders, 178, 16, arms.reachOut),
+    ),
   },
   essence: ['lunge', 'arms'],
   figure: {

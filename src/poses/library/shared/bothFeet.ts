@@ -1,4 +1,4 @@
-import { anyWay, feetApart, knee, thigh } from '../../authoring/angles';
+import { anyWay, knee, kneesApart, thigh } from '../../authoring/angles';
 import { shape, whenSeen } from '../../authoring/rules';
 import { legs } from '../../cues/legs';
 
@@ -7,5 +7,5 @@ export const onBothFeet = [
   shape(anyWay(thigh('both')), 178, 22, legs.feetUnderHips),
 ];
 
-/** Side-on, one foot hides the other unless it has strayed. */
-export const feetSideBySide = whenSeen(shape(feetApart, 0, 30, legs.feetSideBySide));
+/** Side-on, one leg hides the other unless it has strayed. */
+export const feetSideBySide = whenSeen(shape(kneesApart, 0, 30, legs.feetSideBySide));

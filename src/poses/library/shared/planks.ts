@@ -6,7 +6,7 @@ import { spine } from '../../cues/spine';
 /** With the knees close under them, the hips have no room to lower. */
 const fromAllFours = { angle: knee('both'), underDeg: 140, cue: legs.stepBackIntoLine };
 
-export const hipsInLine = safety(hipLine('both'), 176, 26, {
+export const hipsInLine = safety(hipLine('both'), 176, 28, {
   under: { ...spine.lowerHips, detour: fromAllFours },
   over: spine.liftHips,
 });
