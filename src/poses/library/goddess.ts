@@ -1,6 +1,6 @@
 import { anyWay, feetApart, knee, shinsToFloor, thigh, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
-import { depth, safety, shape } from '../authoring/rules';
+import { anyOf, depth, safety, shape } from '../authoring/rules';
 import { standingWide } from '../authoring/stances';
 import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
@@ -44,10 +44,14 @@ export const goddess = definePose({
   gentle: {
     line: 'Bend your knees only a little, and stay tall',
     rules: {
-      seat: depth(knee('both'), 140, 26, {
-        under: spine.hipsHigher,
-        over: legs.bendKneesALittle,
-      }),
+      // The second is for one knee that bends more than the other.
+      seat: anyOf(
+        depth(knee('both'), 140, 26, {
+          under: spine.hipsHigher,
+          over: legs.bendKneesALittle,
+        }),
+        depth(anyWay(thigh('both')), 122, 25, legs.bendKneesALittle),
+      ),
       feet: depth(feetApart, 55, 20, { under: legs.stepWider, over: legs.stepCloser }),
     },
     figure: { leftLeg: [-143, 180], rightLeg: [143, 180] },
