@@ -3,6 +3,7 @@ import { charge, credit } from './scoring/attempt';
 import { hasHeld, isSeen } from './seeing/evidence';
 import { lookAt } from './seeing/look';
 import { observe } from './seeing/sight';
+import { wouldNag } from './speaking/speech';
 import type { Practice } from './state';
 import { followForm } from './teaching/gentleForm';
 import { isResting } from './teaching/rest';
@@ -22,6 +23,17 @@ export function countTime(practice: Practice, ms: number): void {
   }
 }
 
+/** Once they are back in view, any further wait needs a reason of its own. */
+function dropStaleFraming(practice: Practice): void {
+  const { caption, sight, explainAt, now } = practice;
+  if (caption?.kind === 'framing' && hasHeld(sight.looks, isSeen)) {
+    practice.caption = null;
+    if (!wouldNag(practice, caption)) {
+      practice.explainAt = Math.min(explainAt, now + EXPLAIN_MS);
+    }
+  }
+}
+
 export function takeFrame(practice: Practice, frame: PoseFrame): void {
   const { attempt, caption, state, now } = practice;
   const keypoints = practice.sideways
@@ -32,9 +44,7 @@ export function takeFrame(practice: Practice, frame: PoseFrame): void {
   practice.lastFrame = timed;
   practice.sight = observe(practice.sight, look);
 
-  if (caption?.kind === 'framing' && hasHeld(practice.sight.looks, isSeen)) {
-    practice.caption = null;
-  }
+  dropStaleFraming(practice);
   if (attempt && caption && !isResting(practice)) {
     practice.attempt = charge(attempt, caption.id, look);
   }

@@ -51,10 +51,12 @@ export const SHORTEST_HOLD_FOR_FIVE_MS = 15_000;
 
 export const NO_REPEAT_MS = 4000;
 export const BETWEEN_CORRECTIONS_MS = 2500;
-/** A breath in which to act on one line before being given another... */
+/** Time to act on a line before being corrected... */
 export const AFTER_LINE_MS = 800;
-/** ...and longer for someone who is still moving. */
-export const AFTER_LINE_MOVING_MS = 2500;
+/** ...which is longer after an instruction... */
+export const AFTER_INSTRUCTION_MS = 1800;
+/** ...and for someone who is still moving. */
+export const AFTER_LINE_MOVING_MS = 3500;
 /** A correction that goes unheeded comes back this much later each time. */
 export const REMINDER_STEP_MS = 6000;
 /** A wait is explained after this long, however mixed the frames are... */

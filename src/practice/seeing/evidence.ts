@@ -44,6 +44,8 @@ export function steadyRun(looks: Looks, test: Test, ms: number): Looks | null {
 export const hasHeld = (looks: Looks, test: Test, ms = STEADY_MS): boolean =>
   steadyRun(looks, test, ms) !== null;
 
+export const isLatest = ([look]: Looks, test: Test): boolean => !!look && test(look);
+
 export const totalMs = (looks: Looks): number =>
   looks.reduce((sum, { ms }) => sum + ms, 0);
 
@@ -52,7 +54,7 @@ export const shareOf = (looks: Looks, test: Test): number =>
 
 /** In and out so quickly that neither lasts, as when a reading hovers at its limit. */
 export const isFaltering = (looks: Looks): boolean =>
-  hasHeld(looks, isMismatch, 0) &&
+  isLatest(looks, isMismatch) &&
   shareOf(latest(looks, SETTLED_MS), isMismatch) > FALTERING_SHARE;
 
 /** The line that occurs most. A tie goes to the older, which is no stray frame. */

@@ -7,11 +7,14 @@ import {
   isMismatch,
   isMoving,
   isUnseen,
+  latest,
   trustedTrouble,
 } from '../seeing/evidence';
+import type { Look } from '../seeing/look';
 import type { Practice } from '../state';
 import { isGesturing, isResting } from '../teaching/rest';
 import {
+  AFTER_INSTRUCTION_MS,
   AFTER_LINE_MOVING_MS,
   AFTER_LINE_MS,
   BETWEEN_CORRECTIONS_MS,
@@ -19,6 +22,7 @@ import {
   OUT_OF_VIEW_MS,
   REASON_LASTS_MS,
   REMINDER_STEP_MS,
+  VOTE_MS,
 } from '../timing';
 import { isSpeaking, say, timesSaid, wasSaid, wouldNag } from './speech';
 
@@ -58,8 +62,10 @@ export function lapseCaption(practice: Practice): Line | null {
 export function advise(practice: Practice): void {
   const { advisedAt, caption, lapse, utterance, stateSince, now } = practice;
   const hasJustSlipped = lapse !== null && utterance.since < stateSince;
+  const toActMs =
+    utterance.line?.kind === 'instruction' ? AFTER_INSTRUCTION_MS : AFTER_LINE_MS;
   if (
-    (!hasJustSlipped && now - utterance.until < AFTER_LINE_MS) ||
+    (!hasJustSlipped && now - utterance.until < toActMs) ||
     (advisedAt !== null && now - advisedAt < BETWEEN_CORRECTIONS_MS)
   ) {
     return;
@@ -85,11 +91,12 @@ function likeliestTrouble(practice: Practice): Line | null {
     return LINES.cameraStarting;
   }
   const mayCorrect = takesCorrections(practice);
+  const commonestIn = (looks: readonly Look[]) =>
+    commonest(looks.map((look) => (mayCorrect ? look.trouble : look.framing?.line)));
   return (
     plainTrouble(practice) ??
-    commonest(
-      sight.looks.map((look) => (mayCorrect ? look.trouble : look.framing?.line)),
-    ) ??
+    commonestIn(latest(sight.looks, VOTE_MS)) ??
+    commonestIn(sight.looks) ??
     (sight.stalls > 0 ? LINES.slowPhone : null)
   );
 }

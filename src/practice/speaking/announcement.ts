@@ -25,14 +25,17 @@ export function announcement(practice: Practice, justHeld?: PoseDefinition): Lin
   const title = poseTitle({ name: pose.spokenName, side: pose.side });
   const view = pose.view === practice.view ? '' : `. ${TURN_TO[pose.view].text}`;
   const isSecondSide = justHeld?.name === pose.name && justHeld.side !== pose.side;
-  const wayIn = isSecondSide && pose.otherSide ? [pose.otherSide] : pose.wayIn;
+  const sentences = isSecondSide && pose.otherSide ? [pose.otherSide] : pose.wayIn;
+  const wayIn = sentences.flatMap((text, index) => instruction(`wayIn-${index}`, text));
   const gentleLine = formInUse(practice) === 'gentle' && pose.gentle?.line;
   return [
     ...instruction('name', title + view),
     ...instruction('stance', justHeld?.stance.id !== pose.stance.id && pose.stance.line),
-    ...wayIn.flatMap((sentence, index) => instruction(`wayIn-${index}`, sentence)),
+    ...wayIn.slice(0, 1),
+    // Early, since a hold cuts the announcement short.
+    ...instruction('caution', !isSecondSide && pose.caution),
+    ...wayIn.slice(1),
     ...instruction('gentle', gentleLine && asAlternative(gentleLine)),
-    ...instruction('caution', !isSecondSide && pose.caution?.line),
   ];
 }
 

@@ -91,6 +91,14 @@ test.each([
   }
 });
 
+test('back in view but hovering at a limit, they hear the new reason', () => {
+  const run = seek([POSE]);
+  run.show(nobody, 4000);
+  run.show([good, bad], 5000);
+
+  expect(run.heard()).toEqual(['Step back into view', cueFor(bad).text]);
+});
+
 test.each(['framing', 'seeking'])(
   'in %s, a phone too slow to coach says so and blames nobody',
   (from) => {

@@ -1,11 +1,11 @@
 import { LINES, type Line } from '../lines';
-import { hasHeld, isUnseen } from '../seeing/evidence';
+import { hasHeld, isLatest, isUnseen } from '../seeing/evidence';
 import { outOfViewLine } from '../seeing/framing';
 import { wantsLandscape } from '../seeing/room';
 import { msEmpty } from '../seeing/sight';
 import { hasBegun, type Practice } from '../state';
 import { restLine } from '../teaching/rest';
-import { LOW_LIGHT_MS } from '../timing';
+import { LOW_LIGHT_MS, OUT_OF_VIEW_MS } from '../timing';
 import { advise, explainWait } from './advice';
 import { continueScript } from './announcement';
 import { isSpeaking, mayCutIn, say, wasSaid } from './speech';
@@ -32,6 +32,17 @@ function lightHint(practice: Practice): Line | undefined {
     : undefined;
 }
 
+/** Once for each loss of the body, it cuts in. After that it is advice like any other. */
+function callBackIntoView(practice: Practice): void {
+  const { lostAt, looks } = practice.sight;
+  const line = outOfViewLine(practice);
+  const isNewlyLost =
+    lostAt !== null && !wasSaid(practice, line, lostAt - OUT_OF_VIEW_MS);
+  if (isNewlyLost && isLatest(looks, isUnseen) && mayCutIn(practice)) {
+    say(practice, line);
+  }
+}
+
 /** In Camera setup, and while the timer waits for the pose. */
 export function speakWhileWaiting(practice: Practice): void {
   const { sight, state, script, now } = practice;
@@ -39,13 +50,7 @@ export function speakWhileWaiting(practice: Practice): void {
   if (holdIsNear && now < practice.explainAt) {
     return;
   }
-  const outOfView = outOfViewLine(practice);
-  const isNewlyLost =
-    sight.lostAt !== null && !wasSaid(practice, outOfView, sight.lostAt);
-  if (isNewlyLost && hasHeld(sight.looks, isUnseen, 0) && mayCutIn(practice)) {
-    say(practice, outOfView);
-  }
-
+  callBackIntoView(practice);
   if (script.length > 0) {
     if (!isSpeaking(practice)) {
       continueScript(practice);

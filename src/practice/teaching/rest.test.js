@@ -1,4 +1,5 @@
 import { adultIn, film } from '../../../dev/adult';
+import { standingBody } from '../../../dev/body';
 import { gestureBody } from '../../../test/gestureBody';
 import {
   frameOf,
@@ -47,6 +48,19 @@ test('corrections return once they start back', () => {
   run.show(withFault('cobra'), 3000);
 
   expect(run.lines.at(-1).kind).toBe('correction');
+});
+
+test('someone who stands up and walks off is neither corrected nor told to rest', () => {
+  const run = seek([POSE]);
+  run.show(good, 3000);
+  for (let px = 0; px < 800; px += 12) {
+    run.show(
+      frameOf((size) => standingBody(size).map(({ x, y }) => ({ x: x + px, y }))),
+      100,
+    );
+  }
+
+  expect(idsOf(run)).toEqual(['hold', 'stepBack']);
 });
 
 test('stepping down from a balance gets "Take your time" once, and no correction', () => {

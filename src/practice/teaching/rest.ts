@@ -1,7 +1,7 @@
 // Coming out of a pose, and moving on from one without touching the phone.
 import { isMovingOn } from '../../poses/gesture/isMovingOn';
 import { LINES, type Line } from '../lines';
-import { hasHeld, isMoving, latest, shareOf } from '../seeing/evidence';
+import { hasHeld, isLatest, isMoving, isSeen, latest, shareOf } from '../seeing/evidence';
 import type { Look } from '../seeing/look';
 import { wasSaidInAttempt } from '../speaking/speech';
 import { currentStep, msInState, type Practice } from '../state';
@@ -18,10 +18,12 @@ const showsGesture = ({ body }: Look) => isMovingOn(body);
 const isBalance = (practice: Practice) => currentStep(practice).pose.kind === 'balance';
 
 /** They held the pose, came out of it and haven't started back. It may have hurt. */
-export const isResting = ({ lapse, sight: { looks } }: Practice): boolean =>
-  lapse !== null &&
-  (hasHeld(looks, hasLeftPose, 0) ||
-    shareOf(latest(looks, RESTING_MS), hasLeftPose) >= 0.5);
+export function isResting({ lapse, sight }: Practice): boolean {
+  const seen = lapse ? sight.looks.filter(isSeen) : [];
+  return (
+    isLatest(seen, hasLeftPose) || shareOf(latest(seen, RESTING_MS), hasLeftPose) >= 0.5
+  );
+}
 
 /** A slip has turned out to be a rest. Someone who is walking off isn't resting. */
 export const hasBegunToRest = (practice: Practice): boolean =>
