@@ -1,6 +1,7 @@
 import { advance } from '../src/practice/advance';
 import type { Line } from '../src/practice/lines';
-import { beginPose, startCamera } from '../src/practice/moves';
+import { beginPose } from '../src/practice/moves/hold';
+import { startCamera } from '../src/practice/moves/setUp';
 import type { Plan } from '../src/practice/plan';
 import { createPractice, type PracticeEvent } from '../src/practice/state';
 import { speakingMs } from './speakingMs';

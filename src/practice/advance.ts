@@ -1,5 +1,7 @@
-import * as moves from './moves';
-import { dueMove, pressedMove } from './chooseMove';
+import { pauseForCamera } from './moves/breakOff';
+import { dueMove, pressedMove } from './moves/chooseMove';
+import { loseHold } from './moves/hold';
+import { beginFraming } from './moves/setUp';
 import { expire } from './seeing/sight';
 import { speakNext } from './speaking/speakNext';
 import { endLine } from './speaking/speech';
@@ -23,13 +25,13 @@ function checkCamera(practice: Practice): void {
   const { lastFrame, sight, state, stateSince, now } = practice;
   const waitedMs = now - (lastFrame?.timestampMs ?? stateSince);
   if (waitedMs >= (lastFrame ? CAMERA_STALL_MS : CAMERA_START_MS)) {
-    moves.pauseForCamera(practice);
+    pauseForCamera(practice);
   } else if (sight.judgement && waitedMs > MAX_FRAME_GAP_MS) {
     practice.sight = expire(sight);
     if (state === 'holding') {
-      moves.loseHold(practice);
+      loseHold(practice);
     } else if (state === 'countIn') {
-      moves.beginFraming(practice);
+      beginFraming(practice);
     }
   }
 }

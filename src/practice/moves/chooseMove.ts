@@ -1,4 +1,3 @@
-import * as moves from './moves';
 import {
   hasHeld,
   isFaltering,
@@ -6,9 +5,9 @@ import {
   isMismatch,
   isSeen,
   isUnseen,
-} from './seeing/evidence';
-import { msEmpty } from './seeing/sight';
-import { mayCutIn } from './speaking/speech';
+} from '../seeing/evidence';
+import { msEmpty } from '../seeing/sight';
+import { mayCutIn } from '../speaking/speech';
 import {
   hasBegun,
   isLive,
@@ -18,10 +17,14 @@ import {
   msUntilPose,
   type Control,
   type Practice,
-} from './state';
-import { needsGentleForm, openGentleForm } from './teaching/gentleForm';
-import { hasBegunToRest, hasTakenSkip } from './teaching/rest';
-import { EMPTY_ROOM_MS, FRAMED_MS, SETTLED_MS } from './timing';
+} from '../state';
+import { needsGentleForm, openGentleForm } from '../teaching/gentleForm';
+import { hasBegunToRest, hasTakenSkip } from '../teaching/rest';
+import { EMPTY_ROOM_MS, FRAMED_MS, SETTLED_MS } from '../timing';
+import { pause, pauseForEmptyRoom, stop } from './breakOff';
+import { beginHold, beginPose, beginRest, loseHold } from './hold';
+import { completePose, repeatPreviousPose, skipPose } from './moveOn';
+import { beginCountIn, beginFraming, startCamera } from './setUp';
 
 type Move = (practice: Practice) => void;
 
@@ -31,30 +34,30 @@ export function pressedMove(practice: Practice, control: Control): Move | null {
     case 'start':
       // Until the first pose there is nothing to resume, so setup starts over unasked.
       return state === 'idle' || (state === 'paused' && !hasBegun(practice))
-        ? moves.startCamera
+        ? startCamera
         : null;
     case 'resume':
-      return state === 'paused' ? moves.startCamera : null;
+      return state === 'paused' ? startCamera : null;
     case 'pause':
-      return isWatching(state) ? moves.pause : null;
+      return isWatching(state) ? pause : null;
     case 'skip':
-      return isLive(state) ? moves.skipPose : null;
+      return isLive(state) ? skipPose : null;
     case 'previous':
-      return isLive(state) ? moves.repeatPreviousPose : null;
+      return isLive(state) ? repeatPreviousPose : null;
     case 'stop':
-      return state === 'finished' ? null : moves.stop;
+      return state === 'finished' ? null : stop;
   }
 }
 
 function moveFromSeeking(practice: Practice): Move | null {
   if (hasHeld(practice.sight.looks, isMatch)) {
-    return moves.beginHold;
+    return beginHold;
   }
   if (hasTakenSkip(practice)) {
-    return moves.skipPose;
+    return skipPose;
   }
   if (hasBegunToRest(practice)) {
-    return moves.beginRest;
+    return beginRest;
   }
   return needsGentleForm(practice) ? openGentleForm : null;
 }
@@ -62,30 +65,30 @@ function moveFromSeeking(practice: Practice): Move | null {
 function moveFromHolding(practice: Practice): Move | null {
   const { looks } = practice.sight;
   if (msLeftToHold(practice) <= 0) {
-    return moves.completePose;
+    return completePose;
   }
   const isLost =
     hasHeld(looks, isMismatch) ||
     (msInState(practice) >= SETTLED_MS && isFaltering(looks));
-  return isLost ? moves.loseHold : null;
+  return isLost ? loseHold : null;
 }
 
 /** The move that time and the body call for, as against one that a button asks for. */
 export function dueMove(practice: Practice): Move | null {
   const { state, sight } = practice;
   if (isWatching(state) && msEmpty(sight) >= EMPTY_ROOM_MS) {
-    return moves.pauseForEmptyRoom;
+    return pauseForEmptyRoom;
   }
   if ((msUntilPose(practice) ?? Infinity) <= 0) {
-    return moves.beginPose;
+    return beginPose;
   }
   switch (state) {
     case 'framing':
       return hasHeld(sight.looks, isSeen, FRAMED_MS) && mayCutIn(practice)
-        ? moves.beginCountIn
+        ? beginCountIn
         : null;
     case 'countIn':
-      return hasHeld(sight.looks, isUnseen) ? moves.beginFraming : null;
+      return hasHeld(sight.looks, isUnseen) ? beginFraming : null;
     case 'seeking':
       return moveFromSeeking(practice);
     case 'holding':

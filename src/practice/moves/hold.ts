@@ -1,0 +1,37 @@
+import { createAttempt } from '../scoring/attempt';
+import { isMatch, steadyRun, totalMs } from '../seeing/evidence';
+import { lapseCaption } from '../speaking/advice';
+import { currentStep, type Practice } from '../state';
+import { countTime } from '../takeFrame';
+import { startsGentle } from '../teaching/gentleForm';
+import { STEADY_MS } from '../timing';
+import { beginWaiting, enter, lookAfresh } from './enter';
+
+/** An attempt that a pause broke off carries on. */
+export function beginPose(practice: Practice): void {
+  beginWaiting(practice, 'seeking');
+  lookAfresh(practice);
+  practice.view = currentStep(practice).pose.view;
+  practice.attempt ??= createAttempt(practice.now, startsGentle(practice));
+}
+
+export function beginHold(practice: Practice): void {
+  const { attempt, sight } = practice;
+  enter(practice, 'holding');
+  practice.script = [];
+  practice.caption = null;
+  practice.attempt = attempt && { ...attempt, unbrokenMs: 0 };
+  // A slow camera is late to show that the match has lasted, which mustn't cost time.
+  const run = steadyRun(sight.looks, isMatch, STEADY_MS) ?? [];
+  countTime(practice, Math.min(totalMs(run) - STEADY_MS, totalMs(run.filter(isMatch))));
+}
+
+export function loseHold(practice: Practice): void {
+  enter(practice, 'seeking');
+  practice.lapse = 'slip';
+  practice.caption = lapseCaption(practice);
+}
+
+export function beginRest(practice: Practice): void {
+  practice.lapse = 'rest';
+}
