@@ -97,6 +97,12 @@ export const BREATH_LINES = numbered('breath', [
   'Soften your breath',
   'Breathe in, and out',
   'Notice your breath',
+  'Take a slow breath in',
+  'Breathe into your back',
+  'Let your breath slow',
+  'Breathe out gently',
+  'Follow your breath',
+  'Breathe quietly',
 ]);
 
 export const GAZE_LINES = numbered('gaze', [
@@ -104,6 +110,8 @@ export const GAZE_LINES = numbered('gaze', [
   'Keep your gaze steady',
   'Find a spot to look at',
   'Let your gaze settle',
+  'Keep your eyes still',
+  'Soften your gaze',
 ]);
 
 /** Its first words tell the ear that the timer is still running. */

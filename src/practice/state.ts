@@ -134,6 +134,12 @@ export function currentStep({ plan, position }: Practice): PlanStep {
   return step;
 }
 
+export function followsOtherSide(practice: Practice): boolean {
+  const { pose } = currentStep(practice);
+  const before = practice.plan.steps[practice.position - 1]?.pose;
+  return before?.name === pose.name && before.side !== pose.side;
+}
+
 export const hasBegun = ({ attempt, results }: Practice): boolean =>
   attempt !== null || results.length > 0;
 

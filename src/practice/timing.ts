@@ -33,6 +33,8 @@ export const TIP_MS = 3000;
 
 export const COUNT_IN_MS = 3000;
 export const UNHEEDED_DEPTH_MS = 5000;
+/** A depth that can't be kept up for this long is too much. */
+export const WITHIN_REACH_MS = 10_000;
 /** Stepping down is part of balancing, so it is a rest only after this long. */
 export const BALANCE_REST_MS = 10_000;
 export const SKIP_OFFER_MS = 60_000;
@@ -54,7 +56,7 @@ export const BETWEEN_CORRECTIONS_MS = 2500;
 /** Time to act on a line before being corrected... */
 export const AFTER_LINE_MS = 800;
 /** ...which is longer after an instruction... */
-export const AFTER_INSTRUCTION_MS = 1800;
+export const AFTER_INSTRUCTION_MS = 3000;
 /** ...and for someone who is still moving. */
 export const AFTER_LINE_MOVING_MS = 3500;
 /** A correction that goes unheeded comes back this much later each time. */

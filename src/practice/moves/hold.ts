@@ -3,7 +3,7 @@ import { isMatch, steadyRun, totalMs } from '../seeing/evidence';
 import { lapseCaption } from '../speaking/advice';
 import { currentStep, type Practice } from '../state';
 import { countTime } from '../takeFrame';
-import { startsGentle } from '../teaching/gentleForm';
+import { isAtTheirLimit, openGentleForm, startsGentle } from '../teaching/gentleForm';
 import { STEADY_MS } from '../timing';
 import { beginWaiting, enter, lookAfresh } from './enter';
 
@@ -30,6 +30,9 @@ export function loseHold(practice: Practice): void {
   enter(practice, 'seeking');
   practice.lapse = 'slip';
   practice.caption = lapseCaption(practice);
+  if (isAtTheirLimit(practice)) {
+    openGentleForm(practice);
+  }
 }
 
 export function beginRest(practice: Practice): void {

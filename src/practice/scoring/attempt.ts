@@ -51,6 +51,9 @@ export const credit = (attempt: Attempt, judgement: Judgement, ms: number): Atte
   precisionSum: attempt.precisionSum + judgement.precision,
 });
 
+export const wasCued = (attempt: Attempt, cueId: string): boolean =>
+  cueId in attempt.cueCostMs;
+
 /** Charges a look's time to the cue on screen, if the look still shows that fault. */
 export function charge(attempt: Attempt, cueId: string, look: Look): Attempt {
   const isTip = look.tips.some(({ id }) => id === cueId);

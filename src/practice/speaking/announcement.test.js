@@ -32,9 +32,9 @@ test('the first pose is announced in full, with its side and view, before any co
       'Ready',
       `${spokenName}, left side. Face the phone`,
       stance.line,
-      wayIn[0],
+      ...wayIn.slice(0, -1),
       caution,
-      ...wayIn.slice(1),
+      wayIn.at(-1),
     ].filter(Boolean),
   );
   expect(run.lines.filter(({ cutOff }) => cutOff)).toEqual([]);

@@ -2,8 +2,8 @@ import { TURN_TO } from '../../poses/cues/placing';
 import type { PoseDefinition } from '../../poses/definition';
 import { poseTitle } from '../../poses/poseTitle';
 import type { Line } from '../lines';
-import { currentStep, msUntilPose, type Practice } from '../state';
-import { formInUse } from '../teaching/gentleForm';
+import { currentStep, followsOtherSide, msUntilPose, type Practice } from '../state';
+import { formInUse, otherSideWasGentle } from '../teaching/gentleForm';
 import { expectedMs } from './pace';
 import { say } from './speech';
 
@@ -24,17 +24,20 @@ export function announcement(practice: Practice, justHeld?: PoseDefinition): Lin
   const { pose } = currentStep(practice);
   const title = poseTitle({ name: pose.spokenName, side: pose.side });
   const view = pose.view === practice.view ? '' : `. ${TURN_TO[pose.view].text}`;
-  const isSecondSide = justHeld?.name === pose.name && justHeld.side !== pose.side;
+  const isSecondSide = justHeld !== undefined && followsOtherSide(practice);
   const sentences = isSecondSide && pose.otherSide ? [pose.otherSide] : pose.wayIn;
   const wayIn = sentences.flatMap((text, index) => instruction(`wayIn-${index}`, text));
-  const gentleLine = formInUse(practice) === 'gentle' && pose.gentle?.line;
+  const gentleLine =
+    formInUse(practice) === 'gentle' &&
+    !otherSideWasGentle(practice) &&
+    pose.gentle?.line;
   return [
     ...instruction('name', title + view),
     ...instruction('stance', justHeld?.stance.id !== pose.stance.id && pose.stance.line),
-    ...wayIn.slice(0, 1),
-    // Early, since a hold cuts the announcement short.
+    ...wayIn.slice(0, -1),
+    // Not last, where the hold of someone who follows promptly would cut it off.
     ...instruction('caution', !isSecondSide && pose.caution),
-    ...wayIn.slice(1),
+    ...wayIn.slice(-1),
     ...instruction('gentle', gentleLine && asAlternative(gentleLine)),
   ];
 }

@@ -22,6 +22,13 @@ test('someone already in it is asked for depth once, hears that it is fine, and 
   expect(run.display()).toMatchObject({ state: 'holding', form: 'gentle' });
 });
 
+test('so does someone who reaches the full form and cannot stay there', () => {
+  const run = seek([FOLD]);
+  [gentle, full, gentle].forEach((frame) => run.show(frame, 4000));
+
+  expect(kindsOrIds(run)).toEqual(['correction', 'hold', 'gentleIsFine', 'hold']);
+});
+
 test('anyone else hears how to get there, and that depth is not asked for again', () => {
   const run = seek(['goddess']);
   run.show(film(adultIn('goddess', { kneeBendDeg: 5 }), { side: null }), 50_000);
@@ -72,4 +79,13 @@ test('a pose that comes round again is taught in the form that it was last held 
   expect(run.display()).toMatchObject({ position: 1, counting: true });
   expect(run.timesOf({ id: 'gentle' })).toHaveLength(1);
   expect(run.timesOf(LINES.gentleIsFine)).toHaveLength(1);
+});
+
+test('a second side is open from the start if the first was gentle, with no more said', () => {
+  const run = seek(['tree-left', 'tree-right'], { seconds: 10 });
+  run.show(inGentleForm('tree-left'), 17_000);
+  run.show(inGentleForm('tree-right'), 9000);
+
+  expect(run.display()).toMatchObject({ position: 1, counting: true });
+  expect(run.lines.slice(-3).map(({ id }) => id)).toEqual(['name', 'wayIn-0', 'hold']);
 });

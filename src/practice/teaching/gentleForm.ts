@@ -1,10 +1,14 @@
 import { LINES } from '../lines';
 import { wasHeld } from '../practiceLog';
-import { hasHeld, latest, shareOf, trustedTrouble } from '../seeing/evidence';
+import { wasCued } from '../scoring/attempt';
+import { hasHeld, trustedTrouble } from '../seeing/evidence';
 import { isSpeaking, say, timesSaid, wasSaid } from '../speaking/speech';
-import { currentStep, type Practice } from '../state';
-import { MENDED_MS, UNHEEDED_DEPTH_MS, VOTE_MS } from '../timing';
+import { currentStep, followsOtherSide, type Practice } from '../state';
+import { MENDED_MS, UNHEEDED_DEPTH_MS, WITHIN_REACH_MS } from '../timing';
 import { isResting } from './rest';
+
+export const otherSideWasGentle = (practice: Practice): boolean =>
+  followsOtherSide(practice) && practice.results[practice.position - 1]?.gentle === true;
 
 /** Whether the pose was gentle when last held, in this practice or else in History. */
 export function startsGentle(practice: Practice): boolean {
@@ -12,14 +16,14 @@ export function startsGentle(practice: Practice): boolean {
   const lastHold = practice.results
     .filter((result) => result.poseId === pose.id && wasHeld(result))
     .at(-1);
-  return Boolean(pose.gentle && (lastHold ? lastHold.gentle : wasGentle));
+  const heldGently = lastHold ? lastHold.gentle : wasGentle;
+  return pose.gentle !== null && (heldGently || otherSideWasGentle(practice));
 }
 
 export const formInUse = (practice: Practice) =>
   practice.attempt?.form ?? (startsGentle(practice) ? 'gentle' : 'full');
 
-const isInGentleForm = ({ sight }: Practice) =>
-  shareOf(latest(sight.looks, VOTE_MS), (look) => look.judgement.isInGentleForm) > 0.5;
+const isInGentleForm = ({ sight }: Practice) => sight.judgement?.isInGentleForm === true;
 
 /** They have been asked for more than they can give, and it would be asked again. */
 export function needsGentleForm(practice: Practice): boolean {
@@ -40,6 +44,19 @@ export function needsGentleForm(practice: Practice): boolean {
   );
 }
 
+/** They did as a cue asked, but are soon slipping back into the gentle form. */
+export function isAtTheirLimit(practice: Practice): boolean {
+  const { attempt, sight } = practice;
+  const cue = sight.judgement?.correction;
+  return Boolean(
+    attempt &&
+    cue &&
+    wasCued(attempt, cue.id) &&
+    attempt.unbrokenMs < WITHIN_REACH_MS &&
+    isInGentleForm(practice),
+  );
+}
+
 export function openGentleForm(practice: Practice): void {
   const { attempt } = practice;
   const { gentle } = currentStep(practice).pose;
@@ -49,7 +66,7 @@ export function openGentleForm(practice: Practice): void {
       practice,
       isInGentleForm(practice)
         ? LINES.gentleIsFine
-        : { id: 'gentle', kind: 'instruction', text: gentle.line },
+        : { id: 'gentle', kind: 'instruction', text: gentle.line, isHeardOut: true },
     );
   }
 }

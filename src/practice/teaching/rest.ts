@@ -45,11 +45,14 @@ export const hasTakenSkip = (practice: Practice): boolean =>
 export function restLine(practice: Practice): Line | undefined {
   const { lapse, sight } = practice;
   const steppedDown = lapse && isBalance(practice) && hasHeld(sight.looks, hasLeftPose);
+  // "Rest" would sound odd to someone who has just got up from one.
+  const kindWord =
+    currentStep(practice).pose.kind === 'resting'
+      ? LINES.takeYourTime
+      : LINES.restIfNeeded;
   return [
-    steppedDown ? [LINES.takeYourTime] : [],
-    lapse === 'rest' ? [LINES.restIfNeeded] : [],
-    isSkipOffered(practice) && sight.lostAt === null ? [LINES.offerSkip] : [],
-  ]
-    .flat()
-    .find((line) => !wasSaidInAttempt(practice, line));
+    ...(steppedDown ? [LINES.takeYourTime] : []),
+    ...(lapse === 'rest' ? [kindWord] : []),
+    ...(isSkipOffered(practice) && sight.lostAt === null ? [LINES.offerSkip] : []),
+  ].find((line) => !wasSaidInAttempt(practice, line));
 }

@@ -57,6 +57,21 @@ test.each([10, 30])('none comes in the last 5 s of a %s s hold', (seconds) => {
   expect(tipsOf(run)).toEqual([]);
 });
 
+test('depth that a correction has asked for is not asked for again as a tip', () => {
+  const rise = (deg, { leftLeg: [thigh, shin] }) => {
+    const leg = [thigh + deg, shin - deg / 3];
+    return { leftLeg: leg, rightLeg: leg };
+  };
+  const tooHigh = movedUntil('chair', rise, ({ matched }) => !matched);
+  const shallow = movedUntil('chair', rise, ({ tips }) => tips.length > 0);
+  const [unasked, asked] = [seek(['chair']), seek(['chair'])];
+  asked.show(tooHigh, 3000);
+  [unasked, asked].forEach((run) => run.show(shallow, 10_000));
+
+  expect(tipsOf(unasked)).toMatchObject([{ id: asked.lines[0].id }]);
+  expect(tipsOf(asked)).toEqual([]);
+});
+
 test('losing the hold cuts off a tip that says to keep holding', () => {
   const run = seek([POSE]);
   run.show(otherLoose, 3800);

@@ -1,5 +1,6 @@
 import { pointOf } from '../../poses/body/geometry';
 import { LINES, tipText, type Line } from '../lines';
+import { wasCued } from '../scoring/attempt';
 import { hasHeld, shareOf } from '../seeing/evidence';
 import type { Look } from '../seeing/look';
 import { expectedMs } from '../speaking/pace';
@@ -36,6 +37,14 @@ function isTooLate(practice: Practice, { text }: Line): boolean {
   return msLeftToHold(practice) - neededMs <= LAST_SECONDS_MS;
 }
 
+/** Someone who only just met a depth correction has given all that they have. */
+const asksAgainForDepth = (practice: Practice, cueId: string) =>
+  practice.attempt !== null &&
+  wasCued(practice.attempt, cueId) &&
+  currentStep(practice).pose.cues.some(
+    ({ id, purpose }) => id === cueId && purpose === 'deepen',
+  );
+
 /** Gives the worst lasting tip, if one is due. */
 export function giveTip(practice: Practice): boolean {
   const { attempt } = practice;
@@ -46,6 +55,7 @@ export function giveTip(practice: Practice): boolean {
   const cue = looks[0]?.tips.find(
     ({ id }) =>
       !attempt.tips.includes(id) &&
+      !asksAgainForDepth(practice, id) &&
       shareOf(looks, (look) => showsFault(look, id)) >= MOST_OF_THE_TIME,
   );
   if (!cue) {
