@@ -71,7 +71,7 @@ function lineOnScreen(practice: Practice): Line {
     return line;
   }
   if (state === 'holding') {
-    return caption ?? holdLine(practice);
+    return caption?.kind === 'tip' ? caption : holdLine(practice);
   }
   return caption ?? (state === 'seeking' ? LINES.waiting : LINES.standInView);
 }

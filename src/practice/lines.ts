@@ -75,6 +75,7 @@ export const LINES = {
     {
       hold: 'Hold',
       rest: 'Rest',
+      keepMoving: 'Keep moving',
       good: 'Good',
       fiveMore: 'Five more seconds',
       waiting: 'The timer is waiting',
@@ -115,4 +116,5 @@ export const GAZE_LINES = numbered('gaze', [
 ]);
 
 /** Its first words tell the ear that the timer is still running. */
-export const tipText = (cueText: string): string => `Keep holding. ${cueText}`;
+export const tipText = (cueText: string, isMoving = false): string =>
+  `Keep ${isMoving ? 'moving' : 'holding'}. ${cueText}`;

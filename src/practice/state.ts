@@ -80,10 +80,12 @@ export interface Practice {
   view: PoseView | null;
   /** By line id, over the whole practice. */
   saidAt: Readonly<Record<string, number>>;
-  /** By line id, since the camera, the pose or a settled hold last began. */
+  /** By line id, since the camera or the pose began, or a hold showed them heeded. */
   timesSaid: Readonly<Record<string, number>>;
   /** When the latest advice was given. Null until there is some in this state. */
   advisedAt: number | null;
+  /** They have heard "Hold", and nothing since has told them that the timer stopped. */
+  knowsItCounts: boolean;
   /** When a wait must next be explained. */
   explainAt: number;
   /** Stays on screen after it has been said. */
@@ -116,6 +118,7 @@ export function createPractice(plan: Plan, now: number): Practice {
     saidAt: {},
     timesSaid: {},
     advisedAt: null,
+    knowsItCounts: false,
     explainAt: now,
     caption: null,
     effects: [],

@@ -7,7 +7,7 @@ import { wouldNag } from './speaking/speech';
 import type { Practice } from './state';
 import { followForm } from './teaching/gentleForm';
 import { isResting } from './teaching/rest';
-import { EXPLAIN_MS, SETTLED_MS } from './timing';
+import { EXPLAIN_MS, HEEDED_MS } from './timing';
 
 /** Runs the timer on, in the form that the latest frame shows. */
 export function countTime(practice: Practice, ms: number): void {
@@ -17,7 +17,7 @@ export function countTime(practice: Practice, ms: number): void {
   }
   practice.attempt = credit(attempt, sight.judgement, ms);
   practice.explainAt = now + EXPLAIN_MS;
-  if (attempt.unbrokenMs < SETTLED_MS && practice.attempt.unbrokenMs >= SETTLED_MS) {
+  if (attempt.unbrokenMs < HEEDED_MS && practice.attempt.unbrokenMs >= HEEDED_MS) {
     // What was said has been heeded, so it wouldn't be nagging to say it again.
     practice.timesSaid = {};
   }

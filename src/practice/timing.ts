@@ -33,8 +33,8 @@ export const TIP_MS = 3000;
 
 export const COUNT_IN_MS = 3000;
 export const UNHEEDED_DEPTH_MS = 5000;
-/** A depth that can't be kept up for this long is too much. */
-export const WITHIN_REACH_MS = 10_000;
+/** A cue has been heeded once the hold after it lasts this long. */
+export const HEEDED_MS = 10_000;
 /** Stepping down is part of balancing, so it is a rest only after this long. */
 export const BALANCE_REST_MS = 10_000;
 export const SKIP_OFFER_MS = 60_000;

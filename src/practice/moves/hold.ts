@@ -3,7 +3,7 @@ import { isMatch, steadyRun, totalMs } from '../seeing/evidence';
 import { lapseCaption } from '../speaking/advice';
 import { currentStep, type Practice } from '../state';
 import { countTime } from '../takeFrame';
-import { isAtTheirLimit, openGentleForm, startsGentle } from '../teaching/gentleForm';
+import { needsGentleForm, openGentleForm, startsGentle } from '../teaching/gentleForm';
 import { STEADY_MS } from '../timing';
 import { beginWaiting, enter, lookAfresh } from './enter';
 
@@ -18,9 +18,12 @@ export function beginPose(practice: Practice): void {
 export function beginHold(practice: Practice): void {
   const { attempt, sight } = practice;
   enter(practice, 'holding');
-  practice.script = [];
+  practice.script = practice.script.filter(({ id }) => id === 'name');
   practice.caption = null;
   practice.attempt = attempt && { ...attempt, unbrokenMs: 0 };
+  if (sight.looks.some(({ judgement }) => judgement.hasLeftPose)) {
+    practice.knowsItCounts = false;
+  }
   // A slow camera is late to show that the match has lasted, which mustn't cost time.
   const run = steadyRun(sight.looks, isMatch, STEADY_MS) ?? [];
   countTime(practice, Math.min(totalMs(run) - STEADY_MS, totalMs(run.filter(isMatch))));
@@ -30,7 +33,7 @@ export function loseHold(practice: Practice): void {
   enter(practice, 'seeking');
   practice.lapse = 'slip';
   practice.caption = lapseCaption(practice);
-  if (isAtTheirLimit(practice)) {
+  if (needsGentleForm(practice)) {
     openGentleForm(practice);
   }
 }

@@ -71,13 +71,13 @@ test('walking out of view shows "Step back into view" and nothing before it', ()
   expect([...new Set(shown)]).toEqual(['Hold', 'Step back into view']);
 });
 
-test('someone crossing for a second and a half is met with nothing but "Hold"', () => {
+test('someone crossing for a second and a half passes in silence', () => {
   const run = seek(['mountain']);
   run.show(inPose('mountain'), 4000);
   run.show(nobody, 1500);
   run.show(inPose('mountain'), 1000);
 
-  expect(run.heard()).toEqual(['Hold', 'Hold']);
+  expect(run.heard()).toEqual(['Hold']);
 });
 
 test('the light hint comes once in each spell, and "Step back" returns after it', () => {

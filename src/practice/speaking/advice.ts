@@ -31,15 +31,15 @@ const takesCorrections = (practice: Practice) =>
 
 /** Someone on their way into a pose, or out of it, is left to arrive. */
 function hasSettledWrongly(practice: Practice): boolean {
-  const { sight, lapse, utterance, stateSince, now } = practice;
+  const { sight, lapse, advisedAt, utterance, stateSince, now } = practice;
   const quietMs = now - Math.max(utterance.until, stateSince);
   return hasHeld(sight.looks, isMismatch)
     ? quietMs >= AFTER_LINE_MOVING_MS || !isMoving(sight.looks)
-    : lapse !== null && isFaltering(sight.looks);
+    : (lapse !== null || advisedAt !== null) && isFaltering(sight.looks);
 }
 
 /** What the frames agree is wrong. */
-function plainTrouble(practice: Practice): Line | null {
+export function plainTrouble(practice: Practice): Line | null {
   const { looks, stalls } = practice.sight;
   if (stalls > 1) {
     return LINES.slowPhone;

@@ -1,14 +1,13 @@
 import { speakingMs } from '../../../dev/speakingMs';
 import { beginPractice, inPose, seek } from '../../../test/practise';
-import { bad, POSE } from '../../../test/warriorFrames';
+import { bad, good, POSE } from '../../../test/warriorFrames';
 import { findPose } from '../../poses/library';
 
 /** What is said from one pose's "Release" until the way into the next is over. */
 function between(firstId, secondId, options) {
   const run = seek([firstId, secondId], { seconds: 10, ...options });
-  while (run.current().state !== 'transition') {
-    run.show(inPose(firstId), 100);
-  }
+  run.show(inPose(firstId), run.display().secondsLeft * 1000 + 500);
+  expect(run.current().state).toBe('transition');
   const releasedAt = run.current().now;
   run.show(inPose(firstId), 30_000);
   const lines = run.lines.filter(({ at }) => at >= releasedAt);
@@ -33,7 +32,7 @@ test('the first pose is announced in full, with its side and view, before any co
       `${spokenName}, left side. Face the phone`,
       stance.line,
       ...wayIn.slice(0, -1),
-      caution,
+      caution.line,
       wayIn.at(-1),
     ].filter(Boolean),
   );
@@ -79,3 +78,23 @@ test.each([0.75, 1, 1.5])(
     expect(Math.abs(lines.at(-1).until - 16_000)).toBeLessThan(500);
   },
 );
+
+test('a caution is given once in a practice', () => {
+  const run = beginPractice([POSE, POSE], { seconds: 10 });
+  [bad, good, bad].forEach((frame) => run.show(frame, 15_000));
+
+  expect(run.timesOf({ id: 'wayIn-1' })).toHaveLength(2);
+  expect(run.heard().filter((text) => text === findPose(POSE).caution.line)).toHaveLength(
+    1,
+  );
+});
+
+test('a hold that begins early waits for the name, however slow the voice', () => {
+  const run = beginPractice([POSE], { lineMs: () => 4000 });
+  run.show(good, 6000);
+
+  expect(run.lines).toMatchObject(
+    ['ready', 'name', 'hold'].map((id) => ({ id, cutOff: false })),
+  );
+  expect(run.heldMs()).toBe(5500);
+});

@@ -5,7 +5,7 @@ import type { Line } from '../lines';
 import { currentStep, followsOtherSide, msUntilPose, type Practice } from '../state';
 import { formInUse, otherSideWasGentle } from '../teaching/gentleForm';
 import { expectedMs } from './pace';
-import { say } from './speech';
+import { say, wasSaid } from './speech';
 
 /** These come at the start of a gap. The rest are timed to end with it. */
 const SAID_AT_ONCE = ['wayOut', 'name', 'stance'];
@@ -27,16 +27,17 @@ export function announcement(practice: Practice, justHeld?: PoseDefinition): Lin
   const isSecondSide = justHeld !== undefined && followsOtherSide(practice);
   const sentences = isSecondSide && pose.otherSide ? [pose.otherSide] : pose.wayIn;
   const wayIn = sentences.flatMap((text, index) => instruction(`wayIn-${index}`, text));
+  const caution = instruction(`caution-${pose.caution?.id}`, pose.caution?.line);
   const gentleLine =
     formInUse(practice) === 'gentle' &&
     !otherSideWasGentle(practice) &&
     pose.gentle?.line;
   return [
-    ...instruction('name', title + view),
+    { id: 'name', kind: 'instruction', text: title + view, isHeardOut: true },
     ...instruction('stance', justHeld?.stance.id !== pose.stance.id && pose.stance.line),
     ...wayIn.slice(0, -1),
     // Not last, where the hold of someone who follows promptly would cut it off.
-    ...instruction('caution', !isSecondSide && pose.caution),
+    ...caution.filter((line) => !isSecondSide && !wasSaid(practice, line)),
     ...wayIn.slice(-1),
     ...instruction('gentle', gentleLine && asAlternative(gentleLine)),
   ];

@@ -6,8 +6,8 @@ import { speakWhileWaiting } from './whileWaiting';
 
 /** Chooses afresh from how things stand now. No advice waits in a queue to go stale. */
 export function speakNext(practice: Practice): void {
-  const { state } = practice;
-  if (state === 'holding') {
+  const { state, script } = practice;
+  if (state === 'holding' && script.length === 0) {
     speakWhileHolding(practice);
   } else if (state === 'framing' || state === 'seeking') {
     speakWhileWaiting(practice);

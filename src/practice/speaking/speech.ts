@@ -35,6 +35,7 @@ export function say(practice: Practice, line: Line): boolean {
   }
   const turn = practice.utterance.turn + 1;
   practice.utterance = { turn, line, since: now, until: now + longestMs(line.text) };
+  practice.knowsItCounts = practice.state === 'holding' && !isInstruction;
   practice.saidAt = { ...practice.saidAt, [line.id]: now };
   practice.timesSaid = {
     ...practice.timesSaid,

@@ -11,8 +11,15 @@ import {
 } from '../timing';
 import { isSpeaking, mayCutIn, say, wasSaid, wasSaidInAttempt } from './speech';
 
+const HOLD_LINES = {
+  active: LINES.hold,
+  balance: LINES.hold,
+  moving: LINES.keepMoving,
+  resting: LINES.rest,
+};
+
 export const holdLine = (practice: Practice): Line =>
-  currentStep(practice).pose.kind === 'resting' ? LINES.rest : LINES.hold;
+  HOLD_LINES[currentStep(practice).pose.kind];
 
 function sayFiveMore(practice: Practice): boolean {
   const msLeft = msLeftToHold(practice);
@@ -34,13 +41,13 @@ function sayBreathOrGaze(practice: Practice): boolean {
   const [line, before] = [lines[next], lines[next - 1]];
   return (
     line !== undefined &&
+    kind !== 'moving' &&
     !(before && wasSaidInAttempt(practice, before)) &&
     targetMs(practice) >= SHORTEST_HOLD_FOR_BREATH_MS &&
     msInState(practice) >= BREATH_AFTER_MS &&
     msLeftToHold(practice) > 2 * LAST_SECONDS_MS &&
     practice.attempt?.tips.length === 0 &&
-    (kind === 'resting' ||
-      shareOf(practice.sight.looks, ({ tips }) => tips.length > 0) < 0.5) &&
+    shareOf(practice.sight.looks, ({ tips }) => tips.length > 0) < 0.5 &&
     say(practice, line)
   );
 }
@@ -49,15 +56,11 @@ function sayBreathOrGaze(practice: Practice): boolean {
 const SPEAKERS = [sayFiveMore, praiseMending, giveTip, sayBreathOrGaze];
 
 export function speakWhileHolding(practice: Practice): void {
-  const { sight, stateSince } = practice;
-  if (!sight.judgement?.matched) {
+  if (!practice.sight.judgement?.matched) {
     return;
   }
-  const hold = holdLine(practice);
-  const isTold =
-    wasSaid(practice, hold, stateSince) || wasSaid(practice, LINES.fiveMore, stateSince);
-  if (!isTold && mayCutIn(practice)) {
-    say(practice, hold);
+  if (!practice.knowsItCounts && mayCutIn(practice)) {
+    say(practice, holdLine(practice));
   }
   if (!isSpeaking(practice)) {
     SPEAKERS.some((speak) => speak(practice));

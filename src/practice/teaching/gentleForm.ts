@@ -1,10 +1,10 @@
 import { LINES } from '../lines';
 import { wasHeld } from '../practiceLog';
-import { wasCued } from '../scoring/attempt';
-import { hasHeld, trustedTrouble } from '../seeing/evidence';
+import { hasHeld } from '../seeing/evidence';
+import { plainTrouble } from '../speaking/advice';
 import { isSpeaking, say, timesSaid, wasSaid } from '../speaking/speech';
 import { currentStep, followsOtherSide, type Practice } from '../state';
-import { MENDED_MS, UNHEEDED_DEPTH_MS, WITHIN_REACH_MS } from '../timing';
+import { MENDED_MS, UNHEEDED_DEPTH_MS } from '../timing';
 import { isResting } from './rest';
 
 export const otherSideWasGentle = (practice: Practice): boolean =>
@@ -25,35 +25,26 @@ export const formInUse = (practice: Practice) =>
 
 const isInGentleForm = ({ sight }: Practice) => sight.judgement?.isInGentleForm === true;
 
-/** They have been asked for more than they can give, and it would be asked again. */
-export function needsGentleForm(practice: Practice): boolean {
-  const { attempt, sight, now, stateSince } = practice;
-  if (attempt?.gentleIsOpen || !currentStep(practice).pose.gentle) {
-    return false;
-  }
-  const cue = trustedTrouble(sight.looks);
-  if (cue?.kind !== 'correction' || isSpeaking(practice) || isResting(practice)) {
-    return false;
-  }
-  // A moment's hold in between doesn't make it heeded.
-  const wasAsked = wasSaid(practice, cue, stateSince) || timesSaid(practice, cue) > 1;
+function wouldHelp(practice: Practice): boolean {
+  const { attempt, sight } = practice;
   return (
-    wasAsked &&
-    !wasSaid(practice, cue, Math.max(stateSince, now - UNHEEDED_DEPTH_MS)) &&
+    currentStep(practice).pose.gentle !== null &&
+    !attempt?.gentleIsOpen &&
     (sight.judgement?.correction?.kind === 'depth' || isInGentleForm(practice))
   );
 }
 
-/** They did as a cue asked, but are soon slipping back into the gentle form. */
-export function isAtTheirLimit(practice: Practice): boolean {
-  const { attempt, sight } = practice;
-  const cue = sight.judgement?.correction;
-  return Boolean(
-    attempt &&
-    cue &&
-    wasCued(attempt, cue.id) &&
-    attempt.unbrokenMs < WITHIN_REACH_MS &&
-    isInGentleForm(practice),
+/** They have been asked for more than they can give, and it would be asked again. */
+export function needsGentleForm(practice: Practice): boolean {
+  const { now, stateSince } = practice;
+  const cue = wouldHelp(practice) ? plainTrouble(practice) : null;
+  if (cue?.kind !== 'correction' || isSpeaking(practice) || isResting(practice)) {
+    return false;
+  }
+  // A moment's hold in between doesn't make it heeded.
+  const wasAsked = timesSaid(practice, cue) > 0;
+  return (
+    wasAsked && !wasSaid(practice, cue, Math.max(stateSince, now - UNHEEDED_DEPTH_MS))
   );
 }
 

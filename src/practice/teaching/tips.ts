@@ -1,10 +1,10 @@
 import { pointOf } from '../../poses/body/geometry';
 import { LINES, tipText, type Line } from '../lines';
-import { wasCued } from '../scoring/attempt';
+import { wasCued, type Attempt } from '../scoring/attempt';
 import { hasHeld, shareOf } from '../seeing/evidence';
 import type { Look } from '../seeing/look';
 import { expectedMs } from '../speaking/pace';
-import { say } from '../speaking/speech';
+import { say, timesSaid } from '../speaking/speech';
 import { currentStep, msInState, msLeftToHold, targetMs, type Practice } from '../state';
 import {
   BETWEEN_TIPS_MS,
@@ -23,7 +23,6 @@ const showsFault = ({ tips, trouble }: Look, cueId: string) =>
 function hasRoomForTip(practice: Practice, given: readonly string[]): boolean {
   const { now, saidAt } = practice;
   return (
-    currentStep(practice).pose.kind !== 'resting' &&
     msInState(practice) >= TIP_MS &&
     given.length < MOST_TIPS &&
     given.every((id) => now - (saidAt[id] ?? 0) >= BETWEEN_TIPS_MS)
@@ -38,12 +37,14 @@ function isTooLate(practice: Practice, { text }: Line): boolean {
 }
 
 /** Someone who only just met a depth correction has given all that they have. */
-const asksAgainForDepth = (practice: Practice, cueId: string) =>
-  practice.attempt !== null &&
-  wasCued(practice.attempt, cueId) &&
-  currentStep(practice).pose.cues.some(
-    ({ id, purpose }) => id === cueId && purpose === 'deepen',
+function hasBeenSaidEnough(practice: Practice, attempt: Attempt, id: string): boolean {
+  const cue = currentStep(practice).pose.cues.find((each) => each.id === id);
+  return (
+    attempt.tips.includes(id) ||
+    timesSaid(practice, { id }) > 1 ||
+    (cue?.purpose === 'deepen' && wasCued(attempt, id))
   );
+}
 
 /** Gives the worst lasting tip, if one is due. */
 export function giveTip(practice: Practice): boolean {
@@ -54,8 +55,7 @@ export function giveTip(practice: Practice): boolean {
   }
   const cue = looks[0]?.tips.find(
     ({ id }) =>
-      !attempt.tips.includes(id) &&
-      !asksAgainForDepth(practice, id) &&
+      !hasBeenSaidEnough(practice, attempt, id) &&
       shareOf(looks, (look) => showsFault(look, id)) >= MOST_OF_THE_TIME,
   );
   if (!cue) {
@@ -64,7 +64,7 @@ export function giveTip(practice: Practice): boolean {
   const tip: Line = {
     id: cue.id,
     kind: 'tip',
-    text: tipText(cue.text),
+    text: tipText(cue.text, currentStep(practice).pose.kind === 'moving'),
     joint: cue.joint,
   };
   if (isTooLate(practice, tip) || !say(practice, tip)) {
