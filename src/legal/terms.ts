@@ -15,7 +15,7 @@ export const TERMS = [
   {
     heading: 'The camera',
     paragraphs: [
-      'The camera is on only while you set up or practise. Each picture is examined in memory on this phone and then discarded. No picture, video or record of your movements is ever stored or sent.',
+      'The camera is on only while you set up or practise. Each picture is examined in memory on this phone and then discarded. No picture, video or record of your movements is ever stored or sent. The tilt of the phone is read only to help you stand it up.',
     ],
   },
   {
