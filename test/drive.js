@@ -55,7 +55,7 @@ export async function deleteSession(name) {
 
 /** From History. Swiping needs layout, so test/browser does that for real. */
 export async function deletePractice(name) {
-  const row = screen.getByRole('button', { name: new RegExp(`^${name},`) });
+  const row = screen.getByRole('button', { name });
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await wait(SETTLE_MS);
 }

@@ -61,7 +61,7 @@ it('lists "Practise only this" in History under its pose and side', async () => 
   await tap('Stop');
   await tap('Done');
   await openTab('History');
-  expect(
-    screen.getByRole('button', { name: /^Tree, right side, .* 0 of 1 completed/ }),
-  ).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Tree, right side' })).toHaveTextContent(
+    /0 of 1 completed/,
+  );
 });

@@ -116,12 +116,12 @@ test('neither a swipe nor the tap that closes a row opens its Summary', async ()
   });
   const { button, openTab, swipeLeft, swipeRight } = userOf(page);
   await openTab('History');
-  await swipeRight(button(/^Practice 3/));
+  await swipeRight(button(/Practice 3 /));
   const { x, y } = await page.getByText('Practice 2').boundingBox();
-  await swipeLeft(button(/^Practice 2/));
+  await swipeLeft(button(/Practice 2 /));
   await page.touchscreen.tap(x, y);
 
-  await button(/^Practice 1/).click();
+  await button(/Practice 1 /).click();
   await page.getByRole('heading', { name: 'Summary' }).waitFor();
   expect(
     await page

@@ -48,7 +48,7 @@ test('a new user builds a session, practises it, and finds it all after a reload
   expect(await findFlaws()).toEqual([]);
   await tap('Done');
   await openTab('History');
-  const practice = button(/^Morning, .* 2 of 2 completed, score \d+$/);
+  const practice = button(/Morning .* 2 of 2 completed score \d+$/);
   await practice.waitFor();
 
   await page.reload();

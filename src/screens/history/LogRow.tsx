@@ -8,7 +8,7 @@ import { Tile } from '../../components/ui/Tile';
 import { averageScore, elapsedSec, type PracticeLog } from '../../practice/practiceLog';
 import { useAppDispatch } from '../../store/hooks';
 import { logDeleted } from '../../store/slices/logs';
-import { completedShare, duration, spokenScore } from './logWording';
+import { completedShare, duration } from './logWording';
 import { ScoreRing } from './ScoreRing';
 import type { LogDates } from './useLogDates';
 
@@ -29,9 +29,6 @@ export const LogRow = memo(({ log, above, dates, onOpen }: Props) => {
     log.practisedSec === undefined
       ? `${duration(elapsedSec(log))} elapsed`
       : duration(log.practisedSec);
-  const start = `${time(log)} · `;
-  const completed = `${completedShare(log)} completed`;
-  const score = averageScore(log.results);
   const row = (
     <SwipeToRemove verb="Delete" name={name} onRemove={remove}>
       <Row
@@ -47,16 +44,15 @@ export const LogRow = memo(({ log, above, dates, onOpen }: Props) => {
             </AppText>
           </Tile>
         }
-        trailing={<ScoreRing score={score} scale="small" />}
-        aria-label={[name, start + length, completed, spokenScore(score)].join(', ')}
+        trailing={<ScoreRing score={averageScore(log.results)} scale="small" />}
         accessibilityActions={[{ name: 'delete', label: 'Delete' }]}
         onAccessibilityAction={remove}
       >
         <View style={styles.wrapping}>
-          <Caption text={start} />
+          <Caption text={`${time(log)} · `} />
           <Caption text={length} />
         </View>
-        <Caption text={completed} />
+        <Caption text={`${completedShare(log)} completed`} />
       </Row>
     </SwipeToRemove>
   );

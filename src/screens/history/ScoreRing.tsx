@@ -1,6 +1,8 @@
+import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { AppText } from '../../components/ui/AppText';
 import { size, usePalette } from '../../theme';
+import { spokenScore } from './logWording';
 
 const SIZES = {
   small: { side: size.tile, width: 4, variant: 'label' },
@@ -19,20 +21,22 @@ export function ScoreRing({ score, scale }: Props) {
   const palette = usePalette();
   const { side, width, variant } = SIZES[scale];
   return (
-    <CircularProgress
-      size={side}
-      width={width}
-      rotation={0}
-      lineCap="round"
-      fill={score ?? 0}
-      tintColor={palette.primary}
-      backgroundColor={palette.tint}
-    >
-      {() => (
-        <AppText variant={variant} maxFontSizeMultiplier={MAX_SCORE_SCALE}>
-          {score ?? '–'}
-        </AppText>
-      )}
-    </CircularProgress>
+    <View role="img" aria-label={spokenScore(score)}>
+      <CircularProgress
+        size={side}
+        width={width}
+        rotation={0}
+        lineCap="round"
+        fill={score ?? 0}
+        tintColor={palette.primary}
+        backgroundColor={palette.tint}
+      >
+        {() => (
+          <AppText variant={variant} maxFontSizeMultiplier={MAX_SCORE_SCALE}>
+            {score ?? '–'}
+          </AppText>
+        )}
+      </CircularProgress>
+    </View>
   );
 }
