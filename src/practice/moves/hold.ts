@@ -1,6 +1,7 @@
 import { createAttempt } from '../scoring/attempt';
 import { isMatch, steadyRun, totalMs } from '../seeing/evidence';
 import { lapseCaption } from '../speaking/advice';
+import { isCautioning } from '../speaking/announcement';
 import { currentStep, type Practice } from '../state';
 import { countTime } from '../takeFrame';
 import { needsGentleForm, openGentleForm, startsGentle } from '../teaching/gentleForm';
@@ -20,7 +21,11 @@ export function beginHold(practice: Practice): void {
   enter(practice, 'holding');
   practice.script = practice.script.filter(({ id }) => id === 'name');
   practice.caption = null;
-  practice.attempt = attempt && { ...attempt, unbrokenMs: 0 };
+  practice.attempt = attempt && {
+    ...attempt,
+    unbrokenMs: 0,
+    breathIsOwed: attempt.breathIsOwed && !isCautioning(practice),
+  };
   if (sight.looks.some(({ judgement }) => judgement.hasLeftPose)) {
     practice.knowsItCounts = false;
   }

@@ -19,6 +19,8 @@ export interface Attempt {
   form: Judgement['form'];
   /** The ids of the tips given, in order. */
   tips: readonly string[];
+  /** False once the breath or gaze line is said, or a caution has run into the hold. */
+  breathIsOwed: boolean;
   /** By id, what each cue has cost since it was first given. */
   cueCostMs: Readonly<Record<string, number>>;
 }
@@ -38,6 +40,7 @@ export const createAttempt = (beganAt: number, gentleIsOpen: boolean): Attempt =
   gentleIsOpen,
   form: gentleIsOpen ? 'gentle' : 'full',
   tips: [],
+  breathIsOwed: true,
   cueCostMs: {},
 });
 

@@ -98,3 +98,14 @@ test('a hold that begins early waits for the name, however slow the voice', () =
   );
   expect(run.heldMs()).toBe(5500);
 });
+
+test('a caution is heard out, and stands in for the breath line', () => {
+  const run = beginPractice([POSE], { lineMs: () => 2000 });
+  run.show(bad, 5500);
+  run.show(good, 20_000);
+
+  expect(run.lines.slice(-2)).toMatchObject([
+    { text: findPose(POSE).caution.line, cutOff: false },
+    { id: 'hold' },
+  ]);
+});

@@ -5,7 +5,7 @@ import type { Line } from '../lines';
 import { currentStep, followsOtherSide, msUntilPose, type Practice } from '../state';
 import { formInUse, otherSideWasGentle } from '../teaching/gentleForm';
 import { expectedMs } from './pace';
-import { say, wasSaid } from './speech';
+import { isSpeaking, say, wasSaid } from './speech';
 
 /** These come at the start of a gap. The rest are timed to end with it. */
 const SAID_AT_ONCE = ['wayOut', 'name', 'stance'];
@@ -19,6 +19,24 @@ const asAlternative = (text: string) =>
 export const wayOut = (pose: PoseDefinition): Line[] =>
   instruction('wayOut', pose.wayOut);
 
+const cautionOf = ({ caution }: PoseDefinition): Line[] =>
+  caution
+    ? [
+        {
+          id: `caution-${caution.id}`,
+          kind: 'instruction',
+          text: caution.line,
+          isHeardOut: true,
+        },
+      ]
+    : [];
+
+export const isCautioning = (practice: Practice): boolean =>
+  isSpeaking(practice) &&
+  cautionOf(currentStep(practice).pose).some(
+    ({ id }) => id === practice.utterance.line?.id,
+  );
+
 /** One sentence a line, so that each fits the screen and a hold can drop the rest. */
 export function announcement(practice: Practice, justHeld?: PoseDefinition): Line[] {
   const { pose } = currentStep(practice);
@@ -27,7 +45,6 @@ export function announcement(practice: Practice, justHeld?: PoseDefinition): Lin
   const isSecondSide = justHeld !== undefined && followsOtherSide(practice);
   const sentences = isSecondSide && pose.otherSide ? [pose.otherSide] : pose.wayIn;
   const wayIn = sentences.flatMap((text, index) => instruction(`wayIn-${index}`, text));
-  const caution = instruction(`caution-${pose.caution?.id}`, pose.caution?.line);
   const gentleLine =
     formInUse(practice) === 'gentle' &&
     !otherSideWasGentle(practice) &&
@@ -36,8 +53,8 @@ export function announcement(practice: Practice, justHeld?: PoseDefinition): Lin
     { id: 'name', kind: 'instruction', text: title + view, isHeardOut: true },
     ...instruction('stance', justHeld?.stance.id !== pose.stance.id && pose.stance.line),
     ...wayIn.slice(0, -1),
-    // Not last, where the hold of someone who follows promptly would cut it off.
-    ...caution.filter((line) => !isSecondSide && !wasSaid(practice, line)),
+    // Not last, where the hold of someone who follows promptly would drop it.
+    ...cautionOf(pose).filter((line) => !isSecondSide && !wasSaid(practice, line)),
     ...wayIn.slice(-1),
     ...instruction('gentle', gentleLine && asAlternative(gentleLine)),
   ];

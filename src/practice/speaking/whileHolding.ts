@@ -33,23 +33,23 @@ function sayFiveMore(practice: Practice): boolean {
   );
 }
 
-/** One line in the middle of a long hold that has nothing to mend. */
+const isCalmLongHold = (practice: Practice) =>
+  targetMs(practice) >= SHORTEST_HOLD_FOR_BREATH_MS &&
+  msInState(practice) >= BREATH_AFTER_MS &&
+  msLeftToHold(practice) > 2 * LAST_SECONDS_MS &&
+  practice.attempt?.tips.length === 0 &&
+  shareOf(practice.sight.looks, ({ tips }) => tips.length > 0) < 0.5;
+
 function sayBreathOrGaze(practice: Practice): boolean {
+  const { attempt } = practice;
   const { kind } = currentStep(practice).pose;
+  if (!attempt?.breathIsOwed || kind === 'moving' || !isCalmLongHold(practice)) {
+    return false;
+  }
+  practice.attempt = { ...attempt, breathIsOwed: false };
   const lines = kind === 'balance' ? GAZE_LINES : BREATH_LINES;
-  const next = lines.findIndex((line) => !wasSaid(practice, line));
-  const [line, before] = [lines[next], lines[next - 1]];
-  return (
-    line !== undefined &&
-    kind !== 'moving' &&
-    !(before && wasSaidInAttempt(practice, before)) &&
-    targetMs(practice) >= SHORTEST_HOLD_FOR_BREATH_MS &&
-    msInState(practice) >= BREATH_AFTER_MS &&
-    msLeftToHold(practice) > 2 * LAST_SECONDS_MS &&
-    practice.attempt?.tips.length === 0 &&
-    shareOf(practice.sight.looks, ({ tips }) => tips.length > 0) < 0.5 &&
-    say(practice, line)
-  );
+  const line = lines.find((each) => !wasSaid(practice, each));
+  return line !== undefined && say(practice, line);
 }
 
 /** Most pressing first. Each answers whether it spoke. */
