@@ -1,7 +1,6 @@
 // Rewrites idleChannels.json: the channels that no photo in a folder of samples stirs.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { compileModel } from '../../../dev/litert/compileModel';
 import { startTracking } from '../../../dev/litert/startTracking';
 import type { ModelInput } from '../../../src/vision/poseModels';
 import { listSamples } from '../../accuracy/listSamples';
@@ -9,8 +8,7 @@ import { loadPoseModels } from '../../media/loadPoseModels';
 import { readPhoto } from '../../media/readPhoto';
 import { runScript } from '../../runScript';
 import { trimLandmarks } from '../buildModels';
-import { writeModel } from '../format/tflite';
-import { findExpansions } from './findExpansions';
+import { watchChannels } from './watchChannels';
 
 const hash = (at: number) => Math.abs(Math.sin(at) * 1e4) % 1;
 
@@ -27,43 +25,13 @@ const SPOILERS: ((level: number, at: number, all: Float32Array) => number)[] = [
   (level, at) => (at % 3 === 2 ? level : level / 3),
 ];
 
-async function watchChannels() {
-  const model = trimLandmarks();
-  const graph = model.graphs![0]!;
-  const widthOf = (tensor: number) => graph.tensors![tensor]!.shape!.at(-1)!;
-  const expansions = findExpansions(model);
-  const totals = expansions.map(
-    ({ maker }) => new Float64Array(widthOf(maker.outputs![0]!)),
-  );
-  const taps = expansions.flatMap(({ mixers }, index) =>
-    mixers.map(({ inputs }) => ({ tensor: inputs![0]!, total: totals[index]! })),
-  );
-  graph.outputs = Int32Array.of(...taps.map(({ tensor }) => tensor), ...graph.outputs!);
-  taps.forEach(({ tensor }) => (graph.tensors![tensor]!.name = `tap${tensor}`));
-  const run = await compileModel(writeModel(model));
-
-  return {
-    async show(inputs: ModelInput[]) {
-      const outputs = await run(inputs);
-      for (const { total } of taps) {
-        const values = outputs.shift()!;
-        for (let at = 0; at < values.length; at++) {
-          total[at % total.length]! += Math.abs(values[at]!);
-        }
-      }
-      return outputs;
-    },
-    idle: () => totals.map((total) => [...total.keys()].filter((at) => total[at] === 0)),
-  };
-}
-
 runScript(async ([folder]) => {
   if (!folder) {
     throw new Error('Name a folder of samples: npm run idle-channels -- DIR');
   }
   const { people, emptyRooms } = listSamples(folder);
   const models = await loadPoseModels();
-  const { show, idle } = await watchChannels();
+  const { show, idle } = await watchChannels(trimLandmarks());
 
   for (const [index, { file }] of [...people, ...emptyRooms].entries()) {
     const landmarks = async (inputs: ModelInput[]) => {

@@ -12,8 +12,9 @@ export const KEPT_LANDMARKS = [
  * from a convolution whose filters lie in landmark order, so the rest can simply be cut.
  */
 export function narrowLandmarks(model: Model): Model {
-  const { tensors = [], outputs = [] } = model.graphs![0]!;
-  const { codeOf, makerOf, bufferOf, keepResults, keepWeights } = openGraph(model);
+  const { outputs = [] } = model.graphs![0]!;
+  const { codeOf, makerOf, bufferOf, widthOf, keepResults, keepWeights } =
+    openGraph(model);
 
   function narrow(tensor: number, kept: number[]) {
     const shape = keepResults(tensor, kept);
@@ -28,7 +29,7 @@ export function narrowLandmarks(model: Model): Model {
   }
 
   for (const output of outputs) {
-    const width = tensors[output]!.shape!.at(-1)!;
+    const width = widthOf(output);
     const each = width / STOCK_LANDMARKS;
     if (Number.isInteger(each)) {
       const isKept = (at: number) => KEPT_LANDMARKS.includes(Math.floor(at / each));

@@ -9,16 +9,21 @@ export function openGraph({ graphs, buffers, operatorCodes }: Model) {
   const makerOf = (tensor: number) =>
     operators.find(({ outputs }) => outputs!.includes(tensor))!;
   const bufferOf = (tensor: number) => buffers![tensors[tensor]!.buffer!]!;
+  const widthOf = (tensor: number) => tensors[tensor]!.shape!.at(-1)!;
+
+  /** Weights are stored in half precision, and reach their convolution by an operator. */
+  const storeOf = (weights: number) => makerOf(weights).inputs![0]!;
+  const bitsOf = (weights: number) =>
+    new Uint16Array(bufferOf(storeOf(weights)).data!.buffer);
 
   function keepResults(tensor: number, kept: number[]) {
     return (tensors[tensor]!.shape = tensors[tensor]!.shape!.with(-1, kept.length));
   }
 
-  /** Weights are stored in half precision, and reach their convolution by an operator. */
   function keepWeights(tensor: number, axis: 0 | -1, kept: number[]) {
-    const stored = makerOf(tensor).inputs![0]!;
+    const stored = storeOf(tensor);
     const shape = tensors[stored]!.shape!;
-    const weights = new Uint16Array(bufferOf(stored).data!.buffer);
+    const weights = bitsOf(tensor);
     const places = shape.at(axis)!;
     const run = axis === 0 ? weights.length / places : 1;
     const fewer = new Uint16Array((weights.length / places) * kept.length).map(
@@ -32,5 +37,5 @@ export function openGraph({ graphs, buffers, operatorCodes }: Model) {
     tensors[stored]!.shape = tensors[tensor]!.shape = shape.with(axis, kept.length);
   }
 
-  return { codeOf, makerOf, bufferOf, keepResults, keepWeights };
+  return { codeOf, makerOf, bufferOf, widthOf, bitsOf, keepResults, keepWeights };
 }
