@@ -5,6 +5,7 @@ import { glance, type Glance } from './glance';
 import { TIME_STAMP } from './makeFilm';
 
 const GLANCE_MS = 200;
+const STEP_MS = 60_000;
 const PATIENCE_MS = 4 * 60_000;
 
 export interface Observation extends Glance {
@@ -16,6 +17,7 @@ async function startFromFirstLaunch(page: Page, { name, side }: PoseDefinition) 
   await page.getByRole('checkbox', { name: 'I understand' }).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await page.getByRole('tab', { name: 'Poses' }).click();
+  await page.getByPlaceholder('Search poses').fill(name);
   await page.getByText(name, { exact: true }).click();
   if (side) {
     await page.getByRole('radio', { name: side }).click();
@@ -41,7 +43,7 @@ export async function practisePose(
     }
   }
 
-  page.setDefaultTimeout(PATIENCE_MS);
+  page.setDefaultTimeout(STEP_MS);
   await startFromFirstLaunch(page, pose);
   const observations: Observation[] = [];
   const giveUpAt = Date.now() + PATIENCE_MS;
