@@ -5,6 +5,8 @@ import type { PoseFrame } from '../src/vision/poseFrame';
 import { simulatePractice, type SpokenLine } from './simulatePractice';
 
 const LAST_WORDS_MS = 10_000;
+/** Longer than any hold, so a practice that stays in one state for this long is stuck. */
+const STUCK_MS = 700_000;
 
 /** What the camera sees of someone who has been shown and told this much. */
 export type Person = (now: number, display: Display, lines: SpokenLine[]) => PoseFrame;
@@ -24,8 +26,11 @@ export function runPractice(plan: Plan, person: Person) {
       now,
     );
     display = displayOf(simulation.current());
-    if (display.state !== states.at(-1)?.state) {
+    const latest = states.at(-1);
+    if (display.state !== latest?.state) {
       states.push({ state: display.state, at: now });
+    } else if (now - latest.at > STUCK_MS) {
+      throw new Error(`${display.step.pose.id} is stuck in the state ${display.state}`);
     }
   }
   if (display.state === 'finished') {

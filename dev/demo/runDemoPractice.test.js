@@ -16,10 +16,9 @@ test.each(POSES)(
       height: 480,
     });
 
-    const heard = lines.map(({ text }) => text);
-    expect(pose.cues.map(({ text }) => text)).toContain(
-      heard[heard.lastIndexOf(pose.kind === 'resting' ? 'Rest' : 'Hold') - 1],
-    );
+    const corrections = lines.filter(({ kind }) => kind === 'correction');
+    expect(corrections).toHaveLength(1);
+    expect(pose.cues.map(({ id }) => id)).toContain(corrections[0].id);
     expect(current().results).toMatchObject([{ status: 'completed', heldSec: 10 }]);
   },
 );

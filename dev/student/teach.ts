@@ -7,7 +7,8 @@ import { wobbled } from './wobbled';
 
 const REACTION_MS = 400;
 
-const isWayIn = (line?: SpokenLine) => line?.id.startsWith('wayIn');
+const isHalfAWayIn = (line: SpokenLine, next?: SpokenLine) =>
+  line.id.startsWith('wayIn') && /^(wayIn|caution)/.test(next?.id ?? '');
 
 /** Takes a student through a plan by ear. They act on a line only once they have heard it out. */
 export function teach(plan: Plan, habits: Habits) {
@@ -18,7 +19,7 @@ export function teach(plan: Plan, habits: Habits) {
     const [line, next] = lines.slice(heard);
     if (line && now >= line.until + REACTION_MS) {
       heard++;
-      if (!line.cutOff && !(isWayIn(line) && isWayIn(next))) {
+      if (!line.cutOff && !isHalfAWayIn(line, next)) {
         obey(line, step.pose, now);
       }
     }
