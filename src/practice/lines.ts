@@ -21,7 +21,7 @@ export interface Line {
   kind: LineKind;
   text: string;
   joint?: KeypointName | null;
-  /** "Ready", "Hold" and "Step back into view" wait for it to end. */
+  /** "Ready" and "Hold" wait for it to end. */
   isHeardOut?: boolean;
 }
 

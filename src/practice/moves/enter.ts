@@ -1,4 +1,3 @@
-import { FRESH_SIGHT } from '../seeing/sight';
 import type { Practice, PracticeState } from '../state';
 import { EXPLAIN_MS } from '../timing';
 
@@ -13,9 +12,4 @@ export function enter(practice: Practice, state: PracticeState): void {
 export function beginWaiting(practice: Practice, state: 'framing' | 'seeking'): void {
   enter(practice, state);
   practice.explainAt = practice.now + EXPLAIN_MS;
-}
-
-export function lookAfresh(practice: Practice): void {
-  practice.sight = FRESH_SIGHT;
-  practice.timesSaid = {};
 }

@@ -1,17 +1,20 @@
 import { createAttempt } from '../scoring/attempt';
 import { isMatch, steadyRun, totalMs } from '../seeing/evidence';
+import { FRESH_SIGHT } from '../seeing/sight';
 import { lapseCaption } from '../speaking/advice';
 import { isCautioning } from '../speaking/announcement';
 import { currentStep, type Practice } from '../state';
 import { countTime } from '../takeFrame';
 import { needsGentleForm, openGentleForm, startsGentle } from '../teaching/gentleForm';
 import { STEADY_MS } from '../timing';
-import { beginWaiting, enter, lookAfresh } from './enter';
+import { beginWaiting, enter } from './enter';
 
 /** An attempt that a pause broke off carries on. */
 export function beginPose(practice: Practice): void {
   beginWaiting(practice, 'seeking');
-  lookAfresh(practice);
+  // The latest judgement stays, or the skeleton would blink.
+  practice.sight = { ...FRESH_SIGHT, judgement: practice.sight.judgement };
+  practice.timesSaid = {};
   practice.view = currentStep(practice).pose.view;
   practice.attempt ??= createAttempt(practice.now, startsGentle(practice));
 }

@@ -2,7 +2,6 @@ import type { PoseDefinition } from '../../poses/definition';
 import { LINES } from '../lines';
 import type { PoseResult } from '../practiceLog';
 import { resultsWith } from '../scoring/results';
-import { FRESH_SIGHT } from '../seeing/sight';
 import { announcement, wayOut } from '../speaking/announcement';
 import { hush, say } from '../speaking/speech';
 import { currentStep, request, type Practice } from '../state';
@@ -18,7 +17,6 @@ function turnTo(practice: Practice, position: number, justHeld?: PoseDefinition)
   if (position < practice.plan.steps.length) {
     enter(practice, 'transition');
     practice.position = position;
-    practice.sight = FRESH_SIGHT;
     practice.script = [...script, ...announcement(practice, justHeld)];
   } else {
     enter(practice, 'finished');

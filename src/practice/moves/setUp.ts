@@ -1,14 +1,16 @@
 import { LINES } from '../lines';
 import { fitWarning } from '../seeing/room';
+import { FRESH_SIGHT } from '../seeing/sight';
 import { announcement } from '../speaking/announcement';
 import { hush, say, timesSaid } from '../speaking/speech';
 import type { Practice } from '../state';
-import { beginWaiting, enter, lookAfresh } from './enter';
+import { beginWaiting, enter } from './enter';
 
 export function startCamera(practice: Practice): void {
   practice.lastFrame = null;
   practice.view = null;
-  lookAfresh(practice);
+  practice.sight = FRESH_SIGHT;
+  practice.timesSaid = {};
   beginFraming(practice);
 }
 

@@ -38,7 +38,9 @@ function callBackIntoView(practice: Practice): void {
   const line = outOfViewLine(practice);
   const isNewlyLost =
     lostAt !== null && !wasSaid(practice, line, lostAt - OUT_OF_VIEW_MS);
-  if (isNewlyLost && isLatest(looks, isUnseen) && mayCutIn(practice)) {
+  // They should hear how to set up before they walk away from the phone.
+  const mustWait = practice.state === 'framing' && !mayCutIn(practice);
+  if (isNewlyLost && isLatest(looks, isUnseen) && !mustWait) {
     say(practice, line);
   }
 }
