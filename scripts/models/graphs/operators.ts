@@ -9,7 +9,7 @@ export interface Operator {
 const RELU = 1;
 const everyCell = { strideWidth: 1, strideHeight: 1 };
 
-/** The operators that we add to a graph. TensorFlow Lite has had them all since 2.3. */
+/** The operators that we add to a graph. */
 export const OPERATORS = {
   add: { code: 0, optionsType: 11, options: {} },
   addNotBelowZero: { code: 0, optionsType: 11, options: { activation: RELU } },
