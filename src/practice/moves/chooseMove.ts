@@ -18,7 +18,12 @@ import {
   type Control,
   type Practice,
 } from '../state';
-import { needsGentleForm, openGentleForm } from '../teaching/gentleForm';
+import {
+  isAtTheirLimit,
+  needsGentleForm,
+  offerGentleForm,
+  openGentleForm,
+} from '../teaching/gentleForm';
 import { hasBegunToRest, hasTakenSkip } from '../teaching/rest';
 import { EMPTY_ROOM_MS, FRAMED_MS, SETTLED_MS } from '../timing';
 import { pause, pauseForEmptyRoom, stop } from './breakOff';
@@ -59,7 +64,7 @@ function moveFromSeeking(practice: Practice): Move | null {
   if (hasBegunToRest(practice)) {
     return beginRest;
   }
-  return needsGentleForm(practice) ? openGentleForm : null;
+  return needsGentleForm(practice) ? offerGentleForm : null;
 }
 
 function moveFromHolding(practice: Practice): Move | null {
@@ -70,7 +75,10 @@ function moveFromHolding(practice: Practice): Move | null {
   const isLost =
     hasHeld(looks, isMismatch) ||
     (msInState(practice) >= SETTLED_MS && isFaltering(looks));
-  return isLost ? loseHold : null;
+  if (!isLost) {
+    return null;
+  }
+  return isAtTheirLimit(practice) ? openGentleForm : loseHold;
 }
 
 /** The move that time and the body call for, as against one that a button asks for. */

@@ -5,7 +5,7 @@ import { lapseCaption } from '../speaking/advice';
 import { isCautioning } from '../speaking/announcement';
 import { currentStep, type Practice } from '../state';
 import { countTime } from '../takeFrame';
-import { needsGentleForm, openGentleForm, startsGentle } from '../teaching/gentleForm';
+import { needsGentleForm, offerGentleForm, startsGentle } from '../teaching/gentleForm';
 import { STEADY_MS } from '../timing';
 import { beginWaiting, enter } from './enter';
 
@@ -42,7 +42,7 @@ export function loseHold(practice: Practice): void {
   practice.lapse = 'slip';
   practice.caption = lapseCaption(practice);
   if (needsGentleForm(practice)) {
-    openGentleForm(practice);
+    offerGentleForm(practice);
   }
 }
 

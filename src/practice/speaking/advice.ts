@@ -104,9 +104,11 @@ function likeliestTrouble(practice: Practice): Line | null {
 /** However mixed the frames are, no wait goes unexplained. */
 export function explainWait(practice: Practice): void {
   const { explainAt, utterance, state, now } = practice;
-  const mustLetItEnd =
-    utterance.line?.kind === 'instruction' || now < explainAt + EXPLAIN_GRACE_MS;
-  if (isSpeaking(practice) && mustLetItEnd) {
+  const mustWait =
+    utterance.line?.kind === 'instruction'
+      ? now - utterance.until < AFTER_INSTRUCTION_MS
+      : isSpeaking(practice) && now < explainAt + EXPLAIN_GRACE_MS;
+  if (mustWait) {
     return;
   }
   const trouble = likeliestTrouble(practice);

@@ -22,11 +22,12 @@ test('someone already in it is asked for depth once, hears that it is fine, and 
   expect(run.display()).toMatchObject({ state: 'holding', form: 'gentle' });
 });
 
-test('so does someone who reaches the full form and cannot stay there', () => {
+test('someone who reaches the full form and cannot stay there goes on in silence', () => {
   const run = seek([FOLD]);
   [gentle, full, gentle].forEach((frame) => run.show(frame, 4000));
 
-  expect(kindsOrIds(run)).toEqual(['correction', 'hold', 'gentleIsFine', 'hold']);
+  expect(kindsOrIds(run)).toEqual(['correction', 'hold', 'breath-0']);
+  expect(run.display()).toMatchObject({ counting: true, form: 'gentle' });
 });
 
 test('anyone else hears how to get there, and that depth is not asked for again', () => {

@@ -48,18 +48,31 @@ export function needsGentleForm(practice: Practice): boolean {
   );
 }
 
+/** They went as deep as a cue asked, and have soon sunk back into the gentle form. */
+export function isAtTheirLimit(practice: Practice): boolean {
+  const cue = practice.sight.judgement?.correction;
+  return (
+    !!cue &&
+    timesSaid(practice, cue) > 0 &&
+    isInGentleForm(practice) &&
+    wouldHelp(practice)
+  );
+}
+
 export function openGentleForm(practice: Practice): void {
   const { attempt } = practice;
+  practice.attempt = attempt && { ...attempt, gentleIsOpen: true, form: 'gentle' };
+}
+
+export function offerGentleForm(practice: Practice): void {
   const { gentle } = currentStep(practice).pose;
-  if (attempt && gentle) {
-    practice.attempt = { ...attempt, gentleIsOpen: true, form: 'gentle' };
-    say(
-      practice,
-      isInGentleForm(practice)
-        ? LINES.gentleIsFine
-        : { id: 'gentle', kind: 'instruction', text: gentle.line, isHeardOut: true },
-    );
-  }
+  openGentleForm(practice);
+  say(
+    practice,
+    gentle && !isInGentleForm(practice)
+      ? { id: 'gentle', kind: 'instruction', text: gentle.line, isHeardOut: true }
+      : LINES.gentleIsFine,
+  );
 }
 
 /** Lets the target figure follow a lasting change of form. */
