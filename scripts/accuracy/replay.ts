@@ -65,6 +65,7 @@ export function replay(pose: PoseDefinition, frames: PoseFrame[]): Run {
 
 /** Whether Camera setup would say "Ready" to these frames, for any pose. */
 export const reachesReady = (frames: PoseFrame[]): boolean =>
+  // Most rooms show nobody at all, and needn't be played to every pose.
   frames.some(({ keypoints }) => keypoints.some(({ confidence }) => confidence !== 0)) &&
   POSES.some((pose) => {
     const { send, current } = simulatePractice(endlessHold(pose));
