@@ -2,7 +2,7 @@ import type { Stance } from '../definition';
 
 export const standing: Stance = {
   id: 'stand',
-  line: 'Come to your feet, hip width apart',
+  line: 'Stand with your feet under your hips',
   ruledOutBy: ['sitting', 'faceUp', 'faceDown'],
 };
 

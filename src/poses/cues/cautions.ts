@@ -17,9 +17,9 @@ export const cautions = {
   softKnees: { id: 'soft-knees', line: "Don't lock your knees" },
   footOffKnee: { id: 'foot-off-knee', line: 'Keep the lifted foot off your knee' },
   padKnee: { id: 'pad-knee', line: 'Pad your back knee if it is tender' },
-  elbowsIn: { id: 'elbows-in', line: 'Keep your elbows close to your ribs' },
+  elbowsIn: { id: 'elbows-in', line: 'As you lower, keep your elbows in' },
   noPinching: { id: 'no-pinching', line: 'Stay low if your back pinches' },
-  noPulling: { id: 'no-pulling', line: "Don't pull with your arms" },
+  noPulling: { id: 'no-pulling', line: "As you fold, don't pull with your arms" },
   longBack: { id: 'long-back', line: 'Keep your back long, not rounded' },
   headStill: {
     id: 'head-still',

@@ -42,7 +42,7 @@ export const forearmPlank = definePose({
     line: 'Rest your knees down, and keep your hips in line',
     rules: {
       legs: kneesDown(
-        depth(hipHeight('knee', 'elbow'), 28, 16, {
+        depth(hipHeight('knee', 'elbow'), 25, 13, {
           under: spine.hipsOffMat,
           over: spine.hipsLower,
         }),

@@ -17,7 +17,7 @@ export const standingForwardFold = definePose({
   difficulty: 1,
   idealDurationSec: 30,
   stance: standing,
-  wayIn: ['Soften your knees and fold from your hips', 'Let your head hang'],
+  wayIn: ['Hinge at your hips and fold', 'Let your head hang'],
   caution: cautions.softKnees,
   wayOut: 'Bend your knees and come up slowly',
   rules: {

@@ -2,6 +2,7 @@ import {
   anyWay,
   arm,
   armsWithShoulders,
+  chestTurn,
   elbow,
   handToHip,
   knee,
@@ -44,7 +45,10 @@ export const warrior2 = defineOneSidedPose((lead, other) => ({
         depth(elbow('both'), 174, 30, arms.reachOut),
       ],
       // Seen from a little to one side, level arms slope, but so do the shoulders.
-      depth(armsWithShoulders, 178, 16, arms.reachOut),
+      [
+        depth(armsWithShoulders, 178, 16, arms.reachOut),
+        depth(chestTurn, 34, 14, spine.chestOpen),
+      ],
     ),
   },
   essence: ['lunge', 'arms'],
