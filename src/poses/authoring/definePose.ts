@@ -1,6 +1,6 @@
 import { KEYPOINT_NAMES, type KeypointName } from '../../vision/poseFrame';
 import type { PointName } from '../body/body';
-import { wordingsOf } from '../cues/cue';
+import { distinct, wordingsOf } from '../cues/cue';
 import type { LibraryEntry, PoseDefinition, PoseForm, Side } from '../definition';
 import { buildOutline } from '../drawing/buildOutline';
 import type { Figure } from '../drawing/figure';
@@ -109,7 +109,7 @@ function defineSide<Name extends string>(
     side,
     sideIsChecked: pose.halves !== 'either',
     parts,
-    cues: [...new Map(cues.map((cue) => [cue.id, cue])).values()],
+    cues: distinct(cues),
     gentle: gentle
       ? {
           line: gentle.line,

@@ -40,3 +40,7 @@ export const wordingsOf = (cue: PoseCue): PoseCue[] => [
   ...Object.values(cue.oneSided ?? {}),
   ...(cue.detour ? [cue.detour.cue] : []),
 ];
+
+/** The first cue of each id. */
+export const distinct = (cues: PoseCue[]): PoseCue[] =>
+  cues.filter((cue, index) => cues.findIndex(({ id }) => id === cue.id) === index);

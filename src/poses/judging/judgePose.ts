@@ -1,7 +1,7 @@
 import type { Body, BodyPoint } from '../body/body';
 import { pointOf } from '../body/geometry';
 import { TWIN } from '../body/mirror';
-import type { Cue } from '../cues/cue';
+import { distinct } from '../cues/cue';
 import { SWITCH_SIDES } from '../cues/placing';
 import type { PoseDefinition } from '../definition';
 import { RULE_KINDS } from '../rule';
@@ -52,11 +52,10 @@ export function judgePose(
   const unseen = parts.flatMap((part) => part.unseen);
   const outOfView = unseen.filter((point) => !isBehindTwin(body, point));
 
-  const suggest = (): Cue[] =>
+  const suggest = () =>
     strained
       .map((check) => cueFor(pose, body, casting, check))
-      .filter(({ purpose }) => purpose === 'align' || (purpose === 'deepen' && !isOpen))
-      .filter((cue, index, cues) => cues.findIndex(({ id }) => id === cue.id) === index);
+      .filter(({ purpose }) => purpose === 'align' || (purpose === 'deepen' && !isOpen));
 
   const correction = matched
     ? null
@@ -74,7 +73,7 @@ export function judgePose(
     unseen: [...new Set(missed.map(({ name }) => name))],
     precision: checks.length > 0 ? 1 - strained.length / checks.length : 0,
     correction,
-    tips: matched && pose.kind !== 'resting' ? suggest() : [],
+    tips: matched && pose.kind !== 'resting' ? distinct(suggest()) : [],
     joints: markJoints(body, casting, checks, correction),
     casting,
   };
