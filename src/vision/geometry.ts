@@ -6,6 +6,9 @@ export const HIP = KEYPOINT_INDEX.left_hip;
 export const KNEE = KEYPOINT_INDEX.left_knee;
 export const ANKLE = KEYPOINT_INDEX.left_ankle;
 
+/** A hand's length, over that from the hips to the crown. */
+const HAND_PER_RADIUS = 0.15;
+
 export function distance(one: Point, other: Point): number {
   'worklet';
   return Math.hypot(one.x - other.x, one.y - other.y);
@@ -33,4 +36,10 @@ export function gapAt(index: number, joints: Point[], others: Point[]): number {
     distance(joint, others[index]!),
     distance(joint, others[twinOf(index)]!),
   );
+}
+
+/** Two places this close on a body are the same. */
+export function samePlacePx({ hips, crown }: { hips: Point; crown: Point }): number {
+  'worklet';
+  return HAND_PER_RADIUS * distance(hips, crown);
 }

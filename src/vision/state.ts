@@ -2,6 +2,7 @@ import type { Likeness } from './choosing/likeness';
 import type { Mat } from './choosing/mat';
 import type { Crop, Placement } from './crop';
 import type { Verdict } from './following/doubt';
+import type { HeldPose } from './following/obstruction';
 import type { Reading, Scene, Step } from './inference';
 import type { Joint } from './reading/readLandmarks';
 
@@ -20,12 +21,15 @@ export interface Tracker {
   track: Track | null;
   /** The user as last seen for sure. It outlasts the track. */
   user: Likeness | null;
+  held: HeldPose | null;
   mat: Mat;
   /** Someone who looks more like the user, unless they are only passing. */
   rival: (Reading & { atMs: number }) | null;
   /** Bodies lately read and not chosen. They wait their turn behind any others. */
   passedOver: Placement[];
+  /** How many there have been for the user, and for a rival. */
   searches: number;
+  lookouts: number;
   searchedAtMs: number;
   /** How many second looks may be taken now. */
   secondLooks: number;
@@ -34,7 +38,7 @@ export interface Tracker {
 }
 
 /** The frame in hand. Each stage ends with another stage or with `finish`. */
-export interface Turn extends Scene {
+export interface Moment extends Scene {
   tracker: Tracker;
   nowMs: number;
   /** Since the frame before. */
@@ -43,7 +47,13 @@ export interface Turn extends Scene {
   finish: () => Step;
 }
 
-export function startTrack({ nowMs }: Turn, { crop, landmarks }: Reading): Track {
+export function startTrack({ nowMs }: Moment, { crop, landmarks }: Reading): Track {
   'worklet';
   return { crop, landmarks, lastSureMs: nowMs, badCrop: null, verdicts: [] };
+}
+
+export function forgetUser(tracker: Tracker): void {
+  'worklet';
+  tracker.user = null;
+  tracker.held = null;
 }

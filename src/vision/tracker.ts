@@ -1,19 +1,15 @@
 import { findUser } from './choosing/findUser';
-import { rememberUser } from './choosing/likeness';
 import { isTimeToLookAround, lookAround, settleRival } from './choosing/lookAround';
-import { learnMat } from './choosing/mat';
-import { hideGuesses } from './following/doubt';
+import { finishFrame } from './finishFrame';
 import { follow } from './following/follow';
 import { lookInMirror, SECOND_LOOKS, takeSecondLook } from './following/secondLook';
-import { smoothJoints } from './following/smoothJoints';
 import type { Step } from './inference';
 import type { Pixels } from './pixels';
-import { KEYPOINT_NAMES, type PoseFrame } from './poseFrame';
+import type { PoseFrame } from './poseFrame';
 import type { PoseModels } from './poseModels';
-import type { Joint } from './reading/readLandmarks';
 import { isSurelyAPerson, isWellRead } from './reading/trust';
 import { createSampling } from './sampling/planSample';
-import type { Track, Tracker, Turn } from './state';
+import { forgetUser, type Track, type Tracker, type Moment } from './state';
 
 export function createTracker(): Tracker {
   'worklet';
@@ -21,10 +17,12 @@ export function createTracker(): Tracker {
     sampling: createSampling(),
     track: null,
     user: null,
+    held: null,
     mat: { sureness: 0, across: 0, prominence: 0 },
     rival: null,
     passedOver: [],
     searches: 0,
+    lookouts: 0,
     searchedAtMs: 0,
     secondLooks: SECOND_LOOKS.burst,
     framesLost: 0,
@@ -33,51 +31,22 @@ export function createTracker(): Tracker {
 }
 
 /** A frame gets at most one errand beyond following the track. */
-function chooseErrand(turn: Turn, track: Track | null): Step {
+function chooseErrand(moment: Moment, track: Track | null): Step {
   'worklet';
-  const { tracker } = turn;
+  const { tracker } = moment;
   tracker.track = track;
   if (!track || !isSurelyAPerson(track)) {
-    return findUser(turn, (found) => chooseErrand(turn, found));
+    return findUser(moment, (found) => chooseErrand(moment, found));
   }
   if (tracker.rival) {
-    return settleRival(turn, track, tracker.rival);
+    return settleRival(moment, track, tracker.rival);
   }
-  if (takeSecondLook(turn, track)) {
-    return turn.steadyHold || isWellRead(track)
-      ? lookInMirror(turn, track)
-      : lookAround(turn, track, true);
+  if (takeSecondLook(moment, track)) {
+    return moment.steadyHold || isWellRead(track)
+      ? lookInMirror(moment, track)
+      : lookAround(moment, track, true);
   }
-  return isTimeToLookAround(turn, track) ? lookAround(turn, track, false) : turn.finish();
-}
-
-function finishFrame(turn: Turn): PoseFrame {
-  'worklet';
-  const { tracker, pixels, nowMs, elapsedMs } = turn;
-  const { track, lastFrame } = tracker;
-  const { width, height } = pixels;
-  let joints: Joint[] = [];
-  // A doubtful body is followed in case it clears, but not shown: it may be furniture.
-  if (track && isSurelyAPerson(track)) {
-    joints = smoothJoints(
-      lastFrame?.joints ?? [],
-      hideGuesses(track),
-      elapsedMs,
-      track.crop.side,
-    );
-    tracker.user = rememberUser(turn, track);
-    tracker.mat = turn.steadyHold ? learnMat(turn, track) : tracker.mat;
-    tracker.framesLost = 0;
-  } else {
-    tracker.framesLost += 1;
-  }
-  tracker.lastFrame = { joints, atMs: nowMs };
-
-  const keypoints = KEYPOINT_NAMES.map((name, index) => {
-    const { x, y, confidence } = joints[index] ?? { x: 0, y: 0, confidence: 0 };
-    return { name, x: x / width, y: y / height, confidence };
-  });
-  return { timestampMs: nowMs, width, height, keypoints };
+  return isTimeToLookAround(moment) ? lookAround(moment, track, false) : moment.finish();
 }
 
 /** `trackPose` one model run at a time, for a runtime that is asynchronous. */
@@ -90,20 +59,20 @@ export function beginFrame(
   'worklet';
   // Turning the phone moves everyone.
   if (tracker.user?.pictureWidth !== pixels.width) {
-    tracker.user = null;
+    forgetUser(tracker);
   }
-  const turn: Turn = {
+  const moment: Moment = {
     tracker,
     pixels,
     sampling: tracker.sampling,
     nowMs,
     elapsedMs: nowMs - (tracker.lastFrame?.atMs ?? nowMs),
     steadyHold,
-    finish: () => finishFrame(turn),
+    finish: () => finishFrame(moment),
   };
   return tracker.track
-    ? follow(turn, tracker.track, (track) => chooseErrand(turn, track))
-    : chooseErrand(turn, null);
+    ? follow(moment, tracker.track, (track) => chooseErrand(moment, track))
+    : chooseErrand(moment, null);
 }
 
 /** Finds or follows the user in a camera's next picture. Time must not run backwards. */

@@ -2,79 +2,81 @@ import { cropAround } from '../crop';
 import { inferBody, type Reading, type Step } from '../inference';
 import type { Sighting } from '../reading/readFinder';
 import { CLARITY, isSurelyAPerson, reaches } from '../reading/trust';
-import { startTrack, type Track, type Turn } from '../state';
+import { startTrack, type Track, type Moment } from '../state';
 import { isStranger, otherness, type Likeness } from './likeness';
-import { isOnTheWall, prominenceOf } from './prominence';
+import { claimOf } from './mat';
+import { isOnTheWall } from './prominence';
 import { passOver, search } from './search';
+import { searchPlan } from './searchPlan';
 
 const CLARITY_PER_FINDER_SCORE = 0.14;
 /** How long the place where the user was last seen is watched for them. */
 const WAIT_MS = 5000;
-/** Under this share of the user's prominence, someone else doesn't take their turn. */
-const UNDERSTUDY = 0.7;
+/** With less than this share of the user's prominence, nobody stands in for them. */
+const ONLOOKER = 0.7;
 
 type OnFound = (track: Track) => Step;
 
-function mayBeUser(turn: Turn, reading: Reading): boolean {
+function mayBeUser(moment: Moment, reading: Reading): boolean {
   'worklet';
-  const { user, mat } = turn.tracker;
+  const { user, mat } = moment.tracker;
   const isOnlooker =
     user !== null &&
-    prominenceOf(reading.landmarks, turn.pixels) < UNDERSTUDY * mat.prominence &&
-    otherness(turn, user, reading) > 1;
+    claimOf(moment, reading) < ONLOOKER * mat.prominence &&
+    otherness(moment, user, reading) > 1;
   return (
     !isOnlooker &&
-    !isOnTheWall(reading.landmarks, turn.pixels) &&
-    !isStranger(turn, reading)
+    !isOnTheWall(reading.landmarks, moment.pixels) &&
+    !isStranger(moment, reading)
   );
 }
 
 /** This needs no face, so it finds a user whom the finder would miss. */
-function lookWhereLastSeen(turn: Turn, user: Likeness, onFound: OnFound): Step {
+function lookWhereLastSeen(moment: Moment, user: Likeness, onFound: OnFound): Step {
   'worklet';
-  return inferBody(turn, user.crop, (reading) => {
+  return inferBody(moment, user.crop, (reading) => {
     if (
       isSurelyAPerson(reading) &&
-      otherness(turn, user, reading) < 1 &&
-      mayBeUser(turn, reading)
+      otherness(moment, user, reading) < 1 &&
+      mayBeUser(moment, reading)
     ) {
       const badCrop = cropAround(reading.landmarks, reading.crop);
-      return onFound({ ...startTrack(turn, reading), badCrop });
+      return onFound({ ...startTrack(moment, reading), badCrop });
     }
-    return turn.finish();
+    return moment.finish();
   });
 }
 
-function consider(turn: Turn, first: Reading, sighting: Sighting): Step {
+function consider(moment: Moment, first: Reading, sighting: Sighting): Step {
   'worklet';
   const needed = CLARITY.newPerson - CLARITY_PER_FINDER_SCORE * sighting.score;
   const settle = (reading: Reading) => {
     if (reaches(reading, needed)) {
-      if (mayBeUser(turn, reading)) {
-        turn.tracker.track = startTrack(turn, reading);
+      if (mayBeUser(moment, reading)) {
+        moment.tracker.track = startTrack(moment, reading);
       } else {
-        passOver(turn, sighting);
+        passOver(moment, sighting);
       }
     }
-    return turn.finish();
+    return moment.finish();
   };
   // The finder's crop is rough. A faint body may be clear in a mirror of its own crop.
   const mirrored = { ...first.crop, flipped: !first.crop.flipped };
   return reaches(first, CLARITY.perhapsAPerson) && !reaches(first, needed)
-    ? inferBody(turn, cropAround(first.landmarks, mirrored), settle)
+    ? inferBody(moment, cropAround(first.landmarks, mirrored), settle)
     : settle(first);
 }
 
 /** Looks for someone to follow, in a frame that has nobody for sure. */
-export function findUser(turn: Turn, onFoundAgain: OnFound): Step {
+export function findUser(moment: Moment, onFoundAgain: OnFound): Step {
   'worklet';
-  const { user, framesLost } = turn.tracker;
-  if (user && turn.nowMs - user.atMs < WAIT_MS && framesLost % 2 === 0) {
-    return lookWhereLastSeen(turn, user, onFoundAgain);
+  const { user, framesLost } = moment.tracker;
+  if (user && moment.nowMs - user.atMs < WAIT_MS && framesLost % 2 === 0) {
+    return lookWhereLastSeen(moment, user, onFoundAgain);
   }
-  return search(turn, {
+  return search(moment, searchPlan(moment.tracker.searches++, moment.pixels), {
     isWorthReading: () => true,
-    onRead: (reading, sighting) => consider(turn, reading, sighting),
-    onNobody: turn.finish,
+    onRead: (reading, sighting) => consider(moment, reading, sighting),
+    onNobody: moment.finish,
   });
 }

@@ -1,7 +1,10 @@
+import { isObstructed } from '../following/obstruction';
 import { gapAt, SHOULDER } from '../geometry';
 import type { Reading } from '../inference';
-import type { Turn } from '../state';
+import { lagged } from '../numbers';
+import type { Moment } from '../state';
 import { clothesGap, clothesOf, type Clothes } from './clothes';
+import { usersClaim } from './mat';
 import { prominenceOf } from './prominence';
 
 /** The remembered colours follow a turning body or a changing light with this lag. */
@@ -13,11 +16,15 @@ const STRIDE = { atOnce: 0.09, perSec: 0.45 };
 const NO_LEAP = 0.25;
 /** A leap says little after a second: the user could have made it by then. */
 const MAX_LEAP = 1.4;
+/** In an obstructed view a leap says more, and gives away a passer-by in like clothes. */
+const OBSTRUCTED_LEAP = 1.5;
 /** For each such time that the user is unseen, one more sign of a stranger is forgiven. */
 const FORGIVE_MS = 2000;
 
-/** Anyone less prominent, such as a portrait, was followed only for want of better. */
-const WORTH_WAITING_FOR = 0.22;
+/** Anyone less prominent, such as someone at the side, was followed only for want of better. */
+const WORTH_WAITING_FOR = 0.38;
+/** The longest that anyone else is kept waiting. Outside a hold, the user may have left. */
+const PATIENCE_MS = { inAHold: 5000, otherwise: 2500 };
 
 export interface Likeness extends Reading {
   clothes: Clothes;
@@ -26,12 +33,12 @@ export interface Likeness extends Reading {
   atMs: number;
 }
 
-export function rememberUser(turn: Turn, { crop, landmarks }: Reading): Likeness {
+export function rememberUser(moment: Moment, { crop, landmarks }: Reading): Likeness {
   'worklet';
-  const { tracker, pixels, nowMs } = turn;
+  const { tracker, pixels, nowMs } = moment;
   const { user } = tracker;
-  const kept = user ? Math.exp((user.atMs - nowMs) / CLOTHES_LAG_MS) : 0;
-  const blend = (now: number, before = now) => now + (before - now) * kept;
+  const lags = (nowMs - (user?.atMs ?? nowMs)) / CLOTHES_LAG_MS;
+  const blend = (value: number, average = value) => lagged(average, value, lags);
   return {
     crop,
     landmarks,
@@ -45,7 +52,7 @@ export function rememberUser(turn: Turn, { crop, landmarks }: Reading): Likeness
 }
 
 /** Over 1 for clothes that aren't the user's. */
-export function otherness({ pixels }: Turn, user: Likeness, reading: Reading): number {
+export function otherness({ pixels }: Moment, user: Likeness, reading: Reading): number {
   'worklet';
   return (
     clothesGap(user.clothes, clothesOf(reading.landmarks.joints, pixels)) / OTHER_CLOTHES
@@ -53,7 +60,7 @@ export function otherness({ pixels }: Turn, user: Likeness, reading: Reading): n
 }
 
 /** Over 1 for a change of place or shape that nobody makes between two frames. */
-function leap({ elapsedMs }: Turn, user: Likeness, { landmarks }: Reading): number {
+function leap({ elapsedMs }: Moment, user: Likeness, { landmarks }: Reading): number {
   'worklet';
   const { joints } = landmarks;
   let total = 0;
@@ -65,13 +72,18 @@ function leap({ elapsedMs }: Turn, user: Likeness, { landmarks }: Reading): numb
 }
 
 /** Whether this is someone other than the user who was seen a moment ago. */
-export function isStranger(turn: Turn, reading: Reading): boolean {
+export function isStranger(moment: Moment, reading: Reading): boolean {
   'worklet';
-  const { user } = turn.tracker;
-  if (!user || user.prominence < WORTH_WAITING_FOR) {
+  const { user, held } = moment.tracker;
+  if (!user || usersClaim(moment) < WORTH_WAITING_FOR) {
     return false;
   }
-  const leapt = Math.min(leap(turn, user, reading), MAX_LEAP);
-  const forgiven = (turn.nowMs - user.atMs) / FORGIVE_MS;
-  return leapt > NO_LEAP && leapt + otherness(turn, user, reading) - forgiven > 1;
+  const unseenMs = moment.nowMs - user.atMs;
+  const leapt = Math.min(leap(moment, user, reading), MAX_LEAP);
+  if (leapt < NO_LEAP || unseenMs > PATIENCE_MS[held ? 'inAHold' : 'otherwise']) {
+    return false;
+  }
+  const signs =
+    leapt * (isObstructed(held) ? OBSTRUCTED_LEAP : 1) + otherness(moment, user, reading);
+  return signs > 1 + unseenMs / FORGIVE_MS;
 }

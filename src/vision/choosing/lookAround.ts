@@ -1,17 +1,20 @@
 import { cropAround, offCentre, type Placement } from '../crop';
 import { keepBetter, lookInMirror } from '../following/secondLook';
+import { ramp } from '../numbers';
 import { inferBody, type Reading, type Step } from '../inference';
+import { hasFaceAt } from '../reading/readFinder';
 import { CLARITY, isSurelyAPerson, reaches } from '../reading/trust';
-import { startTrack, type Track, type Turn } from '../state';
-import { claimOf } from './mat';
-import { isOnTheWall, prominenceOf } from './prominence';
+import { forgetUser, startTrack, type Track, type Moment } from '../state';
+import { claimOf, usersClaim } from './mat';
+import { isOnTheWall } from './prominence';
 import { passOver, search } from './search';
+import { lookoutPlan, searchPlan } from './searchPlan';
 
-/** Hardly anyone could outdo a body this prominent, so others are seldom looked for. */
-const CONVINCING = 0.55;
+/** Anyone could outdo a body of the first prominence, and hardly anyone the second. */
+const PROMINENCE = { weak: 0.38, convincing: 0.62 };
 const SEARCH_EVERY_MS = {
-  unsettled: { convincing: 2000, otherwise: 500 },
-  steadyHold: { convincing: 8000, otherwise: 2000 },
+  unsettled: { weak: 400, convincing: 2500 },
+  steadyHold: { weak: 1000, convincing: 10_000 },
 };
 /** Hips further than this share of the crop from its middle are someone else's. */
 const SAME_BODY_REACH = 0.2;
@@ -25,69 +28,80 @@ function isFollowed({ hips }: Placement, track: Track): boolean {
   return offCentre(track.crop, hips) < SAME_BODY_REACH;
 }
 
-function outdoes(turn: Turn, rival: Reading, track: Track): boolean {
+/** A user who is poorly seen for a moment keeps the claim that they had. */
+function claimToBeat(moment: Moment, track: Track): number {
+  'worklet';
+  return LEAD * Math.max(claimOf(moment, track), usersClaim(moment));
+}
+
+function outdoes(moment: Moment, rival: Reading, track: Track): boolean {
   'worklet';
   return (
     reaches(rival, CLARITY.rival) &&
-    !isOnTheWall(rival.landmarks, turn.pixels) &&
-    claimOf(turn, rival) > LEAD * claimOf(turn, track)
+    !isOnTheWall(rival.landmarks, moment.pixels) &&
+    claimOf(moment, rival) > claimToBeat(moment, track)
   );
 }
 
-export function isTimeToLookAround(turn: Turn, track: Track): boolean {
+export function isTimeToLookAround({ tracker, nowMs, steadyHold }: Moment): boolean {
   'worklet';
-  const waitedMs = turn.nowMs - turn.tracker.searchedAtMs;
-  const everyMs = SEARCH_EVERY_MS[turn.steadyHold ? 'steadyHold' : 'unsettled'];
-  return (
-    waitedMs >= everyMs.convincing ||
-    (waitedMs >= everyMs.otherwise &&
-      prominenceOf(track.landmarks, turn.pixels) < CONVINCING)
+  const { weak, convincing } = SEARCH_EVERY_MS[steadyHold ? 'steadyHold' : 'unsettled'];
+  const strength = ramp(
+    tracker.user?.prominence ?? 0,
+    PROMINENCE.weak,
+    PROMINENCE.convincing,
   );
+  return nowMs - tracker.searchedAtMs >= weak * (convincing / weak) ** strength;
 }
 
 /** Searches for a rival and, if it is `misread`, for a fresh start on the track's body. */
-export function lookAround(turn: Turn, track: Track, misread: boolean): Step {
+export function lookAround(moment: Moment, track: Track, misread: boolean): Step {
   'worklet';
-  const toBeat = LEAD * claimOf(turn, track);
-  return search(turn, {
+  const toBeat = claimToBeat(moment, track);
+  const { tracker, pixels } = moment;
+  const plan = misread
+    ? searchPlan(tracker.searches++, pixels)
+    : lookoutPlan(tracker.lookouts++, pixels);
+  return search(moment, plan, {
     isWorthReading: (sighting, hope) =>
-      isFollowed(sighting, track) ? misread : hope > toBeat,
+      (misread && isFollowed(sighting, track)) ||
+      (hope > toBeat && !hasFaceAt(sighting, track.landmarks.joints[0]!)),
     onRead: (reading, sighting) => {
       if (isFollowed(reading.landmarks, track)) {
-        keepBetter(turn, track, reading);
-      } else if (outdoes(turn, reading, track)) {
-        turn.tracker.rival = { ...reading, atMs: turn.nowMs };
+        keepBetter(moment, track, reading);
+      } else if (outdoes(moment, reading, track)) {
+        tracker.rival = { ...reading, atMs: moment.nowMs };
       }
-      if (!turn.tracker.rival && isSurelyAPerson(reading)) {
-        passOver(turn, sighting);
+      if (!tracker.rival && isSurelyAPerson(reading)) {
+        passOver(moment, sighting);
       }
-      return turn.finish();
+      return moment.finish();
     },
-    onNobody: () => (misread ? lookInMirror(turn, track) : turn.finish()),
+    onNobody: () => (misread ? lookInMirror(moment, track) : moment.finish()),
   });
 }
 
 /** Once a rival has had time to pass, reads them again. One who has stayed is the user. */
 export function settleRival(
-  turn: Turn,
+  moment: Moment,
   track: Track,
   rival: Reading & { atMs: number },
 ): Step {
   'worklet';
-  const { tracker, nowMs } = turn;
+  const { tracker, nowMs } = moment;
   if (nowMs - rival.atMs < STAY.forMs) {
-    return turn.finish();
+    return moment.finish();
   }
-  return inferBody(turn, cropAround(rival.landmarks, rival.crop), (reading) => {
-    if (isFollowed(reading.landmarks, track) || !outdoes(turn, reading, track)) {
+  return inferBody(moment, cropAround(rival.landmarks, rival.crop), (reading) => {
+    if (isFollowed(reading.landmarks, track) || !outdoes(moment, reading, track)) {
       tracker.rival = null;
     } else if (offCentre(reading.crop, reading.landmarks.hips) > STAY.reach) {
       tracker.rival = { ...reading, atMs: nowMs };
     } else {
-      tracker.track = startTrack(turn, reading);
+      tracker.track = startTrack(moment, reading);
       tracker.rival = null;
-      tracker.user = null;
+      forgetUser(tracker);
     }
-    return turn.finish();
+    return moment.finish();
   });
 }

@@ -1,6 +1,7 @@
 import type { Placement } from '../crop';
 import type { Reading } from '../inference';
-import type { Turn } from '../state';
+import { lagged } from '../numbers';
+import type { Moment } from '../state';
 import { prominenceOf } from './prominence';
 
 const LEARNING_MS = 3000;
@@ -18,13 +19,12 @@ export interface Mat {
 }
 
 export function learnMat(
-  { tracker, pixels, elapsedMs }: Turn,
+  { tracker, pixels, elapsedMs }: Moment,
   { landmarks }: Reading,
 ): Mat {
   'worklet';
   const { sureness, across, prominence } = tracker.mat;
-  const kept = Math.exp(-elapsedMs / LEARNING_MS);
-  const towards = (from: number, to: number) => to + (from - to) * kept;
+  const towards = (from: number, to: number) => lagged(from, to, elapsedMs / LEARNING_MS);
   return {
     sureness: towards(sureness, 1),
     across: towards(across, landmarks.hips.x / pixels.width),
@@ -33,7 +33,7 @@ export function learnMat(
 }
 
 /** What a body's prominence is multiplied by for being where the user practises. */
-export function matAdvantage({ tracker, pixels }: Turn, { hips }: Placement): number {
+export function matAdvantage({ tracker, pixels }: Moment, { hips }: Placement): number {
   'worklet';
   const { sureness, across } = tracker.mat;
   if (sureness === 0) {
@@ -44,7 +44,14 @@ export function matAdvantage({ tracker, pixels }: Turn, { hips }: Placement): nu
 }
 
 /** The strength of a body's claim to be the user. */
-export function claimOf(turn: Turn, { landmarks }: Reading): number {
+export function claimOf(moment: Moment, { landmarks }: Reading): number {
   'worklet';
-  return prominenceOf(landmarks, turn.pixels) * matAdvantage(turn, landmarks);
+  return prominenceOf(landmarks, moment.pixels) * matAdvantage(moment, landmarks);
+}
+
+/** The claim that whoever was last followed has had of late. */
+export function usersClaim(moment: Moment): number {
+  'worklet';
+  const { user } = moment.tracker;
+  return user ? user.prominence * matAdvantage(moment, user.landmarks) : 0;
 }

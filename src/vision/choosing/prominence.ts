@@ -1,5 +1,6 @@
 import type { Placement } from '../crop';
 import { ANKLE, boneLength, distance, HIP, KNEE, SHOULDER } from '../geometry';
+import { ramp } from '../numbers';
 import type { Size } from '../pixels';
 import { SEEN_CONFIDENCE } from '../poseFrame';
 import type { Landmarks } from '../reading/readLandmarks';
@@ -14,7 +15,7 @@ const LENGTH_PER_RADIUS = 1.6;
 const OFF_CENTRE = 0.3;
 const AT_THE_EDGE = 0.45;
 /** A body's lowest joint, in picture heights, is on no floor at first and surely at last. */
-const FLOOR = { from: 0.25, to: 0.75 };
+const FLOOR = { from: 0.2, to: 0.7 };
 /** The floor lies below the horizon, and further below it the further from the middle. */
 const WALL = { maxSize: 0.45, horizon: 0.5, lowerAtTheSides: 0.35 };
 
@@ -50,11 +51,10 @@ export function prominenceOf(landmarks: Landmarks, picture: Size): number {
     const confidence = Math.max(joints[left]!.confidence, joints[left + 1]!.confidence);
     return sum + Math.min(confidence / SEEN_CONFIDENCE, 1) / 4;
   }, 0);
-  const down = (lowestOf(landmarks, picture) - FLOOR.from) / (FLOOR.to - FLOOR.from);
   return (
     bySizeAndPlace(sizeOf(landmarks, picture), hips.x / picture.width) *
     whole ** 2 *
-    Math.min(Math.max(down, 0), 1)
+    ramp(lowestOf(landmarks, picture), FLOOR.from, FLOOR.to)
   );
 }
 

@@ -22,6 +22,9 @@ const SEARCHES = [
   { scale: CLOSE_UP, across: 0.7, turn: 0, flipped: false, margin: MARGIN.usual },
 ];
 
+/** A rival is large or central, so these few of them are enough to find one. */
+const LOOKOUTS = [0, 1, 2, 0, 1, 3];
+
 export interface SearchPlan {
   /** The part of the picture to show to the finder. */
   view: Crop;
@@ -38,4 +41,9 @@ export function searchPlan(turnsTaken: number, { width, height }: Size): SearchP
     view: { x: width * across, y, side: scale * Math.max(width, height), turn, flipped },
     framing: { margin, flipped },
   };
+}
+
+export function lookoutPlan(turnsTaken: number, picture: Size): SearchPlan {
+  'worklet';
+  return searchPlan(LOOKOUTS[turnsTaken % LOOKOUTS.length]!, picture);
 }

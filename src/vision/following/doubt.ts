@@ -1,4 +1,4 @@
-import { distance, gapAt, twinOf } from '../geometry';
+import { distance, gapAt, samePlacePx, twinOf } from '../geometry';
 import type { Reading } from '../inference';
 import { SEEN_CONFIDENCE, type Point } from '../poseFrame';
 import type { Joint } from '../reading/readLandmarks';
@@ -18,17 +18,10 @@ const SUPPORT = {
 const COST = { perDoubt: 0.3, perFlaw: 0.02 };
 /** A reading that falls this far short of another disputes nothing in it. */
 const LESS_SURE = { clarity: 0.08, support: 0.05 };
-/** Two places this close, in body radii, are the same. It is about a hand's length. */
-const SAME_PLACE = 0.15;
 
 /** Where a joint was at a second look, and whether that look put it there too. */
 export interface Verdict extends Point {
   agreed: boolean;
-}
-
-function samePlacePx({ landmarks }: Reading): number {
-  'worklet';
-  return SAME_PLACE * distance(landmarks.hips, landmarks.crown);
 }
 
 /** How far a joint that the model claims to see falls short of `support`. */
@@ -45,7 +38,7 @@ function standingOf(track: Track, index: number) {
   const verdict = track.verdicts[index];
   if (
     !verdict ||
-    distance(verdict, track.landmarks.joints[index]!) > samePlacePx(track)
+    distance(verdict, track.landmarks.joints[index]!) > samePlacePx(track.landmarks)
   ) {
     return 'unchecked';
   }
@@ -76,7 +69,7 @@ export function crossCheck(track: Track, other: Reading): Track {
   const verdicts = joints.map(({ x, y }, index) => {
     if (
       standingOf(track, index) === 'agreed' ||
-      gapAt(index, joints, other.landmarks.joints) <= samePlacePx(track)
+      gapAt(index, joints, other.landmarks.joints) <= samePlacePx(track.landmarks)
     ) {
       return { x, y, agreed: true };
     }
@@ -92,9 +85,13 @@ export function crossCheck(track: Track, other: Reading): Track {
 /** The track's joints. A guess keeps its place, but has no confidence. */
 export function hideGuesses(track: Track): Joint[] {
   'worklet';
-  return track.landmarks.joints.map((joint, index) => {
+  const { joints } = track.landmarks;
+  return joints.map((joint, index) => {
     const standing = standingOf(track, index);
-    const needed = standing === 'disputed' ? SUPPORT.stillDoubtful : SUPPORT.guess;
+    // Side-on, a mirrored look mostly disputes the near limb by mistaking it for the far.
+    const isOneOfTwo = joints[twinOf(index)]!.confidence >= SEEN_CONFIDENCE;
+    const needed =
+      standing === 'disputed' && isOneOfTwo ? SUPPORT.stillDoubtful : SUPPORT.guess;
     return standing !== 'agreed' && shortfall(track, index, needed) > 0
       ? { x: joint.x, y: joint.y, confidence: 0 }
       : joint;

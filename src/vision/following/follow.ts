@@ -2,7 +2,7 @@ import { isStranger } from '../choosing/likeness';
 import { areAlike, cropAround, MARGIN, SLACK, type BodyCrop } from '../crop';
 import { inferBody, type Step } from '../inference';
 import { CLARITY, isSurelyAPerson, reaches } from '../reading/trust';
-import type { Track, Turn } from '../state';
+import type { Track, Moment } from '../state';
 
 /** Long enough to ride out a blurred move, short enough to drop a bad crop quickly. */
 const MAX_DOUBT_MS = 500;
@@ -26,17 +26,17 @@ function nextCrop(track: Track): BodyCrop {
  * else has come in front of them.
  */
 export function follow(
-  turn: Turn,
+  moment: Moment,
   track: Track,
   then: (track: Track | null) => Step,
 ): Step {
   'worklet';
-  return inferBody(turn, nextCrop(track), (reading) => {
-    const lastSureMs = isSurelyAPerson(reading) ? turn.nowMs : track.lastSureMs;
+  return inferBody(moment, nextCrop(track), (reading) => {
+    const lastSureMs = isSurelyAPerson(reading) ? moment.nowMs : track.lastSureMs;
     const holds =
       reaches(reading, CLARITY.perhapsAPerson) &&
-      turn.nowMs - lastSureMs <= MAX_DOUBT_MS &&
-      !(isSurelyAPerson(reading) && isStranger(turn, reading));
+      moment.nowMs - lastSureMs <= MAX_DOUBT_MS &&
+      !(isSurelyAPerson(reading) && isStranger(moment, reading));
     return then(holds ? { ...track, ...reading, lastSureMs } : null);
   });
 }

@@ -1,8 +1,9 @@
 import { cropAround, MARGIN } from '../crop';
 import { inferBody, type Reading, type Step } from '../inference';
 import { isSurelyAPerson, isWellRead } from '../reading/trust';
-import type { Track, Turn } from '../state';
+import type { Track, Moment } from '../state';
 import { crossCheck, hasDoubts, meritOf } from './doubt';
+import { isObstructed } from './obstruction';
 
 /** Each costs a model run or two, so after a burst they are rationed. */
 export const SECOND_LOOKS = { burst: 5, thenEveryMs: 2000, inAHoldEveryMs: 6000 };
@@ -11,7 +12,7 @@ const MIN_GAIN = 0.02;
 
 /** Whether the track needs a second look and may have one, which is then spent. */
 export function takeSecondLook(
-  { tracker, elapsedMs, steadyHold }: Turn,
+  { tracker, elapsedMs, steadyHold }: Moment,
   track: Track,
 ): boolean {
   'worklet';
@@ -20,6 +21,8 @@ export function takeSecondLook(
   const inHand = Math.min(tracker.secondLooks + earned, burst);
   const isTaken =
     inHand >= 1 &&
+    tracker.framesLost === 0 &&
+    !isObstructed(tracker.held) &&
     (hasDoubts(track, 'unchecked') ||
       (!steadyHold && (!isWellRead(track) || hasDoubts(track, 'disputed'))));
   tracker.secondLooks = isTaken ? inHand - 1 : inHand;
@@ -27,23 +30,23 @@ export function takeSecondLook(
 }
 
 /** Goes on with the better of two readings of one body, checked against the worse. */
-export function keepBetter({ tracker }: Turn, track: Track, other: Reading): void {
+export function keepBetter(moment: Moment, track: Track, other: Reading): void {
   'worklet';
-  tracker.track =
-    isSurelyAPerson(other) && meritOf(other) >= meritOf(track) + MIN_GAIN
-      ? crossCheck({ ...track, ...other }, track)
-      : crossCheck(track, other);
+  const isBetter = isSurelyAPerson(other) && meritOf(other) >= meritOf(track) + MIN_GAIN;
+  moment.tracker.track = isBetter
+    ? crossCheck({ ...track, ...other }, track)
+    : crossCheck(track, other);
 }
 
 /** The model seldom makes the same mistake about a body and about its mirror image. */
-export function lookInMirror(turn: Turn, track: Track): Step {
+export function lookInMirror(moment: Moment, track: Track): Step {
   'worklet';
   const framing = {
     flipped: !track.crop.flipped,
     margin: hasDoubts(track, 'disputed') ? MARGIN.wide : MARGIN.usual,
   };
-  return inferBody(turn, cropAround(track.landmarks, framing), (other) => {
-    keepBetter(turn, track, other);
-    return turn.finish();
+  return inferBody(moment, cropAround(track.landmarks, framing), (other) => {
+    keepBetter(moment, track, other);
+    return moment.finish();
   });
 }

@@ -55,6 +55,11 @@ export function areOnePerson(one: Placement, other: Placement): boolean {
   return apart < SAME_PERSON * distance(one.hips, one.crown);
 }
 
+export function hasFaceAt({ face, hips, crown }: Sighting, point: Point): boolean {
+  'worklet';
+  return distance(face, point) < SAME_FACE * distance(hips, crown);
+}
+
 /** Everyone who may be in `view`, the part of the picture that the finder was shown. */
 export function readFinder(outputs: Float32Array[], view: Crop): Sighting[] {
   'worklet';
@@ -81,9 +86,7 @@ export function readFinder(outputs: Float32Array[], view: Crop): Sighting[] {
       const place = { hips: pointAt(HIPS_AT), crown: pointAt(CROWN_AT) };
       const face = pointInPicture(view, centre.x, centre.y);
       const isKnown = sightings.some(
-        (known) =>
-          areOnePerson(known, place) ||
-          distance(known.face, face) < SAME_FACE * distance(known.hips, known.crown),
+        (known) => areOnePerson(known, place) || hasFaceAt(known, face),
       );
       if (isSound(place, view) && !isKnown) {
         sightings.push({ ...place, face, score: sigmoid(logits[anchor]!) });
