@@ -1,12 +1,22 @@
 import { KEYPOINT_INDEX, type KeypointName, type Point } from '../src/vision/poseFrame';
 
 const ROOM = { wall: '#bcae9f', skirting: '#cbbfb2', floor: '#9c8b79', mat: '#b3a48f' };
-const NEAR = { skin: '#a86f50', top: '#6b4046', trousers: '#3b3a45' };
-const FAR = { skin: '#9e6749', top: '#61393f', trousers: '#34333d' };
+/** The far limbs are a little darker than the near ones. */
+const OUTFITS = {
+  wine: {
+    near: { skin: '#a86f50', top: '#6b4046', trousers: '#3b3a45' },
+    far: { skin: '#9e6749', top: '#61393f', trousers: '#34333d' },
+  },
+  blue: {
+    near: { skin: '#a86f50', top: '#3f7fae', trousers: '#55503c' },
+    far: { skin: '#9e6749', top: '#3974a0', trousers: '#4c4735' },
+  },
+};
 const FACE = { hair: '#35261f', eye: '#2b201b', white: '#f1e8df', lips: '#743a32' };
 /** Where the wall meets the floor, as a share of the height. */
 const HORIZON = 0.74;
 
+type Colours = typeof OUTFITS.wine.near;
 type Side = 'left' | 'right';
 type Joints = (name: KeypointName) => Point;
 
@@ -65,7 +75,7 @@ function toesOf(at: Joints, side: Side, trunk: number): Point {
   };
 }
 
-function leg(at: Joints, side: Side, trunk: number, colours: typeof NEAR) {
+function leg(at: Joints, side: Side, trunk: number, colours: Colours) {
   const [hip, knee, ankle] = [at(`${side}_hip`), at(`${side}_knee`), at(`${side}_ankle`)];
   return (
     paint(
@@ -86,7 +96,7 @@ function leg(at: Joints, side: Side, trunk: number, colours: typeof NEAR) {
   );
 }
 
-function arm(at: Joints, side: Side, trunk: number, colours: typeof NEAR) {
+function arm(at: Joints, side: Side, trunk: number, colours: Colours) {
   const shoulder = at(`${side}_shoulder`);
   const [elbow, wrist] = [at(`${side}_elbow`), at(`${side}_wrist`)];
   const [palm, fingers] = [between(elbow, wrist, 1.16), between(elbow, wrist, 1.4)];
@@ -105,7 +115,7 @@ function arm(at: Joints, side: Side, trunk: number, colours: typeof NEAR) {
   );
 }
 
-function torso(at: Joints, trunk: number) {
+function torso(at: Joints, trunk: number, colours: Colours) {
   const [chest, pelvis] = [centreOf(at, 'shoulder'), centreOf(at, 'hip')];
   const waist = (side: Side) => between(at(`${side}_shoulder`), at(`${side}_hip`), 0.8);
   const flank = (side: Side) =>
@@ -118,11 +128,11 @@ function torso(at: Joints, trunk: number) {
   const [left, right] = [at('left_shoulder'), at('right_shoulder')];
   return (
     paint(
-      NEAR.trousers,
+      colours.trousers,
       taper(at('left_hip'), 0.18 * trunk, at('right_hip'), 0.18 * trunk),
     ) +
     paint(
-      NEAR.top,
+      colours.top,
       taper(
         between(chest, pelvis, 0.16),
         0.2 * trunk,
@@ -135,7 +145,7 @@ function torso(at: Joints, trunk: number) {
       flank('right'),
     ) +
     paint(
-      NEAR.skin,
+      colours.skin,
       taper(
         between(chest, centreOf(at, 'ear'), 0.2),
         0.095 * trunk,
@@ -147,7 +157,7 @@ function torso(at: Joints, trunk: number) {
 }
 
 /** Drawn upright in units of its own half height, with the face slid towards the nose. */
-function head(at: Joints, trunk: number) {
+function head(at: Joints, trunk: number, { skin }: Colours) {
   const { centre, size, tilt, gaze } = headPose(at, trunk);
   const eye = (x: number) =>
     `<ellipse cx="${x}" cy="-.06" rx=".16" ry=".085" fill="${FACE.white}"/>
@@ -157,8 +167,8 @@ function head(at: Joints, trunk: number) {
   return `<g transform="translate(${centre.x} ${centre.y}) rotate(${(tilt * 180) / Math.PI}) scale(${size})">
     <clipPath id="face"><ellipse rx=".8" ry="1"/></clipPath>
     <ellipse cx="${-gaze * 0.2}" cy="-.2" rx=".9" ry=".92" fill="${FACE.hair}"/>
-    <ellipse rx=".8" ry="1" fill="${NEAR.skin}"/>
-    <circle cx="${gaze * 1.1}" cy=".2" r=".14" fill="${NEAR.skin}"/>
+    <ellipse rx=".8" ry="1" fill="${skin}"/>
+    <circle cx="${gaze * 1.1}" cy=".2" r=".14" fill="${skin}"/>
     <g clip-path="url(#face)">
       <g transform="translate(${gaze})" fill="none" stroke-width=".07" stroke-linecap="round">
         <path d="M-2 -1.1H2V.7L1 .2Q.7 -.5 0 -.6Q-.7 -.5 -1 .2L-2 .7Z" fill="${FACE.hair}"/>
@@ -170,16 +180,21 @@ function head(at: Joints, trunk: number) {
   </g>`;
 }
 
-function person(points: Point[]) {
+/** One figure alone, for drawing more people into a room. */
+export function figureSvg(
+  points: Point[],
+  outfit: keyof typeof OUTFITS = 'wine',
+): string {
+  const { near, far } = OUTFITS[outfit];
   const at: Joints = (name) => points[KEYPOINT_INDEX[name]]!;
   const trunk = distance(centreOf(at, 'shoulder'), centreOf(at, 'hip'));
   return [
-    leg(at, 'right', trunk, FAR),
-    arm(at, 'right', trunk, FAR),
-    leg(at, 'left', trunk, NEAR),
-    torso(at, trunk),
-    head(at, trunk),
-    arm(at, 'left', trunk, NEAR),
+    leg(at, 'right', trunk, far),
+    arm(at, 'right', trunk, far),
+    leg(at, 'left', trunk, near),
+    torso(at, trunk, near),
+    head(at, trunk, near),
+    arm(at, 'left', trunk, near),
   ].join('');
 }
 
@@ -198,6 +213,6 @@ export function mannequinSvg(points: Point[], width: number, height: number): st
   ]);
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
     ${band(0, ROOM.wall)}${band(HORIZON - 0.025, ROOM.skirting)}${band(HORIZON, ROOM.floor)}
-    ${paint(ROOM.mat, mat)}${points.length > 0 ? person(points) : ''}
+    ${paint(ROOM.mat, mat)}${points.length > 0 ? figureSvg(points) : ''}
   </svg>`;
 }

@@ -1,37 +1,18 @@
-import { createDotModels, drawDots } from '../../test/model/dotModels';
+import { startCamera } from '../../test/model/dotCamera';
 import {
   isEmpty,
   seenNames,
   shifted,
   turned,
   worstError,
+  worstLimbError,
 } from '../../test/model/keypoints';
 import { LEFT_ARM_RAISED, MOUNTAIN, WARRIOR_2 } from '../../test/model/stances';
 import { KEYPOINT_NAMES } from './poseFrame';
-import { createTracker, trackPose } from './tracker';
 
 /** A crop's pixel covers about two of the picture's. */
 const EXACT_PX = 2;
-/** A crop's margin is sampled at every third row. */
-const MARGIN_PX = 3 * EXACT_PX;
 const RATES = [30, 10, 4];
-
-function startCamera(fps = 10) {
-  const tracker = createTracker();
-  const models = createDotModels();
-  let count = 0;
-  const next = (pixels) => trackPose(tracker, models, pixels, (count++ * 1000) / fps);
-  return {
-    models,
-    script: models.script,
-    runsOf: (name) => models.runs.filter(({ model }) => model === name).length,
-    show: (points, width, height) => next(drawDots(points, width, height)),
-    showFor: (seconds, points) =>
-      Array(Math.ceil(seconds * fps))
-        .fill(drawDots(points))
-        .map(next),
-  };
-}
 
 describe('reading a body', () => {
   test('an empty room gives all 17 keypoints, with no confidence', () => {
@@ -128,7 +109,29 @@ describe('following', () => {
   });
 });
 
-describe('second tries', () => {
+describe('looking round for someone else', () => {
+  test.each([
+    ['in the middle', 0, false, 7],
+    ['in the middle', 0, true, 2],
+    ['at the side', 230, false, 50],
+    ['at the side', 230, true, 20],
+  ])(
+    'a user %s (%i px), steady hold %s: %i searches in 20 s',
+    (_, dx, steadyHold, searches) => {
+      const camera = startCamera(5);
+      const body = shifted(MOUNTAIN, dx, 0);
+      camera.show(body);
+      camera.settings.steadyHold = steadyHold;
+      expect(camera.showFor(20, body).some(isEmpty)).toBe(false);
+      expect([camera.runsOf('finder'), camera.runsOf('landmarks')]).toEqual([
+        1 + searches,
+        101,
+      ]);
+    },
+  );
+});
+
+describe('second looks', () => {
   test('a body that is clear only as a mirror image is found, with left still left', () => {
     const camera = startCamera();
     Object.assign(camera.script, { heat: 0.35, flippedHeat: 0.8 });
@@ -166,9 +169,6 @@ describe('second tries', () => {
 });
 
 describe.each(RATES)('smoothing at %i fps', (fps) => {
-  const worstLimbError = (frame, points) =>
-    worstError({ ...frame, keypoints: frame.keypoints.slice(-12) }, points.slice(-12));
-
   test('a tremor is damped', () => {
     const camera = startCamera(fps);
     const noseXs = Array.from({ length: 3 * fps }, (_, count) => {
@@ -201,7 +201,6 @@ describe.each(RATES)('smoothing at %i fps', (fps) => {
     const camera = startCamera(fps);
     camera.showFor(1, WARRIOR_2);
     camera.showFor(0.3, shifted(MOUNTAIN, 100, -30));
-    // The crop is still round the other body, so one hand lies in its margin.
-    expect(worstLimbError(camera.show(WARRIOR_2), WARRIOR_2)).toBeLessThan(MARGIN_PX);
+    expect(worstLimbError(camera.show(WARRIOR_2), WARRIOR_2)).toBeLessThan(EXACT_PX);
   });
 });

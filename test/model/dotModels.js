@@ -92,13 +92,17 @@ function placeLandmarks(input, script, [heatmap, presence, values]) {
   presence[0] = dots[HIPS] && dots[CROWN] ? 1 : 0;
   heatmap.fill(-20);
   for (const landmark of LANDMARKS) {
-    const { x, y } = dots[landmark] ?? INVENTED;
+    const misread = script.misread(landmark, looksFlipped);
+    const dot = dots[landmark] ?? INVENTED;
+    const [x, y] = [dot.x, dot.y + (misread?.lowerBy ?? 0)];
     const guessX = landmark < HIPS ? x + script.guessError : x;
     values.set([guessX, y, 0, logit(script.visibility), logit(0.99)], landmark * 5);
     for (let row = Math.floor(y / 4) - 2; row <= y / 4 + 3; row++) {
       for (let column = Math.floor(x / 4) - 2; column <= x / 4 + 3; column++) {
         const fade = Math.exp(-(Math.hypot(column - x / 4, row - y / 4) ** 4) / 12);
-        heatmap[(row * 64 + column) * 19 + landmark] = logit(heat * fade);
+        heatmap[(row * 64 + column) * 19 + landmark] = logit(
+          (misread?.heat ?? heat) * fade,
+        );
       }
     }
   }
@@ -113,6 +117,8 @@ export function createDotModels() {
     visibility: 0.9,
     guessError: 0,
     swapsSides: false,
+    /** May give one landmark a `heat` of its own, and lower it by `lowerBy` in the crop. */
+    misread: () => null,
   };
   const reusedOutputs = [64 * 64 * 19, 1, 95].map((length) => new Float32Array(length));
   const square = new Float32Array(SIDE * SIDE * 3);

@@ -16,6 +16,9 @@ export const worstError = ({ keypoints, width, height }, points) =>
     ),
   );
 
+export const worstLimbError = (frame, points) =>
+  worstError({ ...frame, keypoints: frame.keypoints.slice(-12) }, points.slice(-12));
+
 export function middleOf(points, joint) {
   const left = points[KEYPOINT_INDEX[`left_${joint}`]];
   const right = points[KEYPOINT_INDEX[`right_${joint}`]];

@@ -1,16 +1,14 @@
 import fc from 'fast-check';
-import sharp from 'sharp';
 import { poseBody } from '../../dev/body';
 import { rgbaPixels } from '../../dev/litert/rgbaPixels';
 import { startTracking } from '../../dev/litert/startTracking';
-import { mannequinSvg } from '../../dev/mannequin';
 import { loadPoseModels } from '../../scripts/media/loadPoseModels';
-import { toPixels } from '../../scripts/media/readPhoto';
 import { measureBody } from '../../src/poses/body/measureBody';
 import { judgePose } from '../../src/poses/judging/judgePose';
 import { LIBRARY } from '../../src/poses/library';
 import { KEYPOINT_INDEX, KEYPOINT_NAMES } from '../../src/vision/poseFrame';
 import { isEmpty, seenNames, shifted, turned, worstError } from './keypoints';
+import { photograph } from './photograph';
 import { reformat } from './reformat';
 import { HEIGHT, LEFT_ARM_RAISED, MOUNTAIN, TREE, WARRIOR_2, WIDTH } from './stances';
 
@@ -25,11 +23,6 @@ const FURNITURE = `
   <path d="M400 150V300L360 420M400 300L440 420M350 190H450" fill="none" stroke="#3b3a45" stroke-width="16"/>
   <circle cx="400" cy="125" r="28" fill="#a86f50"/>
   <path d="M520 230V420M520 330H600V420" fill="none" stroke="#35261f" stroke-width="14"/>`;
-
-function photograph(points, extras = '') {
-  const svg = mannequinSvg(points, WIDTH, HEIGHT).replace('</svg>', `${extras}</svg>`);
-  return toPixels(sharp(Buffer.from(svg)));
-}
 
 function noise() {
   const levels = fc.sample(fc.noBias(fc.nat(255)), { seed: 1, numRuns: 20_011 });
@@ -122,6 +115,16 @@ test('a crop left upside down is put right within a second', async () => {
 
   const recovered = (await show(await photograph(WARRIOR_2))).at(-1);
   expect(worstError(recovered, WARRIOR_2)).toBeLessThan(TOLERANCE_PX);
+});
+
+test('someone whose face is then hidden stays followed', async () => {
+  const show = startCamera();
+  await show(await photograph(WARRIOR_2));
+  const { x, y } = WARRIOR_2[KEYPOINT_INDEX.nose];
+  const hair = `<circle cx="${x}" cy="${y - 4}" r="27" fill="#35261f"/>`;
+  for (const frame of await show(await photograph(WARRIOR_2, hair), 4)) {
+    expect(seenNames(frame).slice(-12)).toEqual(KEYPOINT_NAMES.slice(-12));
+  }
 });
 
 test('an input of the wrong length is refused', async () => {
