@@ -20,12 +20,14 @@ const merit = ({ matched, form, precision }: Judgement) =>
   (matched ? { full: 4, gentle: 2 }[form] : 0) + precision;
 
 function judgeEntry({ id, sides }: LibraryEntry, body: Body) {
-  const { pose, matched, form, correction } = sides
-    .map((side) => ({ pose: side, ...judgePose(side, body, { gentleIsOpen: true }) }))
+  const { matched, form, correction, tips } = sides
+    .map((pose) => {
+      // Someone who passes the full form never opens the gentle one.
+      const unopened = judgePose(pose, body);
+      return unopened.matched ? unopened : judgePose(pose, body, { gentleIsOpen: true });
+    })
     .reduce((a, b) => (merit(b) > merit(a) ? b : a));
-  // An open gentle form withholds some tips, and someone in full form never opens it.
-  const tip = matched ? judgePose(pose, body).tips[0] : undefined;
-  return { id, matched, form, correction, tip: tip?.id ?? null };
+  return { id, matched, form, correction, tip: tips[0]?.id ?? null };
 }
 
 /** Holds a frame against every pose, in either form and on its better side. */
