@@ -18,6 +18,7 @@ function passTime(practice: Practice, elapsedMs: number): void {
   }
   if (state === 'seeking' && attempt) {
     practice.attempt = { ...attempt, soughtMs: attempt.soughtMs + ms };
+    practice.slippedMs = practice.knowsItCounts ? practice.slippedMs + ms : 0;
   }
 }
 

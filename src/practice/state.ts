@@ -86,6 +86,8 @@ export interface Practice {
   advisedAt: number | null;
   /** They have heard "Hold", and nothing since has told them that the timer stopped. */
   knowsItCounts: boolean;
+  /** How long the timer has waited, in all, while they thought so. */
+  slippedMs: number;
   /** When a wait must next be explained. */
   explainAt: number;
   /** Stays on screen after it has been said. */
@@ -119,6 +121,7 @@ export function createPractice(plan: Plan, now: number): Practice {
     timesSaid: {},
     advisedAt: null,
     knowsItCounts: false,
+    slippedMs: 0,
     explainAt: now,
     caption: null,
     effects: [],

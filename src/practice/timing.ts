@@ -69,3 +69,5 @@ export const EXPLAIN_GRACE_MS = 600;
 export const INSTRUCTION_LASTS_MS = 9000;
 /** ...and a reason for this long. By ear, a longer silence would pass for a hold. */
 export const REASON_LASTS_MS = 30_000;
+/** Slips that are each too short to explain get a word once they add up to this. */
+export const SILENT_SLIPS_MS = 10_000;

@@ -117,6 +117,7 @@ export function explainWait(practice: Practice): void {
     trouble && (trouble.kind === 'framing' || !wouldNag(practice, trouble));
   if (say(practice, isWorthSaying ? trouble : rareWord)) {
     practice.advisedAt = now;
+    practice.slippedMs = 0;
     practice.explainAt = now + REASON_LASTS_MS;
   }
 }

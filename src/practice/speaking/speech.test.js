@@ -150,11 +150,21 @@ describe.each([
       run.show(inPose(poseId), inMs);
       run.show(outside, outMs);
     }
-    return run.lines.filter(({ id }) => !/^(breath|gaze|waiting)/.test(id));
+    return run.lines.filter(({ id }) => !/^(breath|gaze)/.test(id));
   }
 
-  test('of safety hears three corrections at most, each with one "Hold"', () => {
-    expect(wobble(POSE, bad).length).toBeLessThanOrEqual(7);
+  test('of safety hears three corrections at most, and then a rare word', () => {
+    const lines = wobble(POSE, bad);
+    const corrections = lines.filter(({ kind }) => kind === 'correction');
+    const rareWords = lines.filter(({ id }) => id === 'waiting');
+
+    expect(corrections.length).toBeLessThanOrEqual(3);
+    expect(rareWords.length).toBeGreaterThanOrEqual(outMs >= inMs ? 1 : 0);
+    expect(rareWords.length).toBeLessThanOrEqual(3);
+    // Each has one "Hold" after it.
+    expect(lines.length).toBeLessThanOrEqual(
+      1 + 2 * (corrections.length + rareWords.length),
+    );
   });
 
   test('of depth is asked once, and then goes on in the gentle form', () => {

@@ -5,7 +5,7 @@ import { wantsLandscape } from '../seeing/room';
 import { msEmpty } from '../seeing/sight';
 import { hasBegun, type Practice } from '../state';
 import { restLine } from '../teaching/rest';
-import { LOW_LIGHT_MS, OUT_OF_VIEW_MS } from '../timing';
+import { LOW_LIGHT_MS, OUT_OF_VIEW_MS, SILENT_SLIPS_MS } from '../timing';
 import { advise, explainWait } from './advice';
 import { continueScript } from './announcement';
 import { isSpeaking, mayCutIn, say, wasSaid } from './speech';
@@ -66,7 +66,8 @@ export function speakWhileWaiting(practice: Practice): void {
     say(practice, remark);
   }
   advise(practice);
-  if (now >= practice.explainAt) {
+  const slipsAddUp = practice.knowsItCounts && practice.slippedMs >= SILENT_SLIPS_MS;
+  if (now >= practice.explainAt || slipsAddUp) {
     explainWait(practice);
   }
 }
