@@ -4,10 +4,10 @@ import { makePlan } from '../../src/practice/plan';
 import { dangersIn } from './dangersIn';
 
 /** One pose after a short Mountain, so that it is announced in a gap, as most are. */
-function teachPose(poseId, habits) {
+function teachPose(poseId, habits, holdSec = 30) {
   const items = [
     { poseId: 'mountain', durationOverrideSec: 5 },
-    { poseId, durationOverrideSec: 30 },
+    { poseId, durationOverrideSec: holdSec },
   ];
   const { lines, states, tries, current } = teach(makePlan(items, 1), habits);
   const gap = states.find(({ state }) => state === 'transition');
@@ -89,5 +89,14 @@ test.each(POSES)(
     expect(cues).toEqual([]);
     expect(result).toMatchObject({ status: 'completed', score: 100 });
     expect(spokenMs).toBeLessThanOrEqual(0.15 * 30_000);
+  },
+);
+
+test.each(POSES.filter(({ caution }) => caution))(
+  'someone who follows promptly still hears the whole caution for $id',
+  ({ id, caution }) => {
+    expect(teachPose(id, SUPPLE, 5).heard).toContainEqual(
+      expect.objectContaining({ id: `caution-${caution.id}`, cutOff: false }),
+    );
   },
 );
