@@ -27,7 +27,7 @@ const MOVEMENTS: [Movement, ...cueIds: string[]][] = [
   // A knee that bends over a planted foot travels forward, however short the stance is.
   [by('kneeBendDeg', 20), 'bend-knee', 'bend-knees', 'sit-lower'],
   [by('kneeBendDeg', 15), 'bend-knee-a-little', 'bend-knees-a-little', 'knee-over-ankle', 'draw-knees-in'],
-  [by('kneeBendDeg', -15), 'ease-knee-back', 'lengthen-legs', 'lengthen-standing-leg'],
+  [by('kneeBendDeg', -15), 'ease-knee-back', 'lengthen-legs', 'knees-off-mat', 'lengthen-standing-leg'],
   [to({ kneeBendDeg: STRAIGHT }), 'straighten-legs', 'stretch-legs-out'],
   [to({ backKneeBendDeg: STRAIGHT }), 'straighten-back-leg'],
   [mending('shinDeg'), 'weight-into-heels', 'hips-over-feet', 'hips-over-foot'],

@@ -76,6 +76,8 @@ export interface PoseDefinition extends PoseForm {
 
   parts: Part[];
   cues: PoseCue[];
+  /** Someone who needs every cue of one such set, even in the gentle form, has come out. */
+  outWhen: string[][];
   gentle: GentleForm | null;
 }
 

@@ -34,6 +34,4 @@ export interface Part {
   ways: AngleRule[][];
   /** Empty where the gentle form changes nothing. */
   gentleWays: AngleRule[][];
-  /** Someone who has let go of every such part has come out of the pose. */
-  isEssential: boolean;
 }

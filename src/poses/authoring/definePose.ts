@@ -1,6 +1,6 @@
 import { KEYPOINT_NAMES, type KeypointName } from '../../vision/poseFrame';
 import type { PointName } from '../body/body';
-import { distinct, wordingsOf } from '../cues/cue';
+import { distinct, wordingsOf, type PoseCue } from '../cues/cue';
 import type { LibraryEntry, PoseDefinition, PoseForm, Side } from '../definition';
 import { buildOutline } from '../drawing/buildOutline';
 import type { Figure } from '../drawing/figure';
@@ -24,8 +24,7 @@ type Sometimes = 'spokenName' | 'kind' | 'halves' | 'otherSide' | 'caution' | 'w
 interface WrittenPose<Name extends string>
   extends Pick<PoseDefinition, Always>, Partial<Pick<PoseDefinition, Sometimes>> {
   rules: Record<Name, WrittenPart>;
-  /** With all of these let go, the person has come out of the pose. */
-  essence?: NoInfer<Name>[];
+  outWhen?: (PoseCue | PoseCue[])[];
   gentle?: {
     line: string;
     isAlwaysOpen?: boolean;
@@ -70,18 +69,17 @@ function requiredBy(rules: AngleRule[]): KeypointName[] {
 }
 
 function defineSide<Name extends string>(
-  { rules, essence, gentle, ...pose }: WrittenPose<Name>,
+  { rules, outWhen = [], gentle, ...pose }: WrittenPose<Name>,
   side: Side | null,
 ): PoseDefinition {
   const names = Object.keys(rules) as Name[];
   const written = names.map((name) => {
     const eased = gentle?.rules[name];
-    return { name, ways: waysOf(rules[name]), gentleWays: eased ? waysOf(eased) : [] };
+    return { ways: waysOf(rules[name]), gentleWays: eased ? waysOf(eased) : [] };
   });
-  const parts = written.map(({ name, ways, gentleWays }) => ({
+  const parts = written.map(({ ways, gentleWays }) => ({
     ways: ways.map((way) => way.map(({ rule }) => rule)),
     gentleWays: gentleWays.map((way) => way.map(({ rule }) => rule)),
-    isEssential: essence?.includes(name) ?? false,
   }));
   const cues = written
     .flatMap(({ ways, gentleWays }) => [...ways, ...gentleWays].flat())
@@ -110,6 +108,7 @@ function defineSide<Name extends string>(
     sideIsChecked: pose.halves !== 'either',
     parts,
     cues: distinct(cues),
+    outWhen: outWhen.map((set) => [set].flat().map(({ id }) => id)),
     gentle: gentle
       ? {
           line: gentle.line,

@@ -28,6 +28,7 @@ export const legs = {
   weightIntoHeels: align('weight-into-heels', 'Sit back, with your weight in your heels', 'left_knee'),
   pressKneesOut: align('press-knees-out', 'Press your knees out, above your ankles', 'left_knee'),
   liftKnees: deepen('lift-knees', 'Lift your knees and straighten your legs', 'left_knee'),
+  kneesOffMat: guide('knees-off-mat', 'Lift your knees away from the mat', 'left_knee'),
   kneesDown: guide('knees-down', 'Rest both knees on the mat', 'left_knee'),
   drawKneesIn: guide('draw-knees-in', 'Draw your knees towards your chest', 'left_knee'),
   liftFeet: guide('lift-feet', 'Lift your feet higher', 'left_ankle'),

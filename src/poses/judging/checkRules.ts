@@ -10,7 +10,7 @@ export interface RuleCheck {
   rule: AngleRule;
   /** The error divided by the tolerance: over 1, the rule fails. */
   strain: number;
-  isOver: boolean;
+  cueId: string;
   /** Whether the worse half is the one that the rule doesn't name. */
   twin: boolean;
   /** Whether the better half is past half its tolerance too, and the same way. */
@@ -46,7 +46,7 @@ function check(rule: AngleRule, near: Measure, far: Measure): RuleCheck {
   return {
     rule,
     strain: Math.abs(worse),
-    isOver: worse > 0,
+    cueId: (worse > 0 && rule.overCueId) || rule.cueId,
     twin: (farIsWorse ? far : near).twin,
     onBothHalves: !isPrecise(better * Math.sign(worse)),
   };

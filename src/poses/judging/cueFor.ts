@@ -10,9 +10,8 @@ export function cueFor(
   { cues }: PoseDefinition,
   body: Body,
   casting: Casting,
-  { rule, isOver, twin, onBothHalves }: RuleCheck,
+  { rule, cueId, twin, onBothHalves }: RuleCheck,
 ): PoseCue {
-  const cueId = (isOver && rule.overCueId) || rule.cueId;
   const written = cues.find(({ id }) => id === cueId)!;
   const { detour, oneSided } = written;
 

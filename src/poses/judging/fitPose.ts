@@ -12,7 +12,7 @@ export interface Fit extends Record<FormName, Checked[]> {
 export const allPass = (parts: Checked[]): boolean => parts.every(({ passes }) => passes);
 
 const isExact = ({ passes, checks }: Checked) =>
-  passes && checks.every(({ strain }) => isPrecise(strain));
+  passes && checks.length > 0 && checks.every(({ strain }) => isPrecise(strain));
 
 /** The way that fits best, or else the first, which is the one to correct towards. */
 function checkWays(

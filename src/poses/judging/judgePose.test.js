@@ -114,6 +114,14 @@ describe('the gentle form', () => {
     expect(joints.left_elbow).toBe('good');
   });
 
+  test('is no nearer for leaving a part free', () => {
+    const dancer = findPose('dancer-left');
+    expect(judge(dancer, doing(dancer, { leftArm: [92, 92] }))).toMatchObject({
+      matched: true,
+      form: 'full',
+    });
+  });
+
   test('keeps the safety rules', () => {
     const frame = doing(warrior, { ...shallow, leftLeg: [-150, 150] });
     expect(judge(warrior, frame, OPEN).correction).toMatchObject({
@@ -230,6 +238,12 @@ describe('leaving a pose', () => {
     ['warrior-2-left', { leftLeg: [-150, -150], rightLeg: [150, 150] }, false],
     ['plank', findPose('child').figure, true],
     ['plank', piked, false],
+    [
+      'forearm-plank',
+      { trunk: 124, head: 124, ...arms(135, 90), ...legs(-125, -125) },
+      false,
+    ],
+    ['half-lift', { trunk: 155 }, false],
   ])('%s with %j: %s', (id, changes, hasLeftPose) => {
     const pose = findPose(id);
     expect(judge(pose, doing(pose, changes))).toMatchObject({

@@ -20,6 +20,9 @@ interface Context {
   previous?: Judgement | null;
 }
 
+/** A strain beyond the reach of someone who only wobbles at a rule's limit. */
+const PLAINLY_OUT = 1.15;
+
 const rank = ({ rule }: RuleCheck) => RULE_KINDS.indexOf(rule.kind);
 const byUrgency = (a: RuleCheck, b: RuleCheck) =>
   rank(a) - rank(b) || b.strain - a.strain;
@@ -30,9 +33,12 @@ const isBehindTwin = ({ points, view }: Body, { name, sight }: BodyPoint) =>
 const isEased = ({ full, gentle }: Fit) =>
   gentle.some((part, index) => part !== full[index]);
 
-function hasLetGo({ parts }: PoseDefinition, { gentle }: Fit): boolean {
-  const essential = gentle.filter((_, index) => parts[index]?.isEssential);
-  return essential.length > 0 && essential.every(({ checks }) => checks.some(fails));
+function hasLetGo({ outWhen }: PoseDefinition, { gentle }: Fit): boolean {
+  const isNeeded = (id: string) =>
+    gentle.some(({ checks }) =>
+      checks.some(({ cueId, strain }) => cueId === id && strain > PLAINLY_OUT),
+    );
+  return outWhen.some((ids) => ids.every(isNeeded));
 }
 
 export function judgePose(

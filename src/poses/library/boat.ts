@@ -25,7 +25,7 @@ export const boat = definePose({
     }),
     feet: depth(leg('both'), 52, 24, { under: legs.lowerFeet, over: legs.liftFeet }),
   },
-  essence: ['feet'],
+  outWhen: [legs.floatFeet],
   figure: {
     trunk: -38,
     bend: -10,

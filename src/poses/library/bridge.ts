@@ -29,7 +29,7 @@ export const bridge = definePose({
       over: spine.hipsLower,
     }),
   },
-  essence: ['lift'],
+  outWhen: [spine.hipsOffMat],
   figure: {
     trunk: -126,
     bend: -30,

@@ -24,7 +24,7 @@ export const catCow = definePose({
     hands: shape(arm('both'), 174, 28, arms.shouldersOverHands),
     back: shape(trunk, 78, 26, { under: arms.handsUnderShoulders, over: arms.pressUp }),
   },
-  essence: ['hips'],
+  outWhen: [spine.hipsOverKnees],
   figure: {
     trunk: 76,
     bend: -44,

@@ -32,7 +32,7 @@ export const chair = definePose({
       depth(behind(arm('both')), 5, 20, arms.besideEars),
     ),
   },
-  essence: ['seat'],
+  outWhen: [legs.bendKneesALittle],
   figure: {
     trunk: 30,
     bend: -16,

@@ -22,7 +22,7 @@ export const child = definePose({
       depth(trunk, 100, 26, { under: spine.foldOverKnees, over: spine.hipsToHeels }),
     ],
   },
-  essence: ['fold'],
+  outWhen: [spine.foldOverKnees],
   figure: {
     trunk: 106,
     bend: 76,

@@ -31,7 +31,7 @@ export const cobra = definePose({
     ),
     head: longNeck,
   },
-  essence: ['lift'],
+  outWhen: [spine.chestOffMat],
   figure: {
     trunk: 42,
     bend: -60,

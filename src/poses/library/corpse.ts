@@ -23,7 +23,7 @@ export const corpse = definePose({
     back: shape(behind(trunk), 89, 14, spine.lieBack),
     legs: shape(leg('both'), 92, 18, legs.stretchOut),
   },
-  essence: ['back'],
+  outWhen: [spine.lieBack],
   figure: {
     trunk: -88,
     head: -78,

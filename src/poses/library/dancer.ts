@@ -37,7 +37,7 @@ export const dancer = defineOneSidedPose((lead, other) => ({
     trunk: depth(trunk, 48, 30, { under: spine.tipForward, over: spine.comeUpALittle }),
     frontArm: depth(arm(lead), 70, 30, arms.reachForward(lead)),
   },
-  essence: ['foot'],
+  outWhen: [legs.heelUp(other)],
   figure: {
     trunk: 46,
     bend: -50,

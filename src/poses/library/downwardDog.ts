@@ -45,7 +45,7 @@ export const downwardDog = definePose({
     knees: depth(knee('both'), 170, 28, legs.lengthen),
     shoulders: depth(shoulder('both'), 172, 28, spine.pressChestBack),
   },
-  essence: ['hips'],
+  outWhen: [legs.kneesOffMat],
   figure: {
     trunk: 133,
     bend: -6,
@@ -58,7 +58,7 @@ export const downwardDog = definePose({
   gentle: {
     line: 'Bend your knees, and keep your hips high',
     rules: {
-      knees: depth(knee('both'), 132, 26, spine.hipsUpAndBack),
+      knees: depth(knee('both'), 132, 26, legs.kneesOffMat),
       shoulders: depth(shoulder('both'), 145, 20, spine.pressChestBack),
     },
     figure: {

@@ -32,7 +32,7 @@ export const easySeat = definePose({
       shape(knee('both'), 5, 14, legs.cross),
     ),
   },
-  essence: ['shins'],
+  outWhen: [legs.cross],
   figure: {
     trunk: 0,
     head: 0,

@@ -36,7 +36,7 @@ export const extendedSideAngle = defineOneSidedPose((lead, other) => ({
       depth(arm(other), 5, 26, arms.reachOverhead(other)),
     ),
   },
-  essence: ['lean'],
+  outWhen: [spine.leanOver(lead)],
   figure: {
     trunk: -62,
     bend: -20,

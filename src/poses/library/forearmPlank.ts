@@ -3,6 +3,7 @@ import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { onAllFours } from '../authoring/stances';
 import { arms } from '../cues/arms';
+import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
 
@@ -29,7 +30,7 @@ export const forearmPlank = definePose({
       }),
     ],
   },
-  essence: ['elbows', 'legs'],
+  outWhen: [[spine.hipsOffMat, arms.elbowsUnderShoulders], legs.stepBackIntoLine],
   figure: {
     trunk: 84,
     head: 72,
@@ -42,6 +43,7 @@ export const forearmPlank = definePose({
     line: 'Rest your knees down, and keep your hips in line',
     rules: {
       legs: kneesDown(
+        118,
         depth(hipHeight('knee', 'elbow'), 25, 13, {
           under: spine.hipsOffMat,
           over: spine.hipsLower,

@@ -32,7 +32,7 @@ export const goddess = definePose({
     }),
     feet: depth(feetApart, 84, 30, { under: legs.stepWider, over: legs.stepCloser }),
   },
-  essence: ['seat'],
+  outWhen: [legs.bendKneesALittle],
   figure: {
     trunk: 0,
     head: 0,

@@ -24,7 +24,7 @@ export const halfLift = definePose({
     hips: shape(leg('both'), 174, 24, spine.hipsOverFeet),
     feet: feetSideBySide,
   },
-  essence: ['back'],
+  outWhen: [spine.handsDownLegs],
   figure: {
     trunk: 98,
     bend: -8,

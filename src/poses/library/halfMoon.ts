@@ -34,7 +34,7 @@ export const halfMoon = defineOneSidedPose((lead, other) => ({
     chest: depth(chestTurn, 36, 16, spine.chestOpen),
     topArm: armStraightUp(other),
   },
-  essence: ['liftedLeg'],
+  outWhen: [legs.floatBack(other, other)],
   figure: {
     trunk: -116,
     bend: -24,

@@ -35,7 +35,7 @@ export const lowLunge = defineOneSidedPose((lead, other) => ({
     }),
     trunk: depth(behind(trunk), 7, 27, { under: spine.comeUpright, over: spine.upright }),
   },
-  essence: ['lunge'],
+  outWhen: [legs.stepForward(lead)],
   figure: {
     trunk: -4,
     bend: -36,

@@ -4,6 +4,7 @@ import { depth, shape } from '../authoring/rules';
 import { onAllFours } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { cautions } from '../cues/cautions';
+import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
 import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
 
@@ -34,7 +35,7 @@ export const lowPlank = definePose({
       }),
     ],
   },
-  essence: ['legs'],
+  outWhen: [spine.hipsOffMat, legs.stepBackIntoLine],
   figure: {
     trunk: 84,
     head: 80,
@@ -51,7 +52,8 @@ export const lowPlank = definePose({
         over: arms.bendElbowsALittle,
       }),
       legs: kneesDown(
-        depth(hipHeight('knee', 'wrist'), 30, 19, {
+        118,
+        depth(hipHeight('knee', 'wrist'), 27, 15, {
           under: spine.hipsOffMat,
           over: spine.hipsLower,
         }),

@@ -1,4 +1,4 @@
-import { arm, behind, elbow, leg, thigh, trunk } from '../authoring/angles';
+import { arm, behind, elbow, leg, trunk } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
 import { depth, shape } from '../authoring/rules';
 import { onAllFours } from '../authoring/stances';
@@ -30,7 +30,7 @@ export const plank = definePose({
       }),
     ],
   },
-  essence: ['legs'],
+  outWhen: [[arms.shouldersOverHands, arms.straighten], legs.stepBackIntoLine],
   figure: {
     trunk: 72,
     head: 70,
@@ -42,12 +42,7 @@ export const plank = definePose({
   gentle: {
     line: 'Rest your knees down, and keep your hips in line',
     rules: {
-      legs: kneesDown(
-        depth(behind(thigh('both')), 126, 28, {
-          under: spine.hipsOffMat,
-          over: legs.stepBackIntoLine,
-        }),
-      ),
+      legs: kneesDown(126),
     },
     figure: { trunk: 55, head: 58, leftLeg: [-129, -90], rightLeg: [-129, -90] },
   },

@@ -35,7 +35,7 @@ export const reverseWarrior = defineOneSidedPose((lead, other) => ({
     }),
     frontArm: depth(shoulder(lead), 170, 30, arms.reachOverhead(lead)),
   },
-  essence: ['sideBend', 'frontArm'],
+  outWhen: [[legs.bendKneeALittle(lead, lead), arms.reachOverhead(lead)]],
   figure: {
     trunk: 24,
     bend: 48,

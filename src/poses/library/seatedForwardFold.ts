@@ -23,7 +23,7 @@ export const seatedForwardFold = definePose({
     fold: depth(trunk, 66, 30, { under: spine.fold, over: spine.comeUpALittle }),
     knees: depth(knee('both'), 172, 26, legs.lengthen),
   },
-  essence: ['fold'],
+  outWhen: [spine.handsDownLegs],
   figure: {
     trunk: 56,
     bend: 40,

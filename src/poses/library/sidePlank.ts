@@ -45,7 +45,7 @@ export const sidePlank = defineOneSidedPose((lead, other) => ({
     legs: [kneesUp, depth(feetApart, 3, 26, legs.together)],
     topArm: armStraightUp(other),
   },
-  essence: ['hips', 'slope'],
+  outWhen: [[spine.liftHips, spine.hipsHigher]],
   figure: {
     trunk: -66,
     head: -66,

@@ -28,7 +28,7 @@ export const standingForwardFold = definePose({
     hands: depth(handToFoot('both'), 14, 30, arms.handsTowardsFeet),
     feet: feetSideBySide,
   },
-  essence: ['fold'],
+  outWhen: [spine.handsDownLegs],
   figure: {
     trunk: 146,
     bend: 76,

@@ -35,7 +35,7 @@ export const tree = defineOneSidedPose((lead, other) => ({
       over: legs.openKnee(other),
     }),
   },
-  essence: ['liftedKnee'],
+  outWhen: [legs.heelToAnkle(other)],
   figure: {
     trunk: 0,
     head: 0,

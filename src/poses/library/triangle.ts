@@ -28,7 +28,7 @@ export const triangle = defineOneSidedPose((lead, other) => ({
     lean: depth(trunk, 76, 28, { under: spine.leanOver(lead), over: spine.liftChest }),
     topArm: armStraightUp(other),
   },
-  essence: ['lean'],
+  outWhen: [spine.leanOver(lead)],
   figure: {
     trunk: -72,
     bend: -36,

@@ -34,7 +34,7 @@ export const upwardDog = definePose({
     elbows: depth(elbow('both'), 174, 26, arms.pressUp),
     head: longNeck,
   },
-  essence: ['lift'],
+  outWhen: [spine.chestOffMat],
   figure: {
     trunk: 30,
     bend: -50,

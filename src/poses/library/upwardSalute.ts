@@ -24,7 +24,7 @@ export const upwardSalute = definePose({
       depth(elbow('both'), 170, 30, arms.overhead),
     ],
   },
-  essence: ['arms'],
+  outWhen: [arms.wideV],
   figure: {
     trunk: 0,
     head: 0,

@@ -44,7 +44,7 @@ export const warrior1 = defineOneSidedPose((lead, other) => ({
     }),
     arms: depth(anyWay(arm('both')), 10, 30, arms.overhead),
   },
-  essence: ['lunge'],
+  outWhen: [legs.bendKneeALittle(lead, 'front')],
   figure: {
     trunk: 0,
     bend: -22,

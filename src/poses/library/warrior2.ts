@@ -51,7 +51,7 @@ export const warrior2 = defineOneSidedPose((lead, other) => ({
       ],
     ),
   },
-  essence: ['lunge', 'arms'],
+  outWhen: [[legs.bendKneeALittle(lead, lead), arms.levelOrOnHips]],
   figure: {
     trunk: 0,
     head: 0,

@@ -33,7 +33,7 @@ export const warrior3 = defineOneSidedPose((lead, other) => ({
     backLeg: legLevel(other, 'back'),
     trunk: depth(trunk, 84, 26, { under: spine.tipForward, over: spine.liftChest }),
   },
-  essence: ['backLeg'],
+  outWhen: [legs.floatBack(other, 'back')],
   figure: {
     trunk: 86,
     bend: -8,

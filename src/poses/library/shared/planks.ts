@@ -1,4 +1,4 @@
-import { hipLine, knee } from '../../authoring/angles';
+import { behind, hipLine, knee, thigh } from '../../authoring/angles';
 import { anyOf, depth, safety, type WrittenRule } from '../../authoring/rules';
 import { legs } from '../../cues/legs';
 import { spine } from '../../cues/spine';
@@ -13,9 +13,14 @@ export const hipsInLine = safety(hipLine('both'), 176, 28, {
 
 export const kneesUp = depth(knee('both'), 176, 18, legs.liftKnees);
 
-/** With the feet down or in the air. */
-export const kneesDown = (...also: WrittenRule[]) =>
-  anyOf(
-    [depth(knee('both'), 149, 23, legs.kneesDown), ...also],
-    [depth(knee('both'), 97, 30, legs.kneesDown), ...also],
+/** With the feet down or in the air, and the thighs sloping back at about `thighDeg`. */
+export function kneesDown(thighDeg: number, ...also: WrittenRule[]) {
+  const thighs = depth(behind(thigh('both')), thighDeg, 28, {
+    under: spine.hipsOffMat,
+    over: legs.stepBackIntoLine,
+  });
+  return anyOf(
+    [depth(knee('both'), 149, 23, legs.kneesDown), thighs, ...also],
+    [depth(knee('both'), 97, 30, legs.kneesDown), thighs, ...also],
   );
+}
