@@ -6,7 +6,7 @@ import { smoothJoints } from './following/smoothJoints';
 import { KEYPOINT_NAMES, type PoseFrame } from './poseFrame';
 import type { Joint } from './reading/readLandmarks';
 import { isSurelyAPerson } from './reading/trust';
-import type { Track, Moment } from './state';
+import type { Moment, Track } from './state';
 
 /** Learns what it can of the user, and returns the joints to report. */
 function takeIn(moment: Moment, track: Track): Joint[] {

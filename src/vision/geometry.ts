@@ -1,5 +1,6 @@
 import { KEYPOINT_INDEX, type Point } from './poseFrame';
 
+export const NOSE = KEYPOINT_INDEX.nose;
 /** Where each left joint comes among the keypoints. Its right twin comes next. */
 export const SHOULDER = KEYPOINT_INDEX.left_shoulder;
 export const HIP = KEYPOINT_INDEX.left_hip;

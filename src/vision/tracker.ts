@@ -9,7 +9,7 @@ import type { PoseFrame } from './poseFrame';
 import type { PoseModels } from './poseModels';
 import { isSurelyAPerson, isWellRead } from './reading/trust';
 import { createSampling } from './sampling/planSample';
-import { forgetUser, type Track, type Tracker, type Moment } from './state';
+import { forgetUser, type Moment, type Track, type Tracker } from './state';
 
 export function createTracker(): Tracker {
   'worklet';
@@ -30,7 +30,7 @@ export function createTracker(): Tracker {
   };
 }
 
-/** A frame gets at most one errand beyond following the track. */
+/** A frame that has the user gets at most one errand more. */
 function chooseErrand(moment: Moment, track: Track | null): Step {
   'worklet';
   const { tracker } = moment;

@@ -2,7 +2,7 @@ import { cropAround } from '../crop';
 import { inferBody, type Reading, type Step } from '../inference';
 import type { Sighting } from '../reading/readFinder';
 import { CLARITY, isSurelyAPerson, reaches } from '../reading/trust';
-import { startTrack, type Track, type Moment } from '../state';
+import { startTrack, type Moment, type Track } from '../state';
 import { isStranger, otherness, type Likeness } from './likeness';
 import { claimOf } from './mat';
 import { isOnTheWall } from './prominence';

@@ -5,7 +5,7 @@ import { lagged } from '../numbers';
 import type { Moment } from '../state';
 import { clothesGap, clothesOf, type Clothes } from './clothes';
 import { usersClaim } from './mat';
-import { prominenceOf } from './prominence';
+import { isOnTheWall, prominenceOf } from './prominence';
 
 /** The remembered colours follow a turning body or a changing light with this lag. */
 const CLOTHES_LAG_MS = 700;
@@ -21,7 +21,7 @@ const OBSTRUCTED_LEAP = 1.5;
 /** For each such time that the user is unseen, one more sign of a stranger is forgiven. */
 const FORGIVE_MS = 2000;
 
-/** Anyone less prominent, such as someone at the side, was followed only for want of better. */
+/** Anyone with a weaker claim, as at the side, was followed only for want of better. */
 const WORTH_WAITING_FOR = 0.38;
 /** The longest that anyone else is kept waiting. Outside a hold, the user may have left. */
 const PATIENCE_MS = { inAHold: 5000, otherwise: 2500 };
@@ -75,6 +75,9 @@ function leap({ elapsedMs }: Moment, user: Likeness, { landmarks }: Reading): nu
 export function isStranger(moment: Moment, reading: Reading): boolean {
   'worklet';
   const { user, held } = moment.tracker;
+  if (user && isOnTheWall(reading.landmarks, moment.pixels)) {
+    return otherness(moment, user, reading) > 1;
+  }
   if (!user || usersClaim(moment) < WORTH_WAITING_FOR) {
     return false;
   }

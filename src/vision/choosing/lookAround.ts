@@ -1,10 +1,11 @@
 import { cropAround, offCentre, type Placement } from '../crop';
 import { keepBetter, lookInMirror } from '../following/secondLook';
-import { ramp } from '../numbers';
+import { NOSE } from '../geometry';
 import { inferBody, type Reading, type Step } from '../inference';
+import { ramp } from '../numbers';
 import { hasFaceAt } from '../reading/readFinder';
 import { CLARITY, isSurelyAPerson, reaches } from '../reading/trust';
-import { forgetUser, startTrack, type Track, type Moment } from '../state';
+import { forgetUser, startTrack, type Moment, type Track } from '../state';
 import { claimOf, usersClaim } from './mat';
 import { isOnTheWall } from './prominence';
 import { passOver, search } from './search';
@@ -34,10 +35,10 @@ function claimToBeat(moment: Moment, track: Track): number {
   return LEAD * Math.max(claimOf(moment, track), usersClaim(moment));
 }
 
-function outdoes(moment: Moment, rival: Reading, track: Track): boolean {
+function outdoes(moment: Moment, rival: Reading, track: Track, clarity: number): boolean {
   'worklet';
   return (
-    reaches(rival, CLARITY.rival) &&
+    reaches(rival, clarity) &&
     !isOnTheWall(rival.landmarks, moment.pixels) &&
     claimOf(moment, rival) > claimToBeat(moment, track)
   );
@@ -65,11 +66,11 @@ export function lookAround(moment: Moment, track: Track, misread: boolean): Step
   return search(moment, plan, {
     isWorthReading: (sighting, hope) =>
       (misread && isFollowed(sighting, track)) ||
-      (hope > toBeat && !hasFaceAt(sighting, track.landmarks.joints[0]!)),
+      (hope > toBeat && !hasFaceAt(sighting, track.landmarks.joints[NOSE]!)),
     onRead: (reading, sighting) => {
       if (isFollowed(reading.landmarks, track)) {
         keepBetter(moment, track, reading);
-      } else if (outdoes(moment, reading, track)) {
+      } else if (outdoes(moment, reading, track, CLARITY.perhapsARival)) {
         tracker.rival = { ...reading, atMs: moment.nowMs };
       }
       if (!tracker.rival && isSurelyAPerson(reading)) {
@@ -93,7 +94,10 @@ export function settleRival(
     return moment.finish();
   }
   return inferBody(moment, cropAround(rival.landmarks, rival.crop), (reading) => {
-    if (isFollowed(reading.landmarks, track) || !outdoes(moment, reading, track)) {
+    if (
+      isFollowed(reading.landmarks, track) ||
+      !outdoes(moment, reading, track, CLARITY.rival)
+    ) {
       tracker.rival = null;
     } else if (offCentre(reading.crop, reading.landmarks.hips) > STAY.reach) {
       tracker.rival = { ...reading, atMs: nowMs };

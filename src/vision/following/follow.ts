@@ -2,7 +2,7 @@ import { isStranger } from '../choosing/likeness';
 import { areAlike, cropAround, MARGIN, SLACK, type BodyCrop } from '../crop';
 import { inferBody, type Step } from '../inference';
 import { CLARITY, isSurelyAPerson, reaches } from '../reading/trust';
-import type { Track, Moment } from '../state';
+import type { Moment, Track } from '../state';
 
 /** Long enough to ride out a blurred move, short enough to drop a bad crop quickly. */
 const MAX_DOUBT_MS = 500;

@@ -1,7 +1,7 @@
 import { cropAround, MARGIN } from '../crop';
 import { inferBody, type Reading, type Step } from '../inference';
 import { isSurelyAPerson, isWellRead } from '../reading/trust';
-import type { Track, Moment } from '../state';
+import type { Moment, Track } from '../state';
 import { crossCheck, hasDoubts, meritOf } from './doubt';
 import { isObstructed } from './obstruction';
 

@@ -102,9 +102,9 @@ export function readLandmarks(
     const point = inPicture(cell);
     const visible = value(landmark, 3);
     const present = value(landmark, 4);
-    if (!(
-      Number.isFinite(visible + present) && offCentre(crop, point) < FURTHEST_ANSWER
-    )) {
+    const makesSense =
+      Number.isFinite(visible + present) && offCentre(crop, point) < FURTHEST_ANSWER;
+    if (!makesSense) {
       return { x: crop.x, y: crop.y, confidence: 0, heat: 0, inView: true };
     }
     const { x, y } = point;

@@ -11,9 +11,11 @@ export const CLARITY = {
   /** Furniture falls short of this, even with what the finder's score adds. */
   newPerson: 0.64,
   /** To take the track from someone else. */
-  rival: 0.55,
+  rival: 0.53,
   /** Someone already followed gets the benefit of the doubt. */
   stillAPerson: 0.47,
+  /** In the finder's rough crop. */
+  perhapsARival: 0.4,
   perhapsAPerson: 0.3,
 };
 
