@@ -11,8 +11,10 @@ export interface Likeness {
 export function likenessOf(
   typed: string,
   name: string,
-  maxSlips: number,
+  allowedSlips: number,
 ): Likeness | null {
+  // With the first letter wrong and another too, it is a different word.
+  const maxSlips = typed[0] === name[0] ? allowedSlips : Math.min(allowedSlips, 1);
   const text = `${name}pose`;
   // Most names stop here: no slip puts two strings of one length more than 2 apart.
   if (distance(typed, text.slice(0, typed.length)) > 2 * maxSlips) {

@@ -1,3 +1,5 @@
+const WARRIOR = 'Warrior, Worrier, Virabhadrasana, Veerabhadrasana';
+
 /** What else each pose is called, by its entry's id. Each word can be searched alone. */
 export const OTHER_NAMES: Record<string, string> = {
   'easy-seat':
@@ -14,10 +16,9 @@ export const OTHER_NAMES: Record<string, string> = {
   chair: 'Fierce, Awkward, Powerful, Lightning Bolt',
   goddess:
     'Goddess Squat, Horse, Horse Stance, Temple, Victory Squat, Sumo Squat, Fierce Angle, Deviasana, Rudrasana',
-  'warrior-1': 'Warrior, Virabhadrasana',
-  'warrior-2': 'Warrior, Warrior B, Virabhadrasana, Virabhadrasana B',
-  'warrior-3':
-    'Warrior, Flying Warrior, Aeroplane, Airplane, Balancing Stick, Virabhadrasana, Virabhadrasana C, Tuladandasana, Dekasana',
+  'warrior-1': WARRIOR,
+  'warrior-2': `${WARRIOR}, Warrior B, Virabhadrasana B`,
+  'warrior-3': `${WARRIOR}, Warrior C, Flying Warrior, Aeroplane, Airplane, Balancing Stick, Virabhadrasana C, Tuladandasana, Dekasana`,
   'reverse-warrior':
     'Peaceful Warrior, Exalted Warrior, Sun Warrior, Shanti Virabhadrasana',
   'extended-side-angle': 'Side Angle, Lateral Angle, Parsvakonasana',
@@ -30,10 +31,10 @@ export const OTHER_NAMES: Record<string, string> = {
   'downward-dog': 'Downward-Facing Dog, Down Dog, Inverted V, Adho Mukha, Parvatasana',
   plank:
     'High Plank, Full Plank, Front Plank, Straight-Arm Plank, Kumbhakasana, Santolanasana, Utthita Chaturanga Dandasana',
-  'low-plank': 'Four-Limbed Staff, Push-Up, Press-Up, Chaturanga, Chaturanga Dandasana',
+  'low-plank': 'Four-Limbed Staff, Push-Up, Press-Up, Chaturanga, Chaturangasana',
   'forearm-plank':
     'Elbow Plank, Plank on Elbows, Plank on Forearms, Dolphin Plank, Phalakasana II',
-  'side-plank': 'Side Arm Balance, Sage Vasistha, Parsva Phalakasana',
+  'side-plank': 'Side Arm Balance, Sage Vasistha, Vashisthasana, Parsva Phalakasana',
   cobra: 'Baby Cobra, Snake, Serpent, Sarpasana',
   'upward-dog': 'Upward Dog, Upward-Facing Dog, Up Dog, Urdhva Mukha',
   bridge:
@@ -44,5 +45,5 @@ export const OTHER_NAMES: Record<string, string> = {
     'Seated Forward Bend, Sitting Forward Bend, West Stretch, Paschimottanasana',
   child: 'Child, Children, Extended Child, Resting Child, Shashankasana, Shishuasana',
   corpse:
-    'Corpse, Final Rest, Final Resting, Final Relaxation, Relaxation, Dead Body, Dead Man, Lying Down, Savasana, Mrtasana',
+    'Corpse, Final Rest, Final Resting, Final Relaxation, Relaxation, Dead Body, Dead Man, Lying Down, Shavasana, Mrtasana',
 };

@@ -7,6 +7,10 @@ const FILLERS = wordsOf(
 const FEWEST_LETTERS = { oneSlip: 3, twoSlips: 7 };
 /** Plough, Garland, Crow and Lotus are each a letter from a pose of ours, but no slips. */
 const OTHER_POSES = /^(hal|mal|bak|padm)asan/;
+/** Nor are these everyday words. */
+const OTHER_WORDS = wordsOf(
+  'beat boot bout coat goat chain choir chili chill free true stiff stuff blank flank plane plans plant prank fridge cancer danger lounge plunge fountain maintain goodness reserve medication invented',
+);
 /** Bounds the work that a long paste can cause. */
 const MAX = { characters: 80, words: 10 };
 
@@ -17,7 +21,11 @@ export interface Word {
 }
 
 function maxSlipsIn(word: string): number {
-  if (word.length < FEWEST_LETTERS.oneSlip || OTHER_POSES.test(word)) {
+  if (
+    word.length < FEWEST_LETTERS.oneSlip ||
+    OTHER_POSES.test(word) ||
+    OTHER_WORDS.includes(word)
+  ) {
     return 0;
   }
   // An ending that all names share earns no second slip.
@@ -40,10 +48,12 @@ export function readQuery(query: string) {
     .filter((word) => !FILLERS.includes(word))
     // The list shouldn't change while a filler is being typed.
     .filter((word, at) => at === 0 || !startsFiller(word))
-    .map((word) => word.replace(/(.{4})(ing|es)$/, '$1'));
+    // 'Planking' and 'lunges' lose their endings.
+    .map((word) => word.replace(/(.{3}[^s])(ing|es)$/, '$1'));
+  // Word by word, and run together, since spaces may be anywhere or nowhere.
+  const readings = typed.length > 1 ? [telling, [typed.join('')]] : [telling];
   return {
-    /** Word by word, and run together, since spaces may be anywhere or nowhere. */
-    readings: telling.length > 0 ? [telling.map(toWord), [toWord(typed.join(''))]] : [],
+    readings: telling.length > 0 ? readings.map((words) => words.map(toWord)) : [],
     isOnlyFillers: typed.length > 0 ? telling.every(startsFiller) : query.trim() === '',
   };
 }

@@ -29,7 +29,7 @@ function matchesOf(words: Word[]) {
       return [];
     }
     // A whole name comes first. After that, the sooner the word shows in a row, the better.
-    const shown = names.slice(0, 2).flatMap(({ tails }) => tails);
+    const shown = names.flatMap(({ tails, isShown }) => (isShown ? tails : []));
     const place = 1 + shown.findIndex((tail) => tail.startsWith(words[0]!.plain));
     const likelihood = (match.hasWholeName ? 2 : 0) + (place > 0 ? 1 / place : 0);
     return { entry, cost: match.cost, likelihood };

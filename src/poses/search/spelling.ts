@@ -17,12 +17,22 @@ export const wordsOf = (text: string): string[] =>
 export const asDigit = (word: string): string =>
   String(NUMBERS.findIndex((number) => number.test(word)) + 1 || word);
 
+const SAME_SOUND: Record<string, string> = {
+  b: 'v',
+  w: 'v',
+  f: 'p',
+  z: 'j',
+  x: 'ks',
+  e: 'i',
+  y: 'i',
+  o: 'u',
+};
+
 /** Evens out the ways in which Sanskrit is spelt: Vrksasana, Vrikshasana, Vrukshaasana. */
 export const bySound = (sanskrit: string): string =>
   sanskrit
     .replace(/([^aeiou])h/g, '$1')
-    .replace(/w/g, 'v')
-    .replace(/[ey]/g, 'i')
-    .replace(/o/g, 'u')
-    .replace(/(.)\1/g, '$1')
+    .replace(/[ao][uw](?![aeiou])/g, 'o')
+    .replace(/[bwfzxeyo]/g, (letter) => SAME_SOUND[letter]!)
+    .replace(/(.)\1+/g, '$1')
     .replace(/([mv]r)[iu]/g, '$1');
