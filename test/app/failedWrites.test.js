@@ -6,9 +6,10 @@ import {
   openTab,
   relaunch,
   tap,
+  toggle,
   type,
 } from '../drive';
-import { aLog, readSaved, storageWith } from '../fakes/savedData';
+import { aLog, aSession, readSaved, storageWith } from '../fakes/savedData';
 import { stepIntoView, wait } from '../perform';
 import { renderApp } from '../renderApp';
 import { startSession } from '../startSession';
@@ -119,4 +120,19 @@ it('saves what a full store refused, once deleting a session has made room', asy
     sessions: [],
     logs: [{ sessionName: 'Morning' }],
   });
+});
+
+it('deletes a session from a full store, though its last write never answered', async () => {
+  const storage = storageWith({ sessions: [aSession('Morning')] });
+  await renderApp({ storage });
+  storage.fillUp();
+  storage.holdNextWrite();
+  await tap('Morning');
+  await toggle('Include Mountain');
+  await tap('Back');
+  await wait(TIME_LIMIT_MS);
+
+  await deleteSession('Morning');
+  expect(screen.queryByText("Couldn't save")).toBeNull();
+  expect(storage.text()).not.toContain('Morning');
 });

@@ -106,6 +106,14 @@ describe('of a store that format 1 had repaired', () => {
     },
   );
 
+  it("doesn't bring back what was deleted when the original's page breaks too", async () => {
+    const storage = createFakeStorage(repaired);
+    storage.damage('"itemz"');
+    await launchAndSave(storage);
+    expect((await readSaved(storage)).sessions).toMatchObject([{ name: 'Renamed' }]);
+    expect(storage.text()).not.toContain('Deleted');
+  });
+
   it('keeps only the copy of a session whose repair was cut short', async () => {
     const storage = createFakeStorage(repaired);
     storage.values.delete(storage.keysOf('setAside')[0]);

@@ -13,7 +13,9 @@ function dropCopiedRecords(pages: Page<{ id: string }>[], setAside: string[]) {
   const whole = pages.filter(({ fault }) => !fault);
   const faulty = pages.filter(({ fault }) => fault);
   for (const page of [...faulty, ...whole].reverse()) {
-    const wasCopied = page.fault && page.version === 1 && setAside.includes(page.name);
+    // A page that is no longer JSON was copied only if it broke afterwards.
+    const wasReadable = page.version === 1 || page.records.some(({ id }) => seen.has(id));
+    const wasCopied = page.fault && wasReadable && setAside.includes(page.name);
     const records = wasCopied ? [] : page.records.filter(isFirstSighting);
     if (records.length < page.records.length) {
       changePage(page, { records });

@@ -12,6 +12,11 @@ export async function succeeds(call: () => Promise<unknown>): Promise<boolean> {
   }
 }
 
+/** Nothing waits for this, and the next launch finds any that are left. */
+function removeStaleKeys(storage: KeyValueStorage, { staleKeys }: Page): void {
+  staleKeys.forEach((key) => void succeeds(() => storage.removeItem(key)));
+}
+
 /** Stores a page, and notes on it how that went. Never rejects, but may never resolve. */
 export async function writePage(storage: KeyValueStorage, page: Page): Promise<void> {
   if (page.isAwaitingAnswer) {
@@ -20,20 +25,23 @@ export async function writePage(storage: KeyValueStorage, page: Page): Promise<v
     page.revision++;
   }
   const { revision, records, damaged } = page;
-  // A later revision stays even when it is empty, to outrank the earlier ones.
-  const isNeeded = records.length > 0 || damaged.length > 0 || revision > 0;
+  const isEmpty = records.length === 0 && damaged.length === 0;
+  if (isEmpty) {
+    // These go first, or a full store would have no room to record the deletion.
+    removeStaleKeys(storage, page);
+  }
   page.isAwaitingAnswer = true;
   const isStored = await succeeds(() =>
-    isNeeded
-      ? storage.setItem(keyOf(page), printPage(page))
-      : storage.removeItem(keyOf(page)),
+    // A later revision stays even when it is empty, to outrank the earlier ones.
+    isEmpty && revision === 0
+      ? storage.removeItem(keyOf(page))
+      : storage.setItem(keyOf(page), printPage(page)),
   );
   if (page.revision === revision) {
     page.isAwaitingAnswer = false;
     page.isOwed = !isStored || page.records !== records || page.damaged !== damaged;
   }
   if (!page.isOwed) {
-    // Nothing waits for these, and the next launch finds any that are left.
-    page.staleKeys.forEach((key) => void succeeds(() => storage.removeItem(key)));
+    removeStaleKeys(storage, page);
   }
 }
