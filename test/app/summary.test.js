@@ -51,6 +51,11 @@ it('shows nothing for a cue that is no longer known, or a detail that a log lack
   expect(screen.queryByText('1 of 2')).toBeNull();
 });
 
+it('shows a hold of under a second, since it has a score', async () => {
+  await openSummary({ results: [aResult({ heldSec: 0.4, status: 'skipped' })] });
+  expect(screen.getByText('0.4 of 30 s · Skipped')).toBeOnTheScreen();
+});
+
 it('lists "Practise only this" in History under its pose and side', async () => {
   const sessions = [aSession('Morning', ['mountain', 'tree-right'])];
   const services = await renderApp({ storage: storageWith({ sessions }) });

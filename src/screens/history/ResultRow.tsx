@@ -6,19 +6,19 @@ import { findPose } from '../../poses/library';
 import { poseTitle } from '../../poses/poseTitle';
 import { wasHeld, type PoseResult } from '../../practice/practiceLog';
 import { space } from '../../theme';
-import { spokenScore } from './logWording';
+import { secondsHeld, spokenScore } from './logWording';
 import { ScoreRing } from './ScoreRing';
 
 const STATUS_NOTES = { completed: '', skipped: ' · Skipped', stopped: ' · Stopped' };
 
 function captionsOf(result: PoseResult): string[] {
   const { heldSec, targetSec, status, gentle, longestHoldSec } = result;
-  const captions = [`${Math.floor(heldSec)} of ${targetSec} s${STATUS_NOTES[status]}`];
+  const captions = [`${secondsHeld(heldSec)} of ${targetSec} s${STATUS_NOTES[status]}`];
   if (gentle) {
     captions.push('Gentle form');
   }
   if (longestHoldSec !== undefined && wasHeld(result)) {
-    captions.push(`Longest hold ${Math.floor(longestHoldSec)} s`);
+    captions.push(`Longest hold ${secondsHeld(longestHoldSec)} s`);
   }
   return captions;
 }

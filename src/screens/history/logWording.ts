@@ -16,6 +16,10 @@ export function duration(totalSec: number): string {
   return shown.map(([unit, count]) => `${count} ${unit}`).join(' ') || '0 s';
 }
 
+/** Never rounded up to its target, nor down to nothing beside a score. */
+export const secondsHeld = (seconds: number): number =>
+  Math.floor(seconds) || Number(seconds.toFixed(1));
+
 /** '1 of 5', or '1' when the log doesn't say how many were planned. */
 export function completedShare(log: PracticeLog): string {
   const planned = plannedCount(log);
