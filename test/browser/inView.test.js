@@ -57,3 +57,29 @@ test('a long session scrolls to the poses just added, and to a wrong time', asyn
   await tap('Save');
   expect(await comesIntoView(page.getByLabel('Seconds to hold Boat'))).toBe(true);
 });
+
+test('"Practise only this" comes into view under a pose at the bottom edge', async () => {
+  const sessions = [aSession('Morning', [...Array(12).fill('chair'), 'boat'])];
+  const { page } = await openApp(browser, process.env.APP_URL, {
+    stored: storedValues({ sessions }),
+  });
+  const { button, tap } = userOf(page);
+  await tap(/^Morning/);
+  await tap(/^Boat/);
+  expect(await comesIntoView(button('Practise only this'))).toBe(true);
+});
+
+test("the editor doesn't break a pose's name in two on a small phone in landscape", async () => {
+  const { page } = await openApp(browser, process.env.APP_URL, {
+    stored: storedValues({ sessions: [aSession('Morning', ['mountain', 'boat'])] }),
+    viewport: { width: 568, height: 320 },
+  });
+  const { button, tap } = userOf(page);
+  const heightOf = (name) =>
+    button(`${name}: move or remove`)
+      .getByText(name)
+      .evaluate((node) => node.offsetHeight);
+  await tap(/^Morning/);
+  await tap('Edit session');
+  expect(await heightOf('Mountain')).toBe(await heightOf('Boat'));
+});

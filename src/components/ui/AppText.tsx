@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { MAX_TEXT_SCALE, type, usePalette, type Palette } from '../../theme';
 
 interface Props extends TextProps {
@@ -11,8 +11,13 @@ export function AppText({ variant = 'body', tone = 'ink', style, ...rest }: Prop
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[type[variant], { color: palette[tone] }, style]}
+      style={[type[variant], styles.text, { color: palette[tone] }, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // In a browser, one long word would otherwise stretch its row.
+  text: { minWidth: 0 },
+});

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 /** Round strokes on a 24-unit grid, like the figures. No icon font ships. */
@@ -46,7 +47,7 @@ interface Props {
 
 export function Icon({ name, color, size = 24 }: Props) {
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={styles.icon}>
       <Path
         d={STROKES[name]}
         fill="none"
@@ -58,3 +59,7 @@ export function Icon({ name, color, size = 24 }: Props) {
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
+});

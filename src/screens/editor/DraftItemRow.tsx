@@ -13,7 +13,7 @@ import { durationError, type DraftItem } from '../../store/sessionDraft';
 import { size, space, usePalette } from '../../theme';
 import { PoseRow } from '../sessions/PoseRow';
 
-/** Below this, the name needs the figure's room. */
+/** On a narrower phone, either way up, the name needs the figure's room. */
 const MIN_WIDTH_FOR_TILE = 350;
 
 interface Props {
@@ -25,7 +25,7 @@ interface Props {
 
 export function DraftItemRow({ item, onPress, onDurationChange, onRemove }: Props) {
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   // "4" on the way to "45" isn't a mistake yet.
   const [typing, setTyping] = useState(false);
   const pose = findPose(item.poseId);
@@ -42,7 +42,7 @@ export function DraftItemRow({ item, onPress, onDurationChange, onRemove }: Prop
             <PoseRow
               pose={pose}
               enabled={item.enabled}
-              showsFigure={width / fontScale >= MIN_WIDTH_FOR_TILE}
+              showsFigure={Math.min(width, height) / fontScale >= MIN_WIDTH_FOR_TILE}
               aria-label={`${title}${item.enabled ? '' : ', off'}: move or remove`}
               onPress={() => onPress(title)}
             />

@@ -4,7 +4,7 @@ import { Row } from '../../components/ui/Row';
 import { PoseTile, Tile } from '../../components/ui/Tile';
 import { findPose } from '../../poses/library';
 import { enabledItems, type Session } from '../../store/slices/sessions';
-import { size, space } from '../../theme';
+import { OFF_OPACITY, size, space } from '../../theme';
 
 const TILE_SIDE = 52;
 /** The page's margins, the card's padding and its chevron. */
@@ -28,13 +28,14 @@ export function SessionCard({ session, caption, ...pressable }: Props) {
       large
       title={session.name}
       aria-label={`${session.name}, ${caption}`}
+      trailing={pressable.disabled ? null : undefined}
       {...pressable}
     >
       <AppText variant="caption" tone="softInk">
         {caption}
       </AppText>
       {poses.length > 0 && (
-        <View style={styles.strip}>
+        <View style={[styles.strip, pressable.disabled && styles.off]}>
           {shown.map((pose, index) => (
             <PoseTile key={index} pose={pose} side={TILE_SIDE} />
           ))}
@@ -53,4 +54,5 @@ export function SessionCard({ session, caption, ...pressable }: Props) {
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: space.xs, marginTop: space.inset },
+  off: { opacity: OFF_OPACITY },
 });

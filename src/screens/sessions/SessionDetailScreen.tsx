@@ -14,6 +14,7 @@ import {
 } from '../../store/slices/sessions';
 import { describeSession } from './describeSession';
 import { SessionItemRow } from './SessionItemRow';
+import { useScrollToShow } from './useScrollToShow';
 
 export function SessionDetailScreen({ navigation, route }: StackProps<'SessionDetail'>) {
   const { sessionId } = route.params;
@@ -23,6 +24,7 @@ export function SessionDetailScreen({ navigation, route }: StackProps<'SessionDe
   );
   const speed = useAppSelector((state) => state.settings.speed);
   const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { scrollRef, show } = useScrollToShow();
   if (!session) {
     // It has just been deleted, and this screen is on its way out.
     return null;
@@ -43,6 +45,7 @@ export function SessionDetailScreen({ navigation, route }: StackProps<'SessionDe
     <Screen
       title={session.name}
       subtitle={describeSession(session, speed)}
+      scrollRef={scrollRef}
       onBack={navigation.goBack}
       barAction={<IconButton icon="pencil" label="Edit session" onPress={edit} />}
       footer={
@@ -80,6 +83,7 @@ export function SessionDetailScreen({ navigation, route }: StackProps<'SessionDe
               speed={speed}
               open={index === openIndex}
               onPress={() => setOpenIndex(index === openIndex ? null : index)}
+              onOfferLayout={show}
               onChange={(changed) => replaceItem(index, changed)}
               onPractise={(title) =>
                 navigation.navigate('Coach', {

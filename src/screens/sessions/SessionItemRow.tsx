@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -15,6 +16,7 @@ interface Props {
   /** Whether it offers "Practise only this". */
   open: boolean;
   onPress: () => void;
+  onOfferLayout: (offer: View | null) => void;
   onChange: (item: SessionItem) => void;
   onPractise: (title: string) => void;
 }
@@ -24,9 +26,11 @@ export function SessionItemRow({
   speed,
   open,
   onPress,
+  onOfferLayout,
   onChange,
   onPractise,
 }: Props) {
+  const offer = useRef<View>(null);
   const pose = findPose(item.poseId);
   if (!pose) {
     return null;
@@ -48,7 +52,11 @@ export function SessionItemRow({
         />
       </View>
       {open && (
-        <View style={styles.offer}>
+        <View
+          ref={offer}
+          onLayout={() => onOfferLayout(offer.current)}
+          style={styles.offer}
+        >
           <Button
             kind="secondary"
             label="Practise only this"
