@@ -14,7 +14,7 @@ function takeIn(moment: Moment, track: Track): Joint[] {
   const { tracker, elapsedMs, steadyHold } = moment;
   tracker.held = watchHold(moment, track.landmarks);
   if (!isObstructed(tracker.held)) {
-    tracker.user = rememberUser(moment, track);
+    rememberUser(moment, track);
     tracker.mat = steadyHold ? learnMat(moment, track) : tracker.mat;
   }
   const believed = hideObstructed(hideGuesses(track), tracker.held);

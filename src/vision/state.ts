@@ -1,5 +1,6 @@
 import type { Likeness } from './choosing/likeness';
 import type { Mat } from './choosing/mat';
+import type { Rival } from './choosing/rival';
 import type { Crop, Placement } from './crop';
 import type { Verdict } from './following/doubt';
 import type { HeldPose } from './following/obstruction';
@@ -21,10 +22,11 @@ export interface Tracker {
   track: Track | null;
   /** The user as last seen for sure. It outlasts the track. */
   user: Likeness | null;
+  /** The same from the last few seconds, oldest first. */
+  earlier: Likeness[];
   held: HeldPose | null;
   mat: Mat;
-  /** Someone who looks more like the user, unless they are only passing. */
-  rival: (Reading & { atMs: number }) | null;
+  rival: Rival | null;
   /** Bodies lately read and not chosen. They wait their turn behind any others. */
   passedOver: Placement[];
   /** How many there have been for the user, and for a rival. */
@@ -55,5 +57,6 @@ export function startTrack({ nowMs }: Moment, { crop, landmarks }: Reading): Tra
 export function forgetUser(tracker: Tracker): void {
   'worklet';
   tracker.user = null;
+  tracker.earlier = [];
   tracker.held = null;
 }

@@ -1,5 +1,6 @@
 import { findUser } from './choosing/findUser';
-import { isTimeToLookAround, lookAround, settleRival } from './choosing/lookAround';
+import { isTimeToLookAround, lookAround } from './choosing/lookAround';
+import { settleRival } from './choosing/rival';
 import { finishFrame } from './finishFrame';
 import { follow } from './following/follow';
 import { lookInMirror, SECOND_LOOKS, takeSecondLook } from './following/secondLook';
@@ -17,6 +18,7 @@ export function createTracker(): Tracker {
     sampling: createSampling(),
     track: null,
     user: null,
+    earlier: [],
     held: null,
     mat: { sureness: 0, across: 0, prominence: 0 },
     rival: null,

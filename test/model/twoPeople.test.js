@@ -131,6 +131,20 @@ test.each([
   },
 );
 
+test.each(['blue', 'wine'])(
+  'the track does not leave with someone in %s who crosses before the hold is steady',
+  async (outfit) => {
+    const user = placed(poseBody(findPose('downward-dog'), SIZE), 300);
+    const film = await coach('downward-dog', 6, (sec) => ({
+      user,
+      other: passerBy(sec, [0.5, 3], [-80, 580]),
+      outfit,
+    }));
+    expect(film.offUserFrom(4)).toEqual([]);
+    expect(film.countedFrom(5)).toBeCloseTo(1);
+  },
+);
+
 test('nobody is reported while someone stands in front of the user', async () => {
   const film = await coach('warrior-2-left', 7, (sec) =>
     sec < 4 ? { user: USER } : { other: placed(STANDING, 320, 460, 1.15) },

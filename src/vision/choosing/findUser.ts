@@ -3,7 +3,7 @@ import { inferBody, type Reading, type Step } from '../inference';
 import type { Sighting } from '../reading/readFinder';
 import { CLARITY, isSurelyAPerson, reaches } from '../reading/trust';
 import { startTrack, type Moment, type Track } from '../state';
-import { isStranger, otherness, type Likeness } from './likeness';
+import { isStranger, otherness, userLately, type Likeness } from './likeness';
 import { claimOf } from './mat';
 import { isOnTheWall } from './prominence';
 import { passOver, search } from './search';
@@ -72,7 +72,11 @@ export function findUser(moment: Moment, onFoundAgain: OnFound): Step {
   'worklet';
   const { user, framesLost } = moment.tracker;
   if (user && moment.nowMs - user.atMs < WAIT_MS && framesLost % 2 === 0) {
-    return lookWhereLastSeen(moment, user, onFoundAgain);
+    return lookWhereLastSeen(
+      moment,
+      framesLost % 4 === 0 ? user : userLately(moment),
+      onFoundAgain,
+    );
   }
   return search(moment, searchPlan(moment.tracker.searches++, moment.pixels), {
     isWorthReading: () => true,

@@ -9,6 +9,7 @@ import { isOnTheWall, prominenceOf } from './prominence';
 
 /** The remembered colours follow a turning body or a changing light with this lag. */
 const CLOTHES_LAG_MS = 700;
+const EARLIER = { everyMs: 1000, kept: 6, untainted: 3 };
 const OTHER_CLOTHES = 0.2;
 /** How far the joints may move on average between frames, in crop sides. */
 const STRIDE = { atOnce: 0.09, perSec: 0.45 };
@@ -33,13 +34,13 @@ export interface Likeness extends Reading {
   atMs: number;
 }
 
-export function rememberUser(moment: Moment, { crop, landmarks }: Reading): Likeness {
+export function rememberUser(moment: Moment, { crop, landmarks }: Reading): void {
   'worklet';
   const { tracker, pixels, nowMs } = moment;
-  const { user } = tracker;
+  const { user, earlier } = tracker;
   const lags = (nowMs - (user?.atMs ?? nowMs)) / CLOTHES_LAG_MS;
   const blend = (value: number, average = value) => lagged(average, value, lags);
-  return {
+  tracker.user = {
     crop,
     landmarks,
     clothes: clothesOf(landmarks.joints, pixels).map((level, at) =>
@@ -49,6 +50,15 @@ export function rememberUser(moment: Moment, { crop, landmarks }: Reading): Like
     pictureWidth: pixels.width,
     atMs: nowMs,
   };
+  if (earlier.every(({ atMs }) => nowMs - atMs >= EARLIER.everyMs)) {
+    tracker.earlier = [...earlier, tracker.user].slice(-EARLIER.kept);
+  }
+}
+
+/** The user 2–3 s before they were last seen, as the last look may be part passer-by. */
+export function userLately({ tracker }: Moment): Likeness {
+  'worklet';
+  return tracker.earlier.slice(-EARLIER.untainted)[0]!;
 }
 
 /** Over 1 for clothes that aren't the user's. */
@@ -75,18 +85,25 @@ function leap({ elapsedMs }: Moment, user: Likeness, { landmarks }: Reading): nu
 export function isStranger(moment: Moment, reading: Reading): boolean {
   'worklet';
   const { user, held } = moment.tracker;
-  if (user && isOnTheWall(reading.landmarks, moment.pixels)) {
+  if (!user) {
+    return false;
+  }
+  if (isOnTheWall(reading.landmarks, moment.pixels)) {
     return otherness(moment, user, reading) > 1;
   }
-  if (!user || usersClaim(moment) < WORTH_WAITING_FOR) {
-    return false;
-  }
   const unseenMs = moment.nowMs - user.atMs;
-  const leapt = Math.min(leap(moment, user, reading), MAX_LEAP);
-  if (leapt < NO_LEAP || unseenMs > PATIENCE_MS[held ? 'inAHold' : 'otherwise']) {
-    return false;
-  }
-  const signs =
-    leapt * (isObstructed(held) ? OBSTRUCTED_LEAP : 1) + otherness(moment, user, reading);
-  return signs > 1 + unseenMs / FORGIVE_MS;
+  const weight = isObstructed(held) ? OBSTRUCTED_LEAP : 1;
+  const isUnlike = (likeness: Likeness) => {
+    const leapt = Math.min(leap(moment, likeness, reading), MAX_LEAP);
+    return (
+      leapt > NO_LEAP &&
+      leapt * weight + otherness(moment, likeness, reading) > 1 + unseenMs / FORGIVE_MS
+    );
+  };
+  return (
+    unseenMs <= PATIENCE_MS[held ? 'inAHold' : 'otherwise'] &&
+    isUnlike(user) &&
+    isUnlike(userLately(moment)) &&
+    usersClaim(moment) >= WORTH_WAITING_FOR
+  );
 }

@@ -1,13 +1,11 @@
-import { cropAround, offCentre, type Placement } from '../crop';
 import { keepBetter, lookInMirror } from '../following/secondLook';
 import { NOSE } from '../geometry';
-import { inferBody, type Reading, type Step } from '../inference';
+import type { Step } from '../inference';
 import { ramp } from '../numbers';
 import { hasFaceAt } from '../reading/readFinder';
-import { CLARITY, isSurelyAPerson, reaches } from '../reading/trust';
-import { forgetUser, startTrack, type Moment, type Track } from '../state';
-import { claimOf, usersClaim } from './mat';
-import { isOnTheWall } from './prominence';
+import { CLARITY, isSurelyAPerson } from '../reading/trust';
+import type { Moment, Track } from '../state';
+import { claimToBeat, isFollowed, outdoes } from './rival';
 import { passOver, search } from './search';
 import { lookoutPlan, searchPlan } from './searchPlan';
 
@@ -17,32 +15,6 @@ const SEARCH_EVERY_MS = {
   unsettled: { weak: 400, convincing: 2500 },
   steadyHold: { weak: 1000, convincing: 10_000 },
 };
-/** Hips further than this share of the crop from its middle are someone else's. */
-const SAME_BODY_REACH = 0.2;
-/** A rival's claim must be this many times as strong, so that equals don't take turns. */
-const LEAD = 1.15;
-/** A rival whose hips move further in this time, in crop sides, is only passing. */
-const STAY = { forMs: 400, reach: 0.06 };
-
-function isFollowed({ hips }: Placement, track: Track): boolean {
-  'worklet';
-  return offCentre(track.crop, hips) < SAME_BODY_REACH;
-}
-
-/** A user who is poorly seen for a moment keeps the claim that they had. */
-function claimToBeat(moment: Moment, track: Track): number {
-  'worklet';
-  return LEAD * Math.max(claimOf(moment, track), usersClaim(moment));
-}
-
-function outdoes(moment: Moment, rival: Reading, track: Track, clarity: number): boolean {
-  'worklet';
-  return (
-    reaches(rival, clarity) &&
-    !isOnTheWall(rival.landmarks, moment.pixels) &&
-    claimOf(moment, rival) > claimToBeat(moment, track)
-  );
-}
 
 export function isTimeToLookAround({ tracker, nowMs, steadyHold }: Moment): boolean {
   'worklet';
@@ -60,6 +32,12 @@ export function lookAround(moment: Moment, track: Track, misread: boolean): Step
   'worklet';
   const toBeat = claimToBeat(moment, track);
   const { tracker, pixels } = moment;
+  // If the track has left with a passer-by, this finds a user whose face is hidden.
+  tracker.rival =
+    tracker.earlier.find(
+      (past) =>
+        !isFollowed(past.landmarks, track) && outdoes(moment, past, track, CLARITY.rival),
+    ) ?? null;
   const plan = misread
     ? searchPlan(tracker.searches++, pixels)
     : lookoutPlan(tracker.lookouts++, pixels);
@@ -72,40 +50,13 @@ export function lookAround(moment: Moment, track: Track, misread: boolean): Step
         keepBetter(moment, track, reading);
       } else if (outdoes(moment, reading, track, CLARITY.perhapsARival)) {
         tracker.rival = { ...reading, atMs: moment.nowMs };
+        return moment.finish();
       }
-      if (!tracker.rival && isSurelyAPerson(reading)) {
+      if (isSurelyAPerson(reading)) {
         passOver(moment, sighting);
       }
       return moment.finish();
     },
     onNobody: () => (misread ? lookInMirror(moment, track) : moment.finish()),
-  });
-}
-
-/** Once a rival has had time to pass, reads them again. One who has stayed is the user. */
-export function settleRival(
-  moment: Moment,
-  track: Track,
-  rival: Reading & { atMs: number },
-): Step {
-  'worklet';
-  const { tracker, nowMs } = moment;
-  if (nowMs - rival.atMs < STAY.forMs) {
-    return moment.finish();
-  }
-  return inferBody(moment, cropAround(rival.landmarks, rival.crop), (reading) => {
-    if (
-      isFollowed(reading.landmarks, track) ||
-      !outdoes(moment, reading, track, CLARITY.rival)
-    ) {
-      tracker.rival = null;
-    } else if (offCentre(reading.crop, reading.landmarks.hips) > STAY.reach) {
-      tracker.rival = { ...reading, atMs: nowMs };
-    } else {
-      tracker.track = startTrack(moment, reading);
-      tracker.rival = null;
-      forgetUser(tracker);
-    }
-    return moment.finish();
   });
 }

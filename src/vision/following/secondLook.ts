@@ -1,3 +1,4 @@
+import { isStranger, userLately } from '../choosing/likeness';
 import { cropAround, MARGIN } from '../crop';
 import { inferBody, type Reading, type Step } from '../inference';
 import { isSurelyAPerson, isWellRead } from '../reading/trust';
@@ -33,9 +34,12 @@ export function takeSecondLook(
 export function keepBetter(moment: Moment, track: Track, other: Reading): void {
   'worklet';
   const isBetter = isSurelyAPerson(other) && meritOf(other) >= meritOf(track) + MIN_GAIN;
-  moment.tracker.track = isBetter
-    ? crossCheck({ ...track, ...other }, track)
-    : crossCheck(track, other);
+  // A reading that mends a long misreading looks strange too.
+  const wasKnown = moment.tracker.earlier.length > 1 && isWellRead(userLately(moment));
+  moment.tracker.track =
+    isBetter && !(wasKnown && isStranger(moment, other))
+      ? crossCheck({ ...track, ...other }, track)
+      : crossCheck(track, other);
 }
 
 /** The model seldom makes the same mistake about a body and about its mirror image. */
