@@ -72,6 +72,8 @@ export interface PoseDefinition extends PoseForm {
   /** The whole way in, straight after the pose's other side. */
   otherSide: string | null;
   caution: Caution | null;
+  /** The caution, or how to move, for someone whose hold begins before they have heard it. */
+  inBrief?: string;
   wayOut: string | null;
 
   parts: Part[];

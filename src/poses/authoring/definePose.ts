@@ -19,7 +19,8 @@ type Always =
   | 'stance'
   | 'wayIn'
   | 'figure';
-type Sometimes = 'spokenName' | 'kind' | 'halves' | 'otherSide' | 'caution' | 'wayOut';
+type Sometimes =
+  'spokenName' | 'kind' | 'halves' | 'otherSide' | 'caution' | 'inBrief' | 'wayOut';
 
 interface WrittenPose<Name extends string>
   extends Pick<PoseDefinition, Always>, Partial<Pick<PoseDefinition, Sometimes>> {

@@ -17,7 +17,7 @@ export const legs = {
   walkFeetBack: guide('walk-feet-back', 'Walk your feet back', 'left_ankle'),
   walkFeetIn: align('walk-feet-in', 'Walk your feet closer in', 'left_ankle'),
   walkFeetOut: guide('walk-feet-out', 'Walk your feet out a little', 'left_ankle'),
-  stepBackIntoLine: guide('step-back-into-line', 'Step back into one long line', 'left_knee'),
+  stepBackIntoLine: align('step-back-into-line', 'Step back into one long line', 'left_knee'),
 
   straighten: align('straighten-legs', 'Straighten your legs', 'left_knee'),
   lengthen: guide('lengthen-legs', 'Lengthen your legs a little', 'left_knee'),

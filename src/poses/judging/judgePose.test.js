@@ -244,6 +244,10 @@ describe('leaving a pose', () => {
       false,
     ],
     ['half-lift', { trunk: 155 }, false],
+    ['cobra', { trunk: 0, head: 0, ...arms(170, 150), ...legs(112, -90) }, true],
+    ['cat-cow', { trunk: 0, head: 0 }, true],
+    ['staff', legs(45, 135), true],
+    ['boat', { trunk: -90, head: -90, ...legs(-40, 60) }, true],
   ])('%s with %j: %s', (id, changes, hasLeftPose) => {
     const pose = findPose(id);
     expect(judge(pose, doing(pose, changes))).toMatchObject({
@@ -252,6 +256,16 @@ describe('leaving a pose', () => {
     });
   });
 });
+
+test.each(['forearm-plank', 'low-plank'])(
+  '%s with the shins flat on the mat is in the gentle form',
+  (id) => {
+    const pose = findPose(id);
+    expect(
+      judge(pose, doing(pose, { trunk: 73, ...legs(-107, -90) })).isInGentleForm,
+    ).toBe(true);
+  },
+);
 
 describe('limbs', () => {
   test('the better-seen half is judged, facing either way', () => {

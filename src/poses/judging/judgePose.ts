@@ -10,18 +10,15 @@ import { chooseCorrection } from './chooseCorrection';
 import { chooseFit } from './chooseFit';
 import { cueFor } from './cueFor';
 import { allPass, type Fit } from './fitPose';
+import { isOutOfPose } from './isOutOfPose';
 import type { Judgement } from './judgement';
 import { markJoints } from './markJoints';
-import { isOutOfStance } from './placingCue';
 
 interface Context {
   gentleIsOpen?: boolean;
   /** The last frame's judgement of the same pose, which keeps this one steady. */
   previous?: Judgement | null;
 }
-
-/** A strain beyond the reach of someone who only wobbles at a rule's limit. */
-const PLAINLY_OUT = 1.15;
 
 const rank = ({ rule }: RuleCheck) => RULE_KINDS.indexOf(rule.kind);
 const byUrgency = (a: RuleCheck, b: RuleCheck) =>
@@ -32,14 +29,6 @@ const isBehindTwin = ({ points, view }: Body, { name, sight }: BodyPoint) =>
 
 const isEased = ({ full, gentle }: Fit) =>
   gentle.some((part, index) => part !== full[index]);
-
-function hasLetGo({ outWhen }: PoseDefinition, { gentle }: Fit): boolean {
-  const isNeeded = (id: string) =>
-    gentle.some(({ checks }) =>
-      checks.some(({ cueId, strain }) => cueId === id && strain > PLAINLY_OUT),
-    );
-  return outWhen.some((ids) => ids.every(isNeeded));
-}
 
 export function judgePose(
   pose: PoseDefinition,
@@ -74,8 +63,9 @@ export function judgePose(
     isInGentleForm: fitsAForm && !allPass(fit.full),
     hasLeftPose:
       !fitsAForm &&
+      missed.length === 0 &&
       correction?.id !== SWITCH_SIDES.id &&
-      (isOutOfStance(pose, body) || hasLetGo(pose, fit)),
+      isOutOfPose(pose, body, fit),
     unseen: [...new Set(missed.map(({ name }) => name))],
     precision: checks.length > 0 ? 1 - strained.length / checks.length : 0,
     correction,

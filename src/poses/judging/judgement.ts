@@ -17,7 +17,7 @@ export interface Judgement {
   form: FormName;
   /** The gentle form fits and the full one doesn't, whether or not it is open. */
   isInGentleForm: boolean;
-  /** Plainly out of the pose, as against in it with a fault. */
+  /** In view and plainly out of the pose, as against in it with a fault. */
   hasLeftPose: boolean;
   /** Required keypoints that aren't seen, and that the user should bring into view. */
   unseen: KeypointName[];

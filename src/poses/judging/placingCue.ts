@@ -15,14 +15,14 @@ const isOnOtherSide = (pose: PoseDefinition, body: Body): boolean =>
     allPass(fitPose(pose, body, casting).gentle),
   );
 
-/** For someone who just stands side-on, so that one leg hides the other. */
-export const wayInCue = (
-  { wayIn }: PoseDefinition,
+/** The sentence that parts the legs, for someone side-on whose one leg hides the other. */
+export function wayInCue(
+  { wayIn, kind }: PoseDefinition,
   { attitude, view }: Body,
-): Cue | null =>
-  attitude === 'standing' && view === 'side'
-    ? { id: 'way-in', text: wayIn[wayIn.length - 1]!, joint: null }
-    : null;
+): Cue | null {
+  const text = kind === 'balance' ? attitude === 'standing' && wayIn.at(-1) : wayIn[0];
+  return text && view === 'side' ? { id: 'way-in', text, joint: null } : null;
+}
 
 /** What to put right before any angle, for a body that fits neither form. */
 export function placingCue(pose: PoseDefinition, body: Body): Cue | null {

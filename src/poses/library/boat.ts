@@ -25,7 +25,7 @@ export const boat = definePose({
     }),
     feet: depth(leg('both'), 52, 24, { under: legs.lowerFeet, over: legs.liftFeet }),
   },
-  outWhen: [legs.floatFeet],
+  outWhen: [legs.floatFeet, [spine.liftChest, legs.lowerFeet]],
   figure: {
     trunk: -38,
     bend: -10,

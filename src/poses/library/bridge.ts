@@ -17,6 +17,7 @@ export const bridge = definePose({
   stance: onBack,
   wayIn: ['Bend your knees, with your feet flat', 'Press down and lift your hips'],
   caution: cautions.headStill,
+  inBrief: "Breathe, and don't turn your head",
   wayOut: 'Roll down slowly',
   rules: {
     feet: shape(knee('both'), 75, 30, { under: legs.walkFeetOut, over: legs.walkFeetIn }),

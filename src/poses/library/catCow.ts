@@ -17,6 +17,7 @@ export const catCow = definePose({
   kind: 'moving',
   stance: onAllFours,
   wayIn: ['Arch as you breathe in, and round as you breathe out'],
+  inBrief: 'Arch, then round your back',
   // The spine and the head are free to move.
   rules: {
     hips: shape(thigh('both'), 180, 30, spine.hipsOverKnees),
@@ -24,7 +25,7 @@ export const catCow = definePose({
     hands: shape(arm('both'), 174, 28, arms.shouldersOverHands),
     back: shape(trunk, 78, 26, { under: arms.handsUnderShoulders, over: arms.pressUp }),
   },
-  outWhen: [spine.hipsOverKnees],
+  outWhen: [spine.hipsOverKnees, arms.handsUnderShoulders],
   figure: {
     trunk: 76,
     bend: -44,

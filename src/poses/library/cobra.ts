@@ -31,7 +31,7 @@ export const cobra = definePose({
     ),
     head: longNeck,
   },
-  outWhen: [spine.chestOffMat],
+  outWhen: [spine.chestOffMat, [spine.hipsDown, legs.stretchOut]],
   figure: {
     trunk: 42,
     bend: -60,

@@ -37,7 +37,7 @@ export const downwardDog = definePose({
     feet: whenSeen(safety(kneesApart, 0, 30, legs.feetDown)),
     arms: [
       shape(elbow('both'), 168, 30, arms.straighten),
-      shape(forearm('both'), 136, 26, {
+      shape(forearm('both'), 139, 29, {
         under: arms.pressUp,
         over: arms.walkHandsForward,
       }),
@@ -45,7 +45,7 @@ export const downwardDog = definePose({
     knees: depth(knee('both'), 170, 28, legs.lengthen),
     shoulders: depth(shoulder('both'), 172, 28, spine.pressChestBack),
   },
-  outWhen: [legs.kneesOffMat],
+  outWhen: [legs.kneesOffMat, [spine.hipsUpAndBack, arms.straighten]],
   figure: {
     trunk: 133,
     bend: -6,

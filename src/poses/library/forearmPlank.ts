@@ -5,7 +5,7 @@ import { onAllFours } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
+import { hipsInLine, kneesDown, kneesUpWhenLow } from './shared/planks';
 
 export const forearmPlank = definePose({
   id: 'forearm-plank',
@@ -23,8 +23,8 @@ export const forearmPlank = definePose({
     elbows: shape(behind(upperArm('both')), 168, 30, arms.elbowsUnderShoulders),
     // So near the floor, the hips can rest on it and still be almost in line.
     legs: [
-      kneesUp,
-      depth(hipHeight('ankle', 'elbow'), 18, 12, {
+      kneesUpWhenLow,
+      depth(hipHeight('ankle', 'elbow'), 17, 11, {
         under: spine.liftHips,
         over: spine.hipsLower,
       }),

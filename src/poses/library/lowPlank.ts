@@ -6,7 +6,7 @@ import { arms } from '../cues/arms';
 import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { hipsInLine, kneesDown, kneesUp } from './shared/planks';
+import { hipsInLine, kneesDown, kneesUpWhenLow } from './shared/planks';
 
 export const lowPlank = definePose({
   id: 'low-plank',
@@ -28,8 +28,8 @@ export const lowPlank = definePose({
       over: arms.bendElbows,
     }),
     legs: [
-      kneesUp,
-      depth(hipHeight('ankle', 'wrist'), 18, 12, {
+      kneesUpWhenLow,
+      depth(hipHeight('ankle', 'wrist'), 16, 10, {
         under: spine.hipsOffMat,
         over: spine.hipsLower,
       }),

@@ -30,7 +30,11 @@ export const plank = definePose({
       }),
     ],
   },
-  outWhen: [[arms.shouldersOverHands, arms.straighten], legs.stepBackIntoLine],
+  outWhen: [
+    [arms.shouldersOverHands, arms.straighten],
+    [arms.shouldersOverHands, spine.hipsOffMat],
+    legs.stepBackIntoLine,
+  ],
   figure: {
     trunk: 72,
     head: 70,

@@ -23,7 +23,7 @@ export const staff = definePose({
     back: depth(behind(trunk), 2, 17, spine.sitTall),
     knees: depth(knee('both'), 176, 22, legs.lengthen),
   },
-  outWhen: [spine.sitUpALittle],
+  outWhen: [spine.sitUpALittle, legs.lengthen],
   figure: {
     trunk: 0,
     bend: -8,

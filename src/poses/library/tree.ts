@@ -23,6 +23,7 @@ export const tree = defineOneSidedPose((lead, other) => ({
   ],
   otherSide: `Now balance on your ${lead} leg`,
   caution: cautions.footOffKnee,
+  inBrief: 'Foot off the knee, gaze steady',
   rules: {
     standingKnee: shape(knee(lead), 175, 28, legs.lengthenStanding(lead, lead)),
     // To balance, the standing foot comes in under the midline.
@@ -35,7 +36,7 @@ export const tree = defineOneSidedPose((lead, other) => ({
       over: legs.openKnee(other),
     }),
   },
-  outWhen: [legs.heelToAnkle(other)],
+  outWhen: [legs.heelToAnkle(other), spine.hipsOverFoot(lead)],
   figure: {
     trunk: 0,
     head: 0,

@@ -34,7 +34,7 @@ export const upwardDog = definePose({
     elbows: depth(elbow('both'), 174, 26, arms.pressUp),
     head: longNeck,
   },
-  outWhen: [spine.chestOffMat],
+  outWhen: [spine.chestOffMat, [spine.hipsLower, legs.stretchOut]],
   figure: {
     trunk: 30,
     bend: -50,

@@ -53,6 +53,7 @@ export const lunges = {
   ],
   triangle: [
     counts('a 35° lean', { leanDeg: 35, leftArm: 'knee' }),
+    counts('a 35° lean with the arms in one line', { leanDeg: 35, leftArm: 55, rightArm: 125 }),
     counts('the hand high on the shin', { leanDeg: 52, leftArm: 'shin' }),
     counts('the top hand on the hip', { rightArm: 'hip' }),
     counts('a 35° lean and the top hand on the hip', { stanceCm: 85, leanDeg: 35, leftArm: 'knee', rightArm: 'hip' }),

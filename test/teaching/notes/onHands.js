@@ -8,6 +8,7 @@ const ANY_PLANK = [
   told('the hips piked to 147°', { hipsCm: 18 }, 'lower-hips'),
   stops('the hips 25 cm high', { hipsCm: 25 }, 'lower-hips'),
   stops('the hips 16 cm low', { hipsCm: -16 }, 'lift-hips'),
+  told('the knees down and the hips 10 cm high', { kneesDown: 'both', hipsCm: 10 }, 'lower-hips', 'step-back-into-line', 'lift-knees'),
   told('one knee down', { kneesDown: 'one' }, 'lift-knees', 'knees-down', 'step-back-into-line'),
   stops('the face up', { faceUp: true, footCm: 8 }, 'come-onto-all-fours'),
 ];

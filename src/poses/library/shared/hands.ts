@@ -15,5 +15,5 @@ export const armStraightUp = (side: Side) =>
 export const topHandOnHip = (side: Side) =>
   anyOf(
     depth(handToHip(side), 8, 26, arms.handOnHip(side)),
-    depth(anyWay(arm(side)), 25, 20, arms.handOnHip(side)),
+    depth(anyWay(arm(side)), 35, 30, arms.handOnHip(side)),
   );

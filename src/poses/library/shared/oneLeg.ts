@@ -1,11 +1,12 @@
 import { anyWay, behind, knee, leg } from '../../authoring/angles';
-import { depth, shape } from '../../authoring/rules';
+import { depth, shape, whenSeen } from '../../authoring/rules';
 import { legs, type LegWord } from '../../cues/legs';
 import { spine } from '../../cues/spine';
 import type { Side } from '../../definition';
 
 export const standingLeg = (side: Side, word: LegWord = side) => [
-  shape(knee(side), 170, 30, legs.lengthenStanding(side, word)),
+  // In an upright Dancer, the lifted thigh covers this knee.
+  whenSeen(shape(knee(side), 170, 30, legs.lengthenStanding(side, word))),
   shape(anyWay(leg(side)), 176, 20, spine.hipsOverFoot(side)),
 ];
 

@@ -13,6 +13,9 @@ export const hipsInLine = safety(hipLine('both'), 176, 28, {
 
 export const kneesUp = depth(knee('both'), 176, 18, legs.liftKnees);
 
+/** With the shoulders low, the knees reach the floor after only a slight bend. */
+export const kneesUpWhenLow = depth(knee('both'), 175, 10, legs.liftKnees);
+
 /** With the feet down or in the air, and the thighs sloping back at about `thighDeg`. */
 export function kneesDown(thighDeg: number, ...also: WrittenRule[]) {
   const thighs = depth(behind(thigh('both')), thighDeg, 28, {
