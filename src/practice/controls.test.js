@@ -86,3 +86,14 @@ test('stopping before the first pose has begun leaves no result', () => {
 
   expect(run.current()).toMatchObject({ state: 'finished', results: [] });
 });
+
+test('a pose that was left for the one before keeps its seconds, and is marked as it ends', () => {
+  const run = threeChairs();
+  run.show(chair, 21_500);
+  ['previous', 'skip', 'skip'].forEach(run.press);
+
+  expect(run.outcome().results).toMatchObject([
+    { status: 'completed', heldSec: 10 },
+    { status: 'skipped', heldSec: 2.5 },
+  ]);
+});

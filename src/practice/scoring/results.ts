@@ -2,13 +2,17 @@ import type { PoseResult } from '../practiceLog';
 import { currentStep, type Practice } from '../state';
 import { createAttempt, resultOf } from './attempt';
 
-/** The longer hold wins, then the full form, then the score, and then the later. */
+/**
+ * The longer hold wins, then the full form, then the score, and then the later. A pose
+ * that was never completed is marked by how it was last left.
+ */
 function better(earlier: PoseResult, later: PoseResult): PoseResult {
   const lead =
     earlier.heldSec - later.heldSec ||
     Number(!earlier.gentle) - Number(!later.gentle) ||
     earlier.score - later.score;
-  return lead > 0 ? earlier : later;
+  const status = earlier.status === 'completed' ? earlier.status : later.status;
+  return lead > 0 ? { ...earlier, status } : later;
 }
 
 /** The results, were the current pose left now. */
