@@ -11,6 +11,7 @@ import {
   currentStep,
   hasBegun,
   isLive,
+  isSkipOffered,
   msLeftToHold,
   msUntilPose,
   type PauseReason,
@@ -18,7 +19,6 @@ import {
   type PracticeState,
 } from './state';
 import { formInUse } from './teaching/gentleForm';
-import { isSkipOffered } from './teaching/rest';
 import { OUT_OF_VIEW_MS, SETTLED_MS, STEADY_MS } from './timing';
 
 const INFERENCES_PER_SEC = { judging: 15, steadyHold: 10, betweenPoses: 6, emptyRoom: 5 };

@@ -61,10 +61,12 @@ export const LINES = {
     },
   ),
   ...named(
+    { kind: 'reason', isHeardOut: true },
+    { level: 'Level the phone', takeYourTime: 'Take your time' },
+  ),
+  ...named(
     { kind: 'reason' },
     {
-      level: 'Level the phone',
-      takeYourTime: 'Take your time',
       restIfNeeded: 'Rest if you need to, and stop if it hurts',
       cameraStopped: 'The camera stopped',
       emptyRoom: "I can't see anyone, so I've paused",

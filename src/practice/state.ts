@@ -7,7 +7,7 @@ import type { Attempt } from './scoring/attempt';
 import { FRESH_SIGHT, type Sight } from './seeing/sight';
 import type { Tilt } from './seeing/tilt';
 import { USUAL_PACE, type Pace } from './speaking/pace';
-import { COUNT_IN_MS } from './timing';
+import { COUNT_IN_MS, SKIP_OFFER_MS } from './timing';
 
 export type PracticeState =
   | 'idle'
@@ -80,6 +80,8 @@ export interface Practice {
   view: PoseView | null;
   /** By line id, over the whole practice. */
   saidAt: Readonly<Record<string, number>>;
+  /** By line id, whether it was cut off when last said. */
+  wasCutOff: Readonly<Record<string, boolean>>;
   /** By line id, since the camera or the pose began, or a hold showed them heeded. */
   timesSaid: Readonly<Record<string, number>>;
   /** When the latest advice was given. Null until there is some in this state. */
@@ -118,6 +120,7 @@ export function createPractice(plan: Plan, now: number): Practice {
     script: [],
     view: null,
     saidAt: {},
+    wasCutOff: {},
     timesSaid: {},
     advisedAt: null,
     knowsItCounts: false,
@@ -148,6 +151,9 @@ export function followsOtherSide(practice: Practice): boolean {
 
 export const hasBegun = ({ attempt, results }: Practice): boolean =>
   attempt !== null || results.length > 0;
+
+export const isSkipOffered = ({ state, lapse, attempt }: Practice): boolean =>
+  state === 'seeking' && (lapse === 'rest' || (attempt?.soughtMs ?? 0) >= SKIP_OFFER_MS);
 
 export const msInState = ({ now, stateSince }: Practice): number => now - stateSince;
 

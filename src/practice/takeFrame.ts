@@ -45,8 +45,8 @@ export function takeFrame(practice: Practice, frame: PoseFrame): void {
   practice.sight = observe(practice.sight, look);
 
   dropStaleFraming(practice);
-  if (attempt && caption && !isResting(practice)) {
-    practice.attempt = charge(attempt, caption.id, look);
+  if (attempt && !isResting(practice)) {
+    practice.attempt = charge(attempt, look, caption?.id);
   }
   if (state === 'holding' && look.judgement.matched) {
     countTime(practice, look.ms);

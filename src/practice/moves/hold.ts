@@ -2,11 +2,11 @@ import { createAttempt } from '../scoring/attempt';
 import { isMatch, steadyRun, totalMs } from '../seeing/evidence';
 import { FRESH_SIGHT } from '../seeing/sight';
 import { lapseCaption } from '../speaking/advice';
-import { isCautioning } from '../speaking/announcement';
+import { cutScriptShort } from '../speaking/announcement';
 import { currentStep, type Practice } from '../state';
 import { countTime } from '../takeFrame';
 import { needsGentleForm, offerGentleForm, startsGentle } from '../teaching/gentleForm';
-import { STEADY_MS } from '../timing';
+import { SETTLED_MS, STEADY_MS } from '../timing';
 import { beginWaiting, enter } from './enter';
 
 /** An attempt that a pause broke off carries on. */
@@ -22,13 +22,9 @@ export function beginPose(practice: Practice): void {
 export function beginHold(practice: Practice): void {
   const { attempt, sight } = practice;
   enter(practice, 'holding');
-  practice.script = practice.script.filter(({ id }) => id === 'name');
   practice.caption = null;
-  practice.attempt = attempt && {
-    ...attempt,
-    unbrokenMs: 0,
-    breathIsOwed: attempt.breathIsOwed && !isCautioning(practice),
-  };
+  practice.attempt = attempt && { ...attempt, unbrokenMs: 0 };
+  cutScriptShort(practice);
   if (sight.looks.some(({ judgement }) => judgement.hasLeftPose)) {
     practice.knowsItCounts = false;
   }
@@ -47,5 +43,12 @@ export function loseHold(practice: Practice): void {
 }
 
 export function beginRest(practice: Practice): void {
-  practice.lapse = 'rest';
+  const { attempt } = practice;
+  if (attempt?.unsaid.length && attempt.heldMs < SETTLED_MS) {
+    // They only passed through the pose, as through Cobra on the way to lying down.
+    practice.lapse = null;
+    practice.script = attempt.unsaid;
+  } else {
+    practice.lapse = 'rest';
+  }
 }

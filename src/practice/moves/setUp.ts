@@ -1,6 +1,7 @@
 import { LINES } from '../lines';
 import { fitWarning } from '../seeing/room';
 import { FRESH_SIGHT } from '../seeing/sight';
+import { isRolled } from '../seeing/tilt';
 import { announcement } from '../speaking/announcement';
 import { hush, say, timesSaid } from '../speaking/speech';
 import type { Practice } from '../state';
@@ -19,10 +20,12 @@ export function beginFraming(practice: Practice): void {
   hush(practice);
 }
 
-/** A pose that won't fit is named first, once. "Ready" follows whatever they do about it. */
+/** What would spoil a pose is named first, once. "Ready" follows whatever they do. */
 export function beginCountIn(practice: Practice): void {
-  const warning = fitWarning(practice);
-  if (warning && timesSaid(practice, warning) === 0) {
+  const warning = [isRolled(practice.tilt) && LINES.level, fitWarning(practice)].find(
+    (line) => line && timesSaid(practice, line) === 0,
+  );
+  if (warning) {
     say(practice, warning);
   } else {
     enter(practice, 'countIn');

@@ -1,4 +1,5 @@
 import type { Judgement } from '../../poses/judging/judgement';
+import type { Line } from '../lines';
 import type { PlanStep } from '../plan';
 import type { PoseResult } from '../practiceLog';
 import type { Look } from '../seeing/look';
@@ -17,6 +18,8 @@ export interface Attempt {
   gentleIsOpen: boolean;
   /** The form being held, or else aimed for. */
   form: Judgement['form'];
+  /** What was left of the way in when the latest hold began. */
+  unsaid: readonly Line[];
   /** The ids of the tips given, in order. */
   tips: readonly string[];
   /** False once the breath or gaze line is said, or a caution has run into the hold. */
@@ -39,6 +42,7 @@ export const createAttempt = (beganAt: number, gentleIsOpen: boolean): Attempt =
   precisionSum: 0,
   gentleIsOpen,
   form: gentleIsOpen ? 'gentle' : 'full',
+  unsaid: [],
   tips: [],
   breathIsOwed: true,
   cueCostMs: {},
@@ -57,14 +61,15 @@ export const credit = (attempt: Attempt, judgement: Judgement, ms: number): Atte
 export const wasCued = (attempt: Attempt, cueId: string): boolean =>
   cueId in attempt.cueCostMs;
 
-/** Charges a look's time to the cue on screen, if the look still shows that fault. */
-export function charge(attempt: Attempt, cueId: string, look: Look): Attempt {
-  const isTip = look.tips.some(({ id }) => id === cueId);
-  if (!isTip && look.trouble?.id !== cueId) {
-    return attempt;
+/** Charges a look's time to each fault in it whose cue is on screen, or has been. */
+export function charge(attempt: Attempt, look: Look, shownId?: string): Attempt {
+  const cueCostMs = { ...attempt.cueCostMs };
+  for (const { id } of look.trouble ? [look.trouble] : look.tips) {
+    if (id === shownId || wasCued(attempt, id)) {
+      cueCostMs[id] = (cueCostMs[id] ?? 0) + look.ms * (look.trouble ? 1 : TIP_COST);
+    }
   }
-  const costMs = (attempt.cueCostMs[cueId] ?? 0) + look.ms * (isTip ? TIP_COST : 1);
-  return { ...attempt, cueCostMs: { ...attempt.cueCostMs, [cueId]: costMs } };
+  return { ...attempt, cueCostMs };
 }
 
 export function resultOf(

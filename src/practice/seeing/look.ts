@@ -1,11 +1,12 @@
 import type { Body } from '../../poses/body/body';
 import { measureBody } from '../../poses/body/measureBody';
 import type { Cue } from '../../poses/cues/cue';
+import { isMovingOn } from '../../poses/gesture/isMovingOn';
 import type { Judgement } from '../../poses/judging/judgement';
 import { judgePose } from '../../poses/judging/judgePose';
 import type { PoseFrame } from '../../vision/poseFrame';
 import { LINES, type Line } from '../lines';
-import { currentStep, type Practice } from '../state';
+import { currentStep, isSkipOffered, type Practice } from '../state';
 import { MAX_FRAME_GAP_MS } from '../timing';
 import { framingOf, type Framing } from './framing';
 import { ifLevelled } from './tilt';
@@ -22,6 +23,8 @@ export interface Look {
   /** Why this frame doesn't count, if there is anything to say. */
   trouble: Line | null;
   tips: Cue[];
+  /** It shows the gesture, and the offer stood. */
+  asksToSkip: boolean;
 }
 
 /** `levelled` holds the judgements that a level phone might have made. */
@@ -67,5 +70,6 @@ export function lookAt(practice: Practice, frame: PoseFrame): Look {
         ({ matched, tips }) => !matched || tips.some(({ id }) => id === tip.id),
       ),
     ),
+    asksToSkip: isSkipOffered(practice) && isMovingOn(body),
   };
 }

@@ -36,14 +36,17 @@ function tilt(run, degrees) {
   return run;
 }
 
-test('the mat is placed first, and heard out before "Ready"', () => {
-  const run = setUpPractice(['mountain']);
-  expect(run.display().setupHint).toBe(LINES.mat.text);
-  run.show(nobody, 1000);
-  run.show(standing, 3000);
+test.each([3000, 6000])(
+  'the mat is placed first, and heard out for %i ms before "Ready"',
+  (ms) => {
+    const run = setUpPractice(['mountain'], { lineMs: () => ms });
+    expect(run.display().setupHint).toBe(LINES.mat.text);
+    run.show(nobody, 1000);
+    run.show(standing, ms);
 
-  expect(run.lines).toMatchObject([{ id: 'mat', cutOff: false }, { id: 'ready' }]);
-});
+    expect(run.lines).toMatchObject([{ id: 'mat', cutOff: false }, { id: 'ready' }]);
+  },
+);
 
 test.each([
   [['mountain', 'downward-dog'], PORTRAIT, true],
@@ -116,6 +119,13 @@ describe('a rolled phone', () => {
       expect(run.heldMs()).toBe(0);
     },
   );
+
+  test('is named before the count-in, without blocking "Ready"', () => {
+    const run = tilt(setUpPractice([POSE]), { rollDeg: 10 });
+    run.show(rolled(standing, 10), 2800);
+
+    expect(run.lines).toMatchObject([{ id: 'level', cutOff: false }, { id: 'ready' }]);
+  });
 
   test('is not blamed for a bent knee', () => {
     const run = tilt(seek([POSE]), { rollDeg: 5 });

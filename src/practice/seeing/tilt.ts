@@ -14,6 +14,9 @@ const PLAIN_ROLL_DEG = 5;
 export const isLeaning = (tilt: Tilt | null): boolean =>
   tilt !== null && tilt.leanDeg >= STEEP_LEAN_DEG;
 
+export const isRolled = (tilt: Tilt | null): boolean =>
+  tilt !== null && tilt.rollDeg >= PLAIN_ROLL_DEG;
+
 function turned(body: Body, deg: number): Body {
   const cos = Math.cos(deg * RADIANS_PER_DEGREE);
   const sin = Math.sin(deg * RADIANS_PER_DEGREE);
@@ -32,6 +35,4 @@ function turned(body: Body, deg: number): Body {
  * These only cast doubt on a cue. They never make a match.
  */
 export const ifLevelled = (body: Body, tilt: Tilt | null): Body[] =>
-  tilt && tilt.rollDeg >= PLAIN_ROLL_DEG
-    ? [turned(body, tilt.rollDeg), turned(body, -tilt.rollDeg)]
-    : [];
+  tilt && isRolled(tilt) ? [turned(body, tilt.rollDeg), turned(body, -tilt.rollDeg)] : [];

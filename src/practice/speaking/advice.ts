@@ -24,7 +24,15 @@ import {
   REMINDER_STEP_MS,
   VOTE_MS,
 } from '../timing';
-import { isSpeaking, say, timesSaid, wasSaid, wouldNag } from './speech';
+import {
+  isSpeaking,
+  mayCutIn,
+  say,
+  sayWhole,
+  timesSaid,
+  wasSaid,
+  wouldNag,
+} from './speech';
 
 const takesCorrections = (practice: Practice) =>
   practice.state === 'seeking' && !isResting(practice) && !isGesturing(practice);
@@ -79,7 +87,7 @@ export function advise(practice: Practice): void {
     !wouldNag(practice, line) &&
     !wasSaid(practice, line, Math.max(stateSince, now - remindAfterMs));
   // What isn't worth saying again is still worth showing.
-  if ((isDue && say(practice, line)) || caption?.id !== line.id) {
+  if ((isDue && sayWhole(practice, line)) || caption?.id !== line.id) {
     practice.caption = line;
     practice.advisedAt = now;
   }
@@ -115,7 +123,10 @@ export function explainWait(practice: Practice): void {
   const rareWord = state === 'framing' ? LINES.standInView : LINES.waiting;
   const isWorthSaying =
     trouble && (trouble.kind === 'framing' || !wouldNag(practice, trouble));
-  if (say(practice, isWorthSaying ? trouble : rareWord)) {
+  const spoke = isWorthSaying
+    ? sayWhole(practice, trouble)
+    : mayCutIn(practice) && say(practice, rareWord);
+  if (spoke) {
     practice.advisedAt = now;
     practice.slippedMs = 0;
     practice.explainAt = now + REASON_LASTS_MS;

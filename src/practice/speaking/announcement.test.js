@@ -109,3 +109,27 @@ test('a caution is heard out, and stands in for the breath line', () => {
     { id: 'hold' },
   ]);
 });
+
+test.each(['tree-left', 'bridge', 'cat-cow'])(
+  'someone in %s before its way in hears what matters in brief, and 85%% silence',
+  (id) => {
+    const run = beginPractice([id]);
+    run.show(inPose(id), 30_000);
+    const lines = run.lines.filter(({ at }) => at >= run.current().stateSince);
+
+    expect(textsOf(lines).slice(1)).toEqual([findPose(id).inBrief, 'Five more seconds']);
+    expect(lines.reduce((ms, { at, until }) => ms + until - at, 0)).toBeLessThan(4500);
+  },
+);
+
+test('a caution that a pause cut off is given again', () => {
+  const run = beginPractice([POSE], { lineMs: () => 2000 });
+  run.show(bad, 5500);
+  ['pause', 'resume'].forEach(run.press);
+  run.show(bad, 15_000);
+
+  expect(run.lines.filter(({ id }) => id.startsWith('caution'))).toMatchObject([
+    { cutOff: true },
+    { cutOff: false },
+  ]);
+});

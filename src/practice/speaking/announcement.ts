@@ -5,13 +5,16 @@ import type { Line } from '../lines';
 import { currentStep, followsOtherSide, msUntilPose, type Practice } from '../state';
 import { formInUse, otherSideWasGentle } from '../teaching/gentleForm';
 import { expectedMs } from './pace';
-import { isSpeaking, say, wasSaid } from './speech';
+import { isSpeaking, say, wasHeard } from './speech';
 
 /** These come at the start of a gap. The rest are timed to end with it. */
 const SAID_AT_ONCE = ['wayOut', 'name', 'stance'];
 
-const instruction = (id: string, text?: string | null | false): Line[] =>
-  text ? [{ id, kind: 'instruction', text }] : [];
+const instruction = (
+  id: string,
+  text?: string | null | false,
+  isHeardOut = false,
+): Line[] => (text ? [{ id, kind: 'instruction', text, isHeardOut }] : []);
 
 const asAlternative = (text: string) =>
   `Or ${text.charAt(0).toLowerCase()}${text.slice(1)}`;
@@ -20,18 +23,9 @@ export const wayOut = (pose: PoseDefinition): Line[] =>
   instruction('wayOut', pose.wayOut);
 
 const cautionOf = ({ caution }: PoseDefinition): Line[] =>
-  caution
-    ? [
-        {
-          id: `caution-${caution.id}`,
-          kind: 'instruction',
-          text: caution.line,
-          isHeardOut: true,
-        },
-      ]
-    : [];
+  caution ? instruction(`caution-${caution.id}`, caution.line, true) : [];
 
-export const isCautioning = (practice: Practice): boolean =>
+const isCautioning = (practice: Practice): boolean =>
   isSpeaking(practice) &&
   cautionOf(currentStep(practice).pose).some(
     ({ id }) => id === practice.utterance.line?.id,
@@ -44,30 +38,50 @@ export function announcement(practice: Practice, justHeld?: PoseDefinition): Lin
   const view = pose.view === practice.view ? '' : `. ${TURN_TO[pose.view].text}`;
   const isSecondSide = justHeld !== undefined && followsOtherSide(practice);
   const sentences = isSecondSide && pose.otherSide ? [pose.otherSide] : pose.wayIn;
-  const wayIn = sentences.flatMap((text, index) => instruction(`wayIn-${index}`, text));
+  const wayIn = sentences.flatMap((text, index) =>
+    instruction(`wayIn-${index}`, text, pose.kind === 'moving'),
+  );
   const gentleLine =
     formInUse(practice) === 'gentle' &&
     !otherSideWasGentle(practice) &&
     pose.gentle?.line;
   return [
-    { id: 'name', kind: 'instruction', text: title + view, isHeardOut: true },
+    ...instruction('name', title + view, true),
     ...instruction('stance', justHeld?.stance.id !== pose.stance.id && pose.stance.line),
     ...wayIn.slice(0, -1),
     // Not last, where the hold of someone who follows promptly would drop it.
-    ...cautionOf(pose).filter((line) => !isSecondSide && !wasSaid(practice, line)),
+    ...cautionOf(pose).filter((line) => !isSecondSide && !wasHeard(practice, line)),
     ...wayIn.slice(-1),
     ...instruction('gentle', gentleLine && asAlternative(gentleLine)),
   ];
 }
 
+/** A hold drops the rest, bar the name and, in brief, what mustn't be missed. */
+export function cutScriptShort(practice: Practice): void {
+  const { attempt, script } = practice;
+  const { inBrief } = currentStep(practice).pose;
+  const unsaid = script.filter(({ id }) => id !== 'name');
+  const vital = inBrief && unsaid.find(({ isHeardOut }) => isHeardOut);
+  practice.script = script
+    .filter(({ id }) => id === 'name')
+    .concat(vital ? { ...vital, kind: 'remark', text: inBrief } : []);
+  practice.attempt = attempt && {
+    ...attempt,
+    unsaid,
+    breathIsOwed: attempt.breathIsOwed && !vital && !isCautioning(practice),
+  };
+}
+
 /** Says the announcement's next line, once it is time to. */
-export function continueScript(practice: Practice): void {
+export function continueScript(practice: Practice): boolean {
   const { script, pace } = practice;
   const [line] = script;
   const neededMs = script.reduce((sum, { text }) => sum + expectedMs(pace, text), 0);
   const isDue = (next: Line) =>
     SAID_AT_ONCE.includes(next.id) || neededMs >= (msUntilPose(practice) ?? 0);
-  if (line && isDue(line) && say(practice, line)) {
-    practice.script = script.slice(1);
+  if (!line || !isDue(line) || !say(practice, line)) {
+    return false;
   }
+  practice.script = script.slice(1);
+  return true;
 }

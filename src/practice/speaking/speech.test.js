@@ -175,3 +175,17 @@ describe.each([
     expect(lines.at(-1).id).toBe('hold');
   });
 });
+
+test('a correction that "Hold" has cut off is heard out the next time', () => {
+  const run = seek([POSE]);
+  [good, bad, good, bad, good].forEach((frame) =>
+    run.show(frame, frame === bad ? 800 : 5000),
+  );
+
+  expect(run.lines.slice(1)).toMatchObject([
+    { id: cue.id, cutOff: true },
+    { id: 'hold' },
+    { id: cue.id, cutOff: false },
+    { id: 'hold' },
+  ]);
+});

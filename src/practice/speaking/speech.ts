@@ -17,14 +17,21 @@ export function wasSaid(practice: Practice, { id }: Line, since = -Infinity): bo
   return at !== undefined && at >= since;
 }
 
-export const wasSaidInAttempt = (practice: Practice, line: Line): boolean =>
-  wasSaid(practice, line, practice.attempt?.beganAt);
+export const wasHeard = (practice: Practice, line: Line, since?: number): boolean =>
+  wasSaid(practice, line, since) && !practice.wasCutOff[line.id];
 
 export const timesSaid = (practice: Practice, { id }: Pick<Line, 'id'>): number =>
   practice.timesSaid[id] ?? 0;
 
 export const wouldNag = (practice: Practice, line: Pick<Line, 'id'>): boolean =>
   timesSaid(practice, line) >= MOST_TIMES_RUNNING;
+
+function cutOff(practice: Practice): void {
+  const { line } = practice.utterance;
+  if (line && isSpeaking(practice)) {
+    practice.wasCutOff = { ...practice.wasCutOff, [line.id]: true };
+  }
+}
 
 /** Says a line over any other, unless it was only just said. Every line comes by here. */
 export function say(practice: Practice, line: Line): boolean {
@@ -33,6 +40,8 @@ export function say(practice: Practice, line: Line): boolean {
   if (!NEVER_DROPPED.includes(line.id) && wasSaid(practice, line, now - NO_REPEAT_MS)) {
     return false;
   }
+  cutOff(practice);
+  practice.wasCutOff = { ...practice.wasCutOff, [line.id]: false };
   const turn = practice.utterance.turn + 1;
   practice.utterance = { turn, line, since: now, until: now + longestMs(line.text) };
   practice.knowsItCounts = practice.state === 'holding' && !isInstruction;
@@ -51,6 +60,15 @@ export function say(practice: Practice, line: Line): boolean {
   return true;
 }
 
+/** Not cut off twice running, or someone who hovers at a limit would never hear it all. */
+export const sayWhole = (practice: Practice, line: Line): boolean =>
+  say(
+    practice,
+    practice.wasCutOff[line.id] && line.kind !== 'framing'
+      ? { ...line, isHeardOut: true }
+      : line,
+  );
+
 export function endLine(practice: Practice, turn: number, aloud: boolean): void {
   const { utterance, pace, now } = practice;
   const { line, since } = utterance;
@@ -64,6 +82,7 @@ export function endLine(practice: Practice, turn: number, aloud: boolean): void 
 }
 
 export function hush(practice: Practice): void {
+  cutOff(practice);
   practice.utterance = { ...practice.utterance, line: null, until: practice.now };
   practice.script = [];
   practice.caption = null;

@@ -9,7 +9,8 @@ import {
   SHORTEST_HOLD_FOR_FIVE_MS,
   TOO_LATE_FOR_FIVE_MS,
 } from '../timing';
-import { isSpeaking, mayCutIn, say, wasSaid, wasSaidInAttempt } from './speech';
+import { continueScript } from './announcement';
+import { isSpeaking, mayCutIn, say, wasSaid } from './speech';
 
 const HOLD_LINES = {
   active: LINES.hold,
@@ -28,7 +29,7 @@ function sayFiveMore(practice: Practice): boolean {
     msLeft >= TOO_LATE_FOR_FIVE_MS &&
     targetMs(practice) >= SHORTEST_HOLD_FOR_FIVE_MS &&
     currentStep(practice).pose.kind !== 'resting' &&
-    !wasSaidInAttempt(practice, LINES.fiveMore) &&
+    !wasSaid(practice, LINES.fiveMore, practice.attempt?.beganAt) &&
     say(practice, LINES.fiveMore)
   );
 }
@@ -53,7 +54,7 @@ function sayBreathOrGaze(practice: Practice): boolean {
 }
 
 /** Most pressing first. Each answers whether it spoke. */
-const SPEAKERS = [sayFiveMore, praiseMending, giveTip, sayBreathOrGaze];
+const SPEAKERS = [continueScript, sayFiveMore, praiseMending, giveTip, sayBreathOrGaze];
 
 export function speakWhileHolding(practice: Practice): void {
   if (!practice.sight.judgement?.matched) {

@@ -1,14 +1,14 @@
 import { LINES, type Line } from '../lines';
-import { hasHeld, isLatest, isUnseen } from '../seeing/evidence';
+import { hasHeld, isLatest, isSeen, isUnseen } from '../seeing/evidence';
 import { outOfViewLine } from '../seeing/framing';
 import { wantsLandscape } from '../seeing/room';
 import { msEmpty } from '../seeing/sight';
 import { hasBegun, type Practice } from '../state';
 import { restLine } from '../teaching/rest';
-import { LOW_LIGHT_MS, OUT_OF_VIEW_MS, SILENT_SLIPS_MS } from '../timing';
+import { FRAMED_MS, LOW_LIGHT_MS, OUT_OF_VIEW_MS, SILENT_SLIPS_MS } from '../timing';
 import { advise, explainWait } from './advice';
 import { continueScript } from './announcement';
-import { isSpeaking, mayCutIn, say, wasSaid } from './speech';
+import { isSpeaking, mayCutIn, say, sayWhole, wasSaid } from './speech';
 
 /** How to set the room up, with what needs a hand on the phone first. */
 export const setupLines = (practice: Practice): Line[] => [
@@ -49,7 +49,8 @@ function callBackIntoView(practice: Practice): void {
 export function speakWhileWaiting(practice: Practice): void {
   const { sight, state, script, now } = practice;
   const holdIsNear = state === 'seeking' && sight.judgement?.matched;
-  if (holdIsNear && now < practice.explainAt) {
+  const readyIsNext = state === 'framing' && hasHeld(sight.looks, isSeen, FRAMED_MS);
+  if (readyIsNext || (holdIsNear && now < practice.explainAt)) {
     return;
   }
   callBackIntoView(practice);
@@ -63,7 +64,7 @@ export function speakWhileWaiting(practice: Practice): void {
     !isSpeaking(practice) &&
     (setupLine(practice) ?? lightHint(practice) ?? restLine(practice));
   if (remark) {
-    say(practice, remark);
+    sayWhole(practice, remark);
   }
   advise(practice);
   const slipsAddUp = practice.knowsItCounts && practice.slippedMs >= SILENT_SLIPS_MS;

@@ -1,5 +1,11 @@
 import { adultIn, film } from '../../../dev/adult';
-import { beginPractice, inGentleForm, inPose, seek } from '../../../test/practise';
+import {
+  beginPractice,
+  hiding,
+  inGentleForm,
+  inPose,
+  seek,
+} from '../../../test/practise';
 import { findPose } from '../../poses/library';
 import { LINES } from '../lines';
 
@@ -89,4 +95,11 @@ test('a second side is open from the start if the first was gentle, with no more
 
   expect(run.display()).toMatchObject({ position: 1, counting: true });
   expect(run.lines.slice(-3).map(({ id }) => id)).toEqual(['name', 'wayIn-0', 'hold']);
+});
+
+test('an upright Dancer counts with the standing knee hidden behind the other', () => {
+  const run = seek(['dancer-left']);
+  run.show(hiding(inGentleForm('dancer-left'), /left_knee/), 3000);
+
+  expect(run.heard()).toEqual(['Hold']);
 });

@@ -2,6 +2,7 @@ import { adultIn, film } from '../../../dev/adult';
 import { standingBody } from '../../../dev/body';
 import { gestureBody } from '../../../test/gestureBody';
 import {
+  beginPractice,
   frameOf,
   inPose,
   oneIn,
@@ -105,4 +106,36 @@ test('with no offer standing, the gesture does nothing', () => {
   run.show(gesture, 30_000);
 
   expect(run.current().state).toBe('seeking');
+});
+
+test('a hand that was already on the head must stay there for 2 s of the offer', () => {
+  const run = seek([POSE, POSE]);
+  run.show(gesture, 61_900);
+  expect(run.display()).toMatchObject({ position: 0, skipOffered: true });
+
+  run.show(gesture, 300);
+  expect(run.display().position).toBe(1);
+});
+
+test('someone who passes through Cobra as they lie down hears the rest of the way in', () => {
+  const run = beginPractice(['cobra']);
+  run.show(cobra(), 1500);
+  run.show(cobra({ liftDeg: 0 }), 8000);
+
+  expect(idsOf(run).slice(-2)).toEqual(['caution-no-pinching', 'wayIn-1']);
+  expect(run.timesOf(LINES.restIfNeeded)).toEqual([]);
+});
+
+test('an offer that "Hold" cut off is made once more, and heard out', () => {
+  const run = seek([POSE]);
+  run.show(bad, 60_500);
+  for (let slip = 0; slip < 4; slip++) {
+    run.show(good, 5000);
+    run.show(bad, 1000);
+  }
+
+  expect(run.lines.filter(({ id }) => id === 'offerSkip')).toMatchObject([
+    { cutOff: true },
+    { cutOff: false },
+  ]);
 });

@@ -1,20 +1,13 @@
 // Coming out of a pose, and moving on from one without touching the phone.
-import { isMovingOn } from '../../poses/gesture/isMovingOn';
 import { LINES, type Line } from '../lines';
 import { hasHeld, isLatest, isMoving, isSeen, latest, shareOf } from '../seeing/evidence';
 import type { Look } from '../seeing/look';
-import { wasSaidInAttempt } from '../speaking/speech';
-import { currentStep, msInState, type Practice } from '../state';
-import {
-  BALANCE_REST_MS,
-  GESTURE_MS,
-  RESTING_MS,
-  SKIP_OFFER_MS,
-  STEADY_MS,
-} from '../timing';
+import { wasHeard } from '../speaking/speech';
+import { currentStep, isSkipOffered, msInState, type Practice } from '../state';
+import { BALANCE_REST_MS, GESTURE_MS, RESTING_MS, STEADY_MS } from '../timing';
 
-const hasLeftPose = ({ judgement, framing }: Look) => judgement.hasLeftPose && !framing;
-const showsGesture = ({ body }: Look) => isMovingOn(body);
+const hasLeftPose = ({ judgement }: Look) => judgement.hasLeftPose;
+const showsGesture = (look: Look) => look.asksToSkip;
 const isBalance = (practice: Practice) => currentStep(practice).pose.kind === 'balance';
 
 /** They held the pose, came out of it and haven't started back. It may have hurt. */
@@ -32,18 +25,15 @@ export const hasBegunToRest = (practice: Practice): boolean =>
   !isMoving(practice.sight.looks) &&
   (!isBalance(practice) || msInState(practice) >= BALANCE_REST_MS);
 
-export const isSkipOffered = ({ state, lapse, attempt }: Practice): boolean =>
-  state === 'seeking' && (lapse === 'rest' || (attempt?.soughtMs ?? 0) >= SKIP_OFFER_MS);
-
 export const isGesturing = (practice: Practice): boolean =>
-  isSkipOffered(practice) && latest(practice.sight.looks, STEADY_MS).some(showsGesture);
+  latest(practice.sight.looks, STEADY_MS).some(showsGesture);
 
 export const hasTakenSkip = (practice: Practice): boolean =>
   isSkipOffered(practice) && hasHeld(practice.sight.looks, showsGesture, GESTURE_MS);
 
-/** Each of these is said once in a pose. */
+/** Each of these is heard once in a pose. */
 export function restLine(practice: Practice): Line | undefined {
-  const { lapse, sight } = practice;
+  const { attempt, lapse, sight } = practice;
   const steppedDown = lapse && isBalance(practice) && hasHeld(sight.looks, hasLeftPose);
   // "Rest" would sound odd to someone who has just got up from one.
   const kindWord =
@@ -54,5 +44,5 @@ export function restLine(practice: Practice): Line | undefined {
     ...(steppedDown ? [LINES.takeYourTime] : []),
     ...(lapse === 'rest' ? [kindWord] : []),
     ...(isSkipOffered(practice) && sight.lostAt === null ? [LINES.offerSkip] : []),
-  ].find((line) => !wasSaidInAttempt(practice, line));
+  ].find((line) => !wasHeard(practice, line, attempt?.beganAt));
 }

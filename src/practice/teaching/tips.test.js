@@ -1,3 +1,4 @@
+import { adultIn, film } from '../../../dev/adult';
 import { inPose, movedUntil, oneIn, seek } from '../../../test/practise';
 import { bad, cueFor, good, loose, otherLoose, POSE } from '../../../test/warriorFrames';
 import { POSES } from '../../poses/library';
@@ -114,4 +115,18 @@ test('in good form, the voice is silent for at least 85% of every 30 s hold', ()
     return spokenMs > 0.15 * 30_000;
   });
   expect(talkative.map(({ id }) => id)).toEqual([]);
+});
+
+test('a fault goes on costing after a second tip has taken its place on screen', () => {
+  const run = seek(['mountain']);
+  run.show(
+    film(adultIn('mountain', { stanceCm: 60, headDeg: 20 }), {
+      side: null,
+      facing: 'left',
+    }),
+    31_000,
+  );
+
+  expect(tipsOf(run)).toHaveLength(2);
+  expect(run.outcome().results).toMatchObject([{ cueId: tipsOf(run)[0].id }]);
 });
