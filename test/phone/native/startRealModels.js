@@ -18,7 +18,9 @@ export function startRealModels() {
       if (!last[name]?.bytes.every((before, at) => before.equals(bytes[at]))) {
         Atomics.store(answered, 0, 0);
         port1.postMessage({ name, inputs });
-        Atomics.wait(answered, 0, 0, GIVE_UP_MS);
+        while (Atomics.wait(answered, 0, 0, GIVE_UP_MS) === 'ok') {
+          // The wake-up may be a late one for the answer before, so look again.
+        }
         const outputs = receiveMessageOnPort(port1).message;
         last[name] = { bytes: bytes.map((input) => Buffer.from(input)), outputs };
       }
