@@ -15,6 +15,23 @@ export function userOf(page, { hasTouch = false } = {}) {
     return centreOf(target);
   }
 
+  /** A list that has only just appeared ignores a press, so this presses again. */
+  async function pickUp(handle, otherRow, tries = 20) {
+    const spot = await pressOn(handle);
+    try {
+      // The other rows fade once one has been picked up.
+      await page.waitForFunction(
+        (node) => node.closest('[style*="opacity: 0."]'),
+        otherRow,
+        { timeout: 2000 },
+      );
+      return spot;
+    } catch (error) {
+      await page.mouse.up();
+      return tries > 1 ? pickUp(handle, otherRow, tries - 1) : Promise.reject(error);
+    }
+  }
+
   async function swipe(target, distance) {
     const { x, y } = await pressOn(target);
     await page.mouse.move(x + distance, y, { steps: 10 });
@@ -45,14 +62,9 @@ export function userOf(page, { hasTouch = false } = {}) {
 
     /** Holds the handle over the row until the row has moved out of its way. */
     async drag(handle, row) {
-      const to = await centreOf(row);
-      const { x } = await pressOn(handle);
       const element = await row.elementHandle();
-      // The other rows fade once one has been picked up.
-      await page.waitForFunction(
-        (node) => node.closest('[style*="opacity: 0."]'),
-        element,
-      );
+      const { x } = await pickUp(handle, element);
+      const to = await centreOf(row);
       await page.mouse.move(x, to.y, { steps: 20 });
       await page.waitForFunction(
         ([node, y]) => {
