@@ -9,7 +9,7 @@ import {
   trunk,
 } from '../authoring/angles';
 import { definePose } from '../authoring/definePose';
-import { depth, safety, shape, whenSeen } from '../authoring/rules';
+import { anyOf, depth, safety, shape, whenSeen } from '../authoring/rules';
 import { onAllFours } from '../authoring/stances';
 import { arms } from '../cues/arms';
 import { legs } from '../cues/legs';
@@ -35,13 +35,15 @@ export const downwardDog = definePose({
       over: legs.walkFeetBack,
     }),
     feet: whenSeen(safety(kneesApart, 0, 30, legs.feetDown)),
-    arms: [
-      shape(elbow('both'), 168, 30, arms.straighten),
-      shape(forearm('both'), 139, 29, {
+    elbows: shape(elbow('both'), 168, 30, arms.straighten),
+    forearms: anyOf(
+      shape(forearm('both'), 128, 18, {
         under: arms.pressUp,
-        over: arms.walkHandsForward,
+        over: spine.hipsUpAndBack,
       }),
-    ],
+      // Tight shoulders stand the arms more steeply.
+      shape(forearm('both'), 148, 20, spine.hipsUpAndBack),
+    ),
     knees: depth(knee('both'), 170, 28, legs.lengthen),
     shoulders: depth(shoulder('both'), 172, 28, spine.pressChestBack),
   },
