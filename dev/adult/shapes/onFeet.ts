@@ -22,7 +22,7 @@ const minus = (a: Point, b: Point) => ({ x: a.x - b.x, y: a.y - b.y });
 const leaning = (pelvis: Point, { leanDeg, sideBend }: Form, view: PoseView) =>
   trunkFrom(pelvis, leanDeg, view, view === 'front' ? sideBend * leanDeg : 0);
 
-export const kneePastAnkleCm = ({ legs: { left } }: Skeleton): number =>
+const kneePastAnkleCm = ({ legs: { left } }: Skeleton): number =>
   left.knee.x - left.ankle.x;
 
 const placingTheKnee =

@@ -14,7 +14,6 @@ const COVERED_WITHIN = 0.45;
 /** Outermost first: those are the parts that stepping back brings into view. */
 const BODY_PARTS = [
   ['ankle', 'feet'],
-  ['wrist', 'hands'],
   ['knee', 'knees'],
   ['elbow', 'arms'],
   ['shoulder', 'shoulders'],
