@@ -1,3 +1,4 @@
+import { distance } from '../src/vision/geometry';
 import { KEYPOINT_INDEX, type KeypointName, type Point } from '../src/vision/poseFrame';
 
 const ROOM = { wall: '#bcae9f', skirting: '#cbbfb2', floor: '#9c8b79', mat: '#b3a48f' };
@@ -20,7 +21,6 @@ type Colours = typeof OUTFITS.wine.near;
 type Side = 'left' | 'right';
 type Joints = (name: KeypointName) => Point;
 
-const distance = (a: Point, b: Point) => Math.hypot(b.x - a.x, b.y - a.y);
 const between = (a: Point, b: Point, share = 0.5) => ({
   x: a.x + (b.x - a.x) * share,
   y: a.y + (b.y - a.y) * share,

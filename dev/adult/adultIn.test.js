@@ -1,4 +1,4 @@
-import { distance } from '../../src/poses/body/geometry';
+import { distance } from '../../src/vision/geometry';
 import { LIBRARY } from '../../src/poses/library';
 import { adultIn } from '.';
 import { keypointsOf } from './keypointsOf';

@@ -1,4 +1,5 @@
-import { boundsOf, distance } from '../../src/poses/body/geometry';
+import { distance } from '../../src/vision/geometry';
+import { boundsOf } from '../../src/poses/body/geometry';
 import type { Side } from '../../src/poses/definition';
 import type { PoseFrame } from '../../src/vision/poseFrame';
 import { bodyFrame } from '../body/bodyFrame';

@@ -1,5 +1,6 @@
 import type { Attitude, BodyPoint, Facing, Midline } from './body';
-import { bearingDeg, distance, pointOf } from './geometry';
+import { bearingDeg, pointOf } from './geometry';
+import { trunkLength } from './midlineOf';
 
 const UPRIGHT_WITHIN_DEG = 30;
 const LYING_WITHIN_DEG = 35;
@@ -11,15 +12,16 @@ const LYING_BELOW = 0.95;
 /** How the body is placed, in the broadest terms. */
 export function attitudeOf(
   points: BodyPoint[],
-  { chest, pelvis }: Midline,
+  midline: Midline,
   facing: Facing | null,
 ): Attitude | null {
+  const { chest, pelvis } = midline;
   const hipsAbove = (part: 'knee' | 'ankle') =>
     Math.max(
       ...[pointOf(points, `left_${part}`), pointOf(points, `right_${part}`)].map(
         ({ y, sight }) => (sight === 'seen' ? y - pelvis.y : -Infinity),
       ),
-    ) / distance(chest, pelvis);
+    ) / trunkLength(midline);
   const knee = hipsAbove('knee');
   const ankle = hipsAbove('ankle');
   if (

@@ -11,8 +11,6 @@ export function pointOf<P extends Point>(points: readonly P[], name: KeypointNam
   return point;
 }
 
-export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
-
 /**
  * The clockwise turn at `joint` from one point to the other, from -180 to 180. Its size
  * is acos(a·b / |a||b|), but it is never NaN for a straight or zero-length limb.

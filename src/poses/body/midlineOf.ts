@@ -1,4 +1,5 @@
 import type { BodyPoint, Midline } from './body';
+import { distance } from '../../vision/geometry';
 import { pointOf } from './geometry';
 
 /** One of a pair serves alone if the other isn't seen. */
@@ -14,3 +15,6 @@ export const midlineOf = (points: BodyPoint[]): Midline => ({
   chest: between(pointOf(points, 'left_shoulder'), pointOf(points, 'right_shoulder')),
   pelvis: between(pointOf(points, 'left_hip'), pointOf(points, 'right_hip')),
 });
+
+export const trunkLength = ({ chest, pelvis }: Midline): number =>
+  distance(chest, pelvis);

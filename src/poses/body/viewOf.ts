@@ -1,5 +1,6 @@
 import type { PoseView } from '../definition';
-import { distance, pointOf } from './geometry';
+import { distance } from '../../vision/geometry';
+import { pointOf } from './geometry';
 import type { BodyPoint } from './body';
 
 // The widths of the shoulders and the hips together, as a share of the trunk's length.

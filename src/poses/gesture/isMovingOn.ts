@@ -1,5 +1,7 @@
 import type { Body } from '../body/body';
-import { distance, pointOf, turnDeg } from '../body/geometry';
+import { distance } from '../../vision/geometry';
+import { pointOf, turnDeg } from '../body/geometry';
+import { trunkLength } from '../body/midlineOf';
 import { TWIN } from '../body/mirror';
 
 /** One hand, since both would be a Tree with bent arms, and one good shoulder is enough. */
@@ -16,7 +18,7 @@ const MAX_ELBOW_DEG = 95;
 /** Whether someone who sits or stands has one hand on their head, and the other down. */
 export function isMovingOn({ points, midline, view }: Body): boolean {
   const { head, chest, pelvis } = midline;
-  const trunk = distance(chest, pelvis);
+  const trunk = trunkLength(midline);
   const footLift = pointOf(points, 'left_ankle').y - pointOf(points, 'right_ankle').y;
   // Side-on, the model takes a hidden arm to be doing what the near one does.
   const excusesHiddenArm = view === 'side' && Math.abs(footLift) < MAX_FOOT_LIFT * trunk;

@@ -1,9 +1,9 @@
 // What a run of looks, latest first, can be trusted to show.
-import { distance } from '../../poses/body/geometry';
+import { distance } from '../../vision/geometry';
+import { trunkLength } from '../../poses/body/midlineOf';
 import type { Line } from '../lines';
 import { MOVEMENT_MS, SETTLED_MS, STEADY_MS, VOTE_MS } from '../timing';
 import type { Look } from './look';
-import { trunkLength } from './trunkLength';
 
 type Looks = readonly Look[];
 type Test = (look: Look) => boolean;
@@ -89,7 +89,8 @@ export function isMoving(looks: Looks): boolean {
   if (!to || !from) {
     return false;
   }
-  const limit = (MOVING_TRUNKS_PER_SEC * trunkLength(to.body) * (to.at - from.at)) / 1000;
+  const limit =
+    (MOVING_TRUNKS_PER_SEC * trunkLength(to.body.midline) * (to.at - from.at)) / 1000;
   return (['chest', 'pelvis'] as const).some(
     (name) => distance(from.body.midline[name], to.body.midline[name]) > limit,
   );

@@ -1,11 +1,12 @@
 import type { Body, BodyPoint } from '../../poses/body/body';
-import { distance, pointOf } from '../../poses/body/geometry';
+import { distance } from '../../vision/geometry';
+import { pointOf } from '../../poses/body/geometry';
+import { trunkLength } from '../../poses/body/midlineOf';
 import { TWIN } from '../../poses/body/mirror';
 import type { KeypointName } from '../../vision/poseFrame';
 import { LINES, type Line } from '../lines';
 import type { Practice } from '../state';
 import { isLeaning } from './tilt';
-import { trunkLength } from './trunkLength';
 
 const DIM_CONFIDENCE = 0.3;
 /** In trunk lengths. A joint that is lost this near to another is likely behind it. */
@@ -32,7 +33,7 @@ function isDim({ points }: Body): boolean {
 
 function isBehindBody(body: Body, name: KeypointName): boolean {
   const lost = pointOf(body.points, name);
-  const reach = COVERED_WITHIN * trunkLength(body);
+  const reach = COVERED_WITHIN * trunkLength(body.midline);
   const covers = (other: BodyPoint) =>
     other.sight === 'seen' && other.name !== TWIN[name] && distance(lost, other) < reach;
   return lost.sight === 'hidden' && body.points.some(covers);

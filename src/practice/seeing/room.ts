@@ -1,6 +1,7 @@
 // Whether the picture has room for the poses that are still to come.
 import type { Body } from '../../poses/body/body';
-import { boundsOf, distance, pointOf } from '../../poses/body/geometry';
+import { distance } from '../../vision/geometry';
+import { boundsOf, pointOf } from '../../poses/body/geometry';
 import type { PoseDefinition, Side } from '../../poses/definition';
 import type { Point, PoseFrame } from '../../vision/poseFrame';
 import type { Line } from '../lines';

@@ -1,3 +1,4 @@
+import { distance } from '../geometry';
 import type { Joint } from '../reading/readLandmarks';
 
 /** How long a joint at rest takes to cover 63% of a small change. */
@@ -22,8 +23,7 @@ export function smoothJoints(
     if (!before || before.confidence === 0 || joint.confidence === 0) {
       return joint;
     }
-    const move =
-      Math.hypot(joint.x - before.x, joint.y - before.y) / bodySize / REAL_MOVE;
+    const move = distance(joint, before) / bodySize / REAL_MOVE;
     const kept = Math.exp((-elapsedMs * (1 + move ** 3)) / RESTING_LAG_MS);
     return {
       x: joint.x + (before.x - joint.x) * kept,

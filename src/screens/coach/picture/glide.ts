@@ -1,3 +1,4 @@
+import { distance } from '../../../vision/geometry';
 import type { SkeletonPoints } from './skeletonPoints';
 
 /** About two thirds of the way is covered in this time, a little under one frame. */
@@ -34,7 +35,7 @@ export function isSettled(shown: SkeletonPoints, target: SkeletonPoints): boolea
       return to && from
         ? to.mark === from.mark &&
             to.isRinged === from.isRinged &&
-            Math.hypot(to.x - from.x, to.y - from.y) < SETTLED_PX
+            distance(to, from) < SETTLED_PX
         : to === from;
     })
   );
