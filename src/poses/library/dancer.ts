@@ -6,7 +6,7 @@ import { arms } from '../cues/arms';
 import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { standingLeg } from './shared/oneLeg';
+import { balanceOn, nowBalanceOn, standingLeg } from './shared/oneLeg';
 
 export const dancer = defineOneSidedPose((lead, other) => ({
   id: 'dancer',
@@ -19,11 +19,8 @@ export const dancer = defineOneSidedPose((lead, other) => ({
   kind: 'balance',
   halves: 'either',
   stance: standing,
-  wayIn: [
-    `Balance on your ${lead} leg, by a wall if needed`,
-    `Hold your ${other} foot behind you and reach forward`,
-  ],
-  otherSide: `Now balance on your ${lead} leg`,
+  wayIn: [balanceOn(lead), `Hold your ${other} foot behind you and reach forward`],
+  otherSide: nowBalanceOn(lead),
   caution: cautions.softKnee,
   wayOut: 'Come upright, then let the foot go',
   // How high the leg goes is left free: asking for more would deepen the backbend.

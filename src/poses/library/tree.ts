@@ -5,6 +5,7 @@ import { standing } from '../authoring/stances';
 import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
+import { balanceOn, nowBalanceOn } from './shared/oneLeg';
 
 export const tree = defineOneSidedPose((lead, other) => ({
   id: 'tree',
@@ -17,11 +18,8 @@ export const tree = defineOneSidedPose((lead, other) => ({
   kind: 'balance',
   halves: 'named',
   stance: standing,
-  wayIn: [
-    `Balance on your ${lead} leg, by a wall if needed`,
-    `Rest your ${other} foot on your calf or thigh`,
-  ],
-  otherSide: `Now balance on your ${lead} leg`,
+  wayIn: [balanceOn(lead), `Rest your ${other} foot on your calf or thigh`],
+  otherSide: nowBalanceOn(lead),
   caution: cautions.footOffKnee,
   inBrief: 'Foot off the knee, gaze steady',
   rules: {

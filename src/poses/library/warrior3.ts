@@ -5,7 +5,7 @@ import { standing } from '../authoring/stances';
 import { cautions } from '../cues/cautions';
 import { legs } from '../cues/legs';
 import { spine } from '../cues/spine';
-import { legLevel, legLow, standingLeg } from './shared/oneLeg';
+import { balanceOn, nowBalanceOn, legLevel, legLow, standingLeg } from './shared/oneLeg';
 
 export const warrior3 = defineOneSidedPose((lead, other) => ({
   id: 'warrior-3',
@@ -19,11 +19,8 @@ export const warrior3 = defineOneSidedPose((lead, other) => ({
   kind: 'balance',
   halves: 'either',
   stance: standing,
-  wayIn: [
-    `Balance on your ${lead} leg, by a wall if needed`,
-    `Tip forward and lift your ${other} leg behind you`,
-  ],
-  otherSide: `Now balance on your ${lead} leg`,
+  wayIn: [balanceOn(lead), `Tip forward and lift your ${other} leg behind you`],
+  otherSide: nowBalanceOn(lead),
   caution: cautions.softKnee,
   // The arms are free: ahead, at the heart, on the hips or on blocks.
   rules: {

@@ -21,3 +21,8 @@ export const legLow = (side: Side, word: LegWord = side) =>
     under: legs.lowerBack(side, word),
     over: legs.floatBack(side, word),
   });
+
+export const balanceOn = (side: Side) =>
+  `Balance on your ${side} leg, by a wall if needed`;
+
+export const nowBalanceOn = (side: Side) => `Now balance on your ${side} leg`;
